@@ -1,0 +1,135 @@
+import { byCount, bySize } from '../support/grids.js';
+
+export const VALID_GRIDS = [
+  {
+    name: 'rows and columns alone',
+    sheet: { width: 256, height: 128 },
+    spec: byCount(4, 8),
+    measured: { rows: 4, cols: 8, frameW: 32, frameH: 32, leftoverX: 0, leftoverY: 0 },
+    last: { left: 224, top: 96, right: 256, bottom: 128 },
+  },
+  {
+    name: 'a size with margins and gaps',
+    sheet: { width: 256, height: 128 },
+    spec: bySize(30, 30, { margins: [1, 1, 1, 1], spacing: [2, 2] }),
+    measured: { rows: 4, cols: 8, frameW: 30, frameH: 30, leftoverX: 0, leftoverY: 0 },
+    last: { left: 225, top: 97, right: 255, bottom: 127 },
+  },
+  {
+    name: 'six different margins and gaps',
+    sheet: { width: 100, height: 60 },
+    spec: bySize(20, 12, { margins: [3, 5, 12, 12], spacing: [2, 4] }),
+    measured: { rows: 2, cols: 3, frameW: 20, frameH: 12, leftoverX: 21, leftoverY: 15 },
+    last: { left: 47, top: 21, right: 67, bottom: 33 },
+  },
+  {
+    name: 'a last cell with no gap after it',
+    sheet: { width: 432, height: 432 },
+    spec: bySize(32, 32, { margins: [2, 2, 2, 2], spacing: [4, 4] }),
+    measured: { rows: 12, cols: 12, frameW: 32, frameH: 32, leftoverX: 0, leftoverY: 0 },
+    last: { left: 398, top: 398, right: 430, bottom: 430 },
+  },
+  {
+    name: 'margins all round',
+    sheet: { width: 256, height: 256 },
+    spec: bySize(31, 31, { margins: [1, 1, 1, 1], spacing: [1, 1] }),
+    measured: { rows: 7, cols: 7, frameW: 31, frameH: 31, leftoverX: 31, leftoverY: 31 },
+    last: { left: 193, top: 193, right: 224, bottom: 224 },
+  },
+  {
+    name: 'leading margins only',
+    sheet: { width: 256, height: 256 },
+    spec: bySize(31, 31, { margins: [1, 1, 0, 0], spacing: [1, 1] }),
+    measured: { rows: 8, cols: 8, frameW: 31, frameH: 31, leftoverX: 0, leftoverY: 0 },
+    last: { left: 225, top: 225, right: 256, bottom: 256 },
+  },
+  {
+    name: 'a sheet 1 px too narrow for a fourth column',
+    sheet: { width: 66, height: 33 },
+    spec: bySize(16, 16, { spacing: [1, 1] }),
+    measured: { rows: 2, cols: 3, frameW: 16, frameH: 16, leftoverX: 16, leftoverY: 0 },
+    last: { left: 34, top: 17, right: 50, bottom: 33 },
+  },
+  {
+    name: 'a size that swallows the gap',
+    sheet: { width: 63, height: 31 },
+    spec: bySize(16, 16),
+    measured: { rows: 1, cols: 3, frameW: 16, frameH: 16, leftoverX: 15, leftoverY: 15 },
+    last: { left: 32, top: 0, right: 48, bottom: 16 },
+  },
+  {
+    name: 'a remainder on both axes',
+    sheet: { width: 100, height: 70 },
+    spec: bySize(32, 32),
+    measured: { rows: 2, cols: 3, frameW: 32, frameH: 32, leftoverX: 4, leftoverY: 6 },
+    last: { left: 64, top: 32, right: 96, bottom: 64 },
+  },
+  {
+    name: 'a height that the rows do not divide',
+    sheet: { width: 224, height: 315 },
+    spec: byCount(10, 7),
+    measured: { rows: 10, cols: 7, frameW: 32, frameH: 31, leftoverX: 0, leftoverY: 5 },
+    last: { left: 192, top: 279, right: 224, bottom: 310 },
+  },
+  {
+    name: 'a count without its spacing',
+    sheet: { width: 968, height: 526 },
+    spec: byCount(31, 57),
+    measured: { rows: 31, cols: 57, frameW: 16, frameH: 16, leftoverX: 56, leftoverY: 30 },
+    last: { left: 896, top: 480, right: 912, bottom: 496 },
+  },
+  {
+    name: 'oblong frames',
+    sheet: { width: 96, height: 32 },
+    spec: byCount(2, 4),
+    measured: { rows: 2, cols: 4, frameW: 24, frameH: 16, leftoverX: 0, leftoverY: 0 },
+    last: { left: 72, top: 16, right: 96, bottom: 32 },
+  },
+  {
+    name: 'spacing beside a single column',
+    sheet: { width: 32, height: 128 },
+    spec: byCount(4, 1, { spacing: [5, 0] }),
+    measured: { rows: 4, cols: 1, frameW: 32, frameH: 32, leftoverX: 0, leftoverY: 0 },
+    last: { left: 0, top: 96, right: 32, bottom: 128 },
+  },
+  {
+    name: '4,096 cells',
+    sheet: { width: 1024, height: 1024 },
+    spec: bySize(16, 16),
+    measured: { rows: 64, cols: 64, frameW: 16, frameH: 16, leftoverX: 0, leftoverY: 0 },
+    last: { left: 1008, top: 1008, right: 1024, bottom: 1024 },
+  },
+];
+
+export const INVALID_GRIDS = [
+  {
+    name: 'a size of 1',
+    sheet: { width: 900, height: 600 },
+    spec: bySize(1, 1),
+    problem: { code: 'tooManyCells', field: 'frameW', values: { cells: 540000, limit: 4096 } },
+  },
+  {
+    name: '4,160 cells',
+    sheet: { width: 1040, height: 1024 },
+    spec: bySize(16, 16),
+    problem: { code: 'tooManyCells', field: 'frameW', values: { cells: 4160, limit: 4096 } },
+  },
+  {
+    name: 'margins that fill the sheet',
+    sheet: { width: 64, height: 64 },
+    spec: byCount(1, 1, { margins: [32, 0, 32, 0] }),
+    problem: { code: 'marginsTooLarge', field: 'marginL', values: { margins: 64, extent: 64 } },
+  },
+  {
+    name: 'a frame that overhangs the sheet',
+    sheet: { width: 64, height: 64 },
+    spec: bySize(65, 16),
+    problem: { code: 'frameTooLarge', field: 'frameW', values: { size: 65, room: 64 } },
+  },
+  {
+    name: 'nine columns in eight pixels',
+    sheet: { width: 8, height: 8 },
+    spec: byCount(1, 9),
+    problem: { code: 'countTooLarge', field: 'cols', values: { cells: 9, room: 8 } },
+  },
+];
