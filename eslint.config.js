@@ -1,3 +1,36 @@
 import expo from 'eslint-config-expo/flat.js';
+import { appRules, pureRules } from './scripts/lint/appRules.js';
 
-export default [{ ignores: ['**/dist/', '**/.expo/'] }, ...expo];
+const APP_FILES = ['src/**/*.js', 'index.js', 'App.js', 'platform.js'];
+const NODE_GLOBALS = ['Buffer'];
+const JEST_GLOBALS = [
+  '__dirname',
+  'afterAll',
+  'afterEach',
+  'beforeAll',
+  'beforeEach',
+  'describe',
+  'expect',
+  'jest',
+  'test',
+];
+
+const declare = (names) => ({
+  globals: Object.fromEntries(names.map((name) => [name, 'readonly'])),
+});
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
+  // Declares the browser's globals everywhere, which dev/ and the Playwright tests rely on.
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    // Parsing every imported package would take most of a run.
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  { ignores: [...APP_FILES, 'dev/**'], languageOptions: declare(NODE_GLOBALS) },
+  { files: ['test/**/*.js'], ignores: ['test/browser/**'], languageOptions: declare(JEST_GLOBALS) },
+  { files: APP_FILES, rules: appRules },
+  { files: ['src/slicing/**/*.js', 'src/png/**/*.js'], rules: pureRules },
+];
