@@ -1,0 +1,40 @@
+import { clamp } from '../utils/clamp.js';
+import { AXES } from './axes.js';
+import { measureAxis } from './grid.js';
+
+// Changes to a grid that is still being entered, and so may be invalid.
+
+/** The spec in the other mode, with what was derived carried over as the values to edit. */
+export function switchMode(sheet, spec, mode) {
+  const next = { ...spec, mode };
+  for (const axis of AXES) {
+    const { problem, count, size } = measureAxis(sheet, spec, axis);
+    if (!problem) Object.assign(next, { [axis.count]: count, [axis.size]: size });
+  }
+  return next;
+}
+
+/** The first cell, which exists even while there are too many. Null if an axis is invalid. */
+export function firstCell(sheet, spec) {
+  const cell = {};
+  for (const axis of AXES) {
+    const { problem, size } = measureAxis(sheet, spec, axis);
+    if (problem) return null;
+    cell[axis.start] = spec[axis.before];
+    cell[axis.end] = spec[axis.before] + size;
+  }
+  return cell;
+}
+
+/** Drags edges of the first cell: left and top set the origin, right and bottom the frame size. */
+export function dragFirstCell(sheet, spec, edges) {
+  const next = switchMode(sheet, spec, 'right' in edges ? 'size' : spec.mode);
+  for (const { start, end, extent, before, after, size, count, spacing } of AXES) {
+    const limit = sheet[extent] - next[after];
+    const leastSpan =
+      next.mode === 'size' ? next[size] : next[count] + next[spacing] * (next[count] - 1);
+    if (start in edges) next[before] = clamp(edges[start], 0, limit - leastSpan);
+    if (end in edges) next[size] = clamp(edges[end] - next[before], 1, limit - next[before]);
+  }
+  return next;
+}
