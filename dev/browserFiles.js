@@ -1,0 +1,112 @@
+import { createFileService } from '../src/services/device/fileService.js';
+
+const PRIVATE_FOLDER = 'sheets';
+
+const blobAt = async (uri) => (await fetch(uri)).blob();
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+
+/** A rejection handler that turns one kind of DOMException into null. */
+const nullOn = (errorName) => (error) => {
+  if (error.name === errorName) return null;
+  throw error;
+};
+
+const holdsFile = async (directory, name) =>
+  (await directory.getFileHandle(name).catch(nullOn('NotFoundError'))) !== null;
+
+async function childrenOf(directory) {
+  const handles = [];
+  for await (const handle of directory.values()) handles.push(handle);
+  return handles;
+}
+
+async function fill(handle, content) {
+  const stream = await handle.createWritable();
+  await stream.write(content);
+  await stream.close();
+}
+
+const entryOf = (directory, handle) => ({
+  name: handle.name,
+  isFolder: handle.kind === 'directory',
+  size: async () => (await handle.getFile()).size,
+  read: async () => bytesOf(await handle.getFile()),
+  remove: () => directory.removeEntry(handle.name).catch(nullOn('NotFoundError')),
+});
+
+const directoryOf = (directory) => ({
+  name: directory.name,
+  list: async () => (await childrenOf(directory)).map((handle) => entryOf(directory, handle)),
+  createDirectory: async (name) =>
+    directoryOf(await directory.getDirectoryHandle(name, { create: true })),
+
+  async createFile(name) {
+    if (await holdsFile(directory, name)) throw new Error(`${name} already exists`);
+    const handle = await directory.getFileHandle(name, { create: true });
+    return { ...entryOf(directory, handle), fill: (bytes) => fill(handle, bytes) };
+  },
+});
+
+async function pickDirectory() {
+  try {
+    return directoryOf(await window.showDirectoryPicker({ mode: 'readwrite' }));
+  } catch (error) {
+    return nullOn('AbortError')(error);
+  }
+}
+
+/** The file service in a browser: private files lie in the origin-private file system. */
+export function createBrowserFiles() {
+  const urls = new Map();
+  let opening;
+  const home = () =>
+    (opening ??= navigator.storage
+      .getDirectory()
+      .then((root) => root.getDirectoryHandle(PRIVATE_FOLDER, { create: true })));
+  const handleAt = async (name, options) => (await home()).getFileHandle(name, options);
+  const fileAt = async (name) => (await handleAt(name)).getFile();
+
+  // An object URL stands for one version of a file.
+  function forgetUrl(name) {
+    URL.revokeObjectURL(urls.get(name));
+    urls.delete(name);
+  }
+
+  const temporary = {
+    sizeOf: async (uri) => (await blobAt(uri)).size,
+    read: async (uri) => bytesOf(await blobAt(uri)),
+    remove: async (uri) => URL.revokeObjectURL(uri),
+  };
+
+  const store = {
+    has: async (name) => holdsFile(await home(), name),
+    read: async (name) => bytesOf(await fileAt(name)),
+    list: async () => (await childrenOf(await home())).map(({ name }) => name),
+    write: async (name, content) => fill(await handleAt(name, { create: true }), content),
+
+    async moveIn(uri, name) {
+      await store.write(name, await blobAt(uri));
+      await temporary.remove(uri);
+    },
+
+    async rename(from, to) {
+      await (await handleAt(from)).move(to);
+      forgetUrl(to);
+    },
+
+    async remove(name) {
+      await (await home()).removeEntry(name).catch(nullOn('NotFoundError'));
+      forgetUrl(name);
+    },
+
+    async uriOf(name) {
+      if (urls.has(name)) return urls.get(name);
+      // As on a phone, a missing file has a URI too, which fails to load.
+      const file = (await fileAt(name).catch(nullOn('NotFoundError'))) ?? new Blob();
+      if (!urls.has(name)) urls.set(name, URL.createObjectURL(file));
+      return urls.get(name);
+    },
+  };
+
+  return createFileService({ temporary, store, pickDirectory });
+}

@@ -1,0 +1,140 @@
+import { createFileService } from '../../src/services/device/fileService.js';
+import { nameKey } from '../../src/slicing/fileNames.js';
+
+function createFailures() {
+  const plans = new Map();
+  return {
+    /** Lets `after` more calls of an operation pass, then fails `times` of them. */
+    failOn(operation, { after = 0, times = Infinity, error = new Error('Disk trouble') } = {}) {
+      plans.set(operation, { after, times, error });
+    },
+    heal: () => plans.clear(),
+    check(operation) {
+      const plan = plans.get(operation);
+      if (plan && plan.after-- <= 0 && plan.times-- > 0) throw plan.error;
+    },
+  };
+}
+
+function bytesAt(map, key) {
+  if (!map.has(key)) throw new Error(`No such file: ${key}`);
+  return map.get(key);
+}
+
+/**
+ * A folder for `files.offerFolder`. `contents` maps a name to bytes or to another such folder, and
+ * `log` records each change. `failOn` takes 'list', 'read', 'write', 'remove' or 'createFolder'.
+ * Options: `hidesNames`, and `garble(bytes)` for what a write really stores.
+ */
+export function createMemoryFolder(name = 'Sprites', options = {}) {
+  const { hidesNames = false, garble = (bytes) => bytes, failures = createFailures() } = options;
+  const contents = new Map();
+  const log = [];
+
+  const entryOf = (child) => ({
+    name: hidesNames ? null : child,
+    isFolder: !ArrayBuffer.isView(contents.get(child)),
+    size: async () => bytesAt(contents, child).length,
+    async read() {
+      failures.check('read');
+      return new Uint8Array(bytesAt(contents, child));
+    },
+    async remove() {
+      failures.check('remove');
+      contents.delete(child);
+      log.push(`remove ${child}`);
+    },
+  });
+
+  function add(child, content) {
+    if (contents.has(child) || contents.has(nameKey(child))) throw new Error(`${child} exists`);
+    contents.set(child, content);
+    return content;
+  }
+
+  return {
+    name: hidesNames ? null : name,
+    contents,
+    log,
+    failOn: failures.failOn,
+    heal: failures.heal,
+    async list() {
+      failures.check('list');
+      return [...contents.keys()].map(entryOf);
+    },
+    async createFile(child) {
+      add(child, new Uint8Array());
+      async function fill(bytes) {
+        failures.check('write');
+        contents.set(child, garble(new Uint8Array(bytes)));
+        log.push(`write ${child}`);
+      }
+      return { ...entryOf(child), fill };
+    },
+    async createDirectory(child) {
+      failures.check('createFolder');
+      return add(child, createMemoryFolder(child, { ...options, failures }));
+    },
+  };
+}
+
+/**
+ * The real file service over Maps. For tests it also has:
+ *   stored, temporary     Maps of private files by name and temporary files by URI
+ *   addTemporary(bytes)   -> uri
+ *   offerFolder(folder)   what pickFolder gives from now on: a memory folder, or null for cancel
+ *   failOn(operation, { after, times, error }), heal()
+ *                         'sizeOf', 'readUri', 'adopt', 'write', 'read', 'remove', 'list', 'pickFolder'
+ */
+export function createMemoryFiles() {
+  const { failOn, heal, check } = createFailures();
+  const stored = new Map();
+  const temporary = new Map();
+  let offered = null;
+  let issued = 0;
+
+  const fallible =
+    (operation, work) =>
+    async (...args) => {
+      check(operation);
+      return work(...args);
+    };
+
+  function move(source, key, name) {
+    stored.set(name, bytesAt(source, key));
+    source.delete(key);
+  }
+
+  const files = createFileService({
+    temporary: {
+      sizeOf: fallible('sizeOf', (uri) => bytesAt(temporary, uri).length),
+      read: fallible('readUri', (uri) => new Uint8Array(bytesAt(temporary, uri))),
+      remove: async (uri) => void temporary.delete(uri),
+    },
+    store: {
+      has: async (name) => stored.has(name),
+      uriOf: async (name) => `memory://private/${name}`,
+      rename: async (from, to) => move(stored, from, to),
+      moveIn: fallible('adopt', (uri, name) => move(temporary, uri, name)),
+      write: fallible('write', (name, bytes) => void stored.set(name, new Uint8Array(bytes))),
+      read: fallible('read', (name) => new Uint8Array(bytesAt(stored, name))),
+      remove: fallible('remove', (name) => void stored.delete(name)),
+      list: fallible('list', () => [...stored.keys()]),
+    },
+    pickDirectory: fallible('pickFolder', () => offered),
+  });
+
+  return {
+    ...files,
+    stored,
+    temporary,
+    failOn,
+    heal,
+    offerFolder: (folder = createMemoryFolder()) => (offered = folder),
+    addTemporary(bytes) {
+      const uri = `memory://temporary/${(issued += 1)}`;
+      temporary.set(uri, bytes);
+      return uri;
+    },
+  };
+}
