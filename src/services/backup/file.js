@@ -1,0 +1,63 @@
+import { MEGABYTE } from '../../constants/limits.js';
+import { Refusal } from '../../utils/Refusal.js';
+import { fromDocument, invalidBackup, toDocument } from './document.js';
+
+// Holds 500 projects of 4,096 frames even when every frame is both edited and excluded.
+export const MAX_BACKUP_MEGABYTES = 64;
+
+function checkSize(byteCount) {
+  if (byteCount > MAX_BACKUP_MEGABYTES * MEGABYTE) {
+    throw new Refusal('backupTooLarge', { limit: MAX_BACKUP_MEGABYTES });
+  }
+}
+
+function parseJson(bytes) {
+  let text;
+  try {
+    // A lenient decoder would silently garble the names in a file saved as Windows-1251.
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw invalidBackup('notUtf8');
+  }
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw invalidBackup('notJson');
+  }
+}
+
+export async function readBackupFile(files, uri) {
+  checkSize(await files.sizeOf(uri));
+  return fromDocument(parseJson(await files.readUri(uri)));
+}
+
+/** Named by the local time to the second, and numbered if the folder has that name already. */
+function freeName(createdAt, entries) {
+  const localTime = new Date(createdAt - new Date(createdAt).getTimezoneOffset() * 60_000);
+  const stamp = localTime.toISOString().slice(0, 19).replace('T', '-').replace(/:/g, '');
+  const taken = new Set(entries.map(({ name }) => name?.toLowerCase()));
+  let name = `kerf-backup-${stamp}.json`;
+  for (let copy = 2; taken.has(name); copy += 1) name = `kerf-backup-${stamp}-${copy}.json`;
+  return name;
+}
+
+const unverified = (cause) => new Refusal('backupUnverified', {}, { cause });
+
+/** Writes only what a restore would accept, and returns the file's name once it reads back. */
+export async function writeBackupFile({ folder, crypto }, backup) {
+  const document = toDocument(backup);
+  const bytes = new TextEncoder().encode(JSON.stringify(document));
+  checkSize(bytes.length);
+  await fromDocument(document).catch((error) => Promise.reject(unverified(error)));
+
+  const fileName = freeName(backup.createdAt, await folder.list());
+  const entry = await folder.write(fileName, 'application/json', bytes);
+  try {
+    const readBack = await crypto.sha256(await entry.read());
+    if (readBack !== (await crypto.sha256(bytes))) throw new Error('The file differs');
+  } catch (error) {
+    await entry.remove().catch(() => {});
+    throw unverified(error);
+  }
+  return fileName;
+}

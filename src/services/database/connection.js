@@ -1,0 +1,56 @@
+import { Refusal } from '../../utils/Refusal.js';
+import { createTaskQueue } from '../../utils/taskQueue.js';
+import { MIGRATIONS } from './migrations.js';
+
+/**
+ * Migrates an expo-sqlite database and returns the two ways to use it: `read(task)`, and
+ * `write(task)` for a transaction. Tasks take turns, because on one connection a second task
+ * would run inside the first one's transaction.
+ */
+export async function connect(db, migrations = MIGRATIONS) {
+  const enqueue = createTaskQueue();
+  let owesRollback = false;
+
+  async function rollBack() {
+    // On a full disk SQLite has already rolled back by itself.
+    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    owesRollback = false;
+  }
+
+  const read = (task) =>
+    enqueue(async () => {
+      if (owesRollback) await rollBack();
+      return task();
+    });
+
+  // withTransactionAsync would report a failed rollback in place of the cause.
+  const write = (task) =>
+    read(async () => {
+      try {
+        await db.execAsync('BEGIN IMMEDIATE');
+        await task();
+        await db.execAsync('COMMIT');
+      } catch (error) {
+        owesRollback = true;
+        await rollBack().catch(() => {});
+        throw error;
+      }
+    });
+
+  try {
+    const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
+    if (version > migrations.length) throw new Refusal('databaseNewer');
+
+    await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    if (version < migrations.length) {
+      await write(async () => {
+        for (const migration of migrations.slice(version)) await db.execAsync(migration);
+        await db.execAsync(`PRAGMA user_version = ${migrations.length}`);
+      });
+    }
+  } catch (error) {
+    await db.closeAsync().catch(() => {});
+    throw error;
+  }
+  return { read, write };
+}

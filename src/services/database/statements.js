@@ -1,0 +1,148 @@
+// Rows cross the native bridge as one JSON text in either direction. The bridge charges for each
+// statement and each value, and 4,096 frames would exceed SQLite's limit on variables.
+
+import { MAX_HISTORY } from '../../constants/limits.js';
+import { GRID_FIELDS } from '../../slicing/grid.js';
+
+const CHANGING_FIELDS = [
+  'name',
+  'sourceName',
+  'sourceUri',
+  'sourceHash',
+  'thumbnailUri',
+  'favorite',
+  'updatedAt',
+  'fps',
+  'previewBg',
+];
+const FIXED_FIELDS = ['id', 'sourceWidth', 'sourceHeight', 'createdAt', 'gridId'];
+const PROJECT_FIELDS = [...FIXED_FIELDS, ...CHANGING_FIELDS];
+const FRAME_FIELDS = ['left', 'top', 'right', 'bottom', 'included', 'edited'];
+const BOOLEAN_FIELDS = ['favorite', 'included', 'edited'];
+
+const each = (fields, write) => fields.map(write).join(', ');
+const columns = (fields) => each(fields, (field) => `"${field}"`);
+const fromJson = (fields) => each(fields, (field) => `value ->> '${field}'`);
+const overwrite = (fields) => each(fields, (field) => `"${field}" = excluded."${field}"`);
+
+function toJson(table, fields) {
+  const pairs = each(fields, (field) =>
+    BOOLEAN_FIELDS.includes(field)
+      ? `'${field}', json(iif(${table}."${field}", 'true', 'false'))`
+      : `'${field}', ${table}."${field}"`,
+  );
+  return `json_object(${pairs})`;
+}
+
+const PROJECT_JSON = toJson('projects', PROJECT_FIELDS);
+const GRID_JSON = toJson('grids', GRID_FIELDS);
+
+const framesAsJson = (item, condition = 'true') => `json((
+  SELECT json_group_array(${item} ORDER BY "index")
+  FROM frames WHERE frames.projectId = projects.id AND ${condition}))`;
+
+export const LIST_PROJECTS = `
+  SELECT json_group_array(
+    ${toJson('projects', [...PROJECT_FIELDS, 'frameCount', 'includedCount'])} ORDER BY rowid
+  ) AS json FROM projects`;
+
+export const LIST_FILE_NAMES = `
+  SELECT json_group_array(name) AS json
+  FROM (SELECT sourceUri AS name FROM projects UNION SELECT thumbnailUri FROM projects)
+  WHERE name IS NOT NULL`;
+
+export const FIND_PROJECT = `SELECT ${PROJECT_JSON} AS json FROM projects WHERE id = ?`;
+
+export const LOAD_PROJECT = `
+  SELECT json_object(
+    'project', ${PROJECT_JSON},
+    'grid', ${GRID_JSON},
+    'frames', ${framesAsJson(toJson('frames', ['index', ...FRAME_FIELDS]))},
+    'position', historyPosition
+  ) AS json
+  FROM projects JOIN grids ON grids.projectId = projects.id WHERE projects.id = ?`;
+
+// These two give a row for each entry or project, as together they could make a very long text.
+export const LOAD_HISTORY = `
+  SELECT json_object(
+    'seq', seq, 'kind', kind, 'before', json("before"), 'after', json("after")
+  ) AS json
+  FROM history WHERE projectId = ? ORDER BY seq`;
+
+export const READ_SNAPSHOTS = `
+  SELECT json_object(
+    'project', ${PROJECT_JSON},
+    'grid', ${GRID_JSON},
+    'excluded', ${framesAsJson('"index"', 'NOT included')},
+    'edited', ${framesAsJson('json_array("index", "left", top, "right", bottom)', 'edited')}
+  ) AS json
+  FROM projects JOIN grids ON grids.projectId = projects.id
+  WHERE projects.id = coalesce(?, projects.id) ORDER BY projects.rowid`;
+
+export const INSERT_PROJECTS = `
+  INSERT INTO projects (${columns(PROJECT_FIELDS)})
+  SELECT ${fromJson(PROJECT_FIELDS)} FROM json_each(?)`;
+
+export const PATCH_PROJECTS = `
+  UPDATE projects
+  SET ${each(CHANGING_FIELDS, (field) => `${field} = coalesce(value ->> '${field}', ${field})`)}
+  FROM json_each(?) WHERE projects.id = value ->> 'id'`;
+
+export const RECOUNT_FRAMES = `
+  UPDATE projects SET (frameCount, includedCount) = (
+    SELECT count(*), count(*) FILTER (WHERE included) FROM frames WHERE projectId = projects.id
+  ) WHERE id IN (SELECT value FROM json_each(?))`;
+
+export const DELETE_PROJECT = 'DELETE FROM projects WHERE id = ?';
+export const DELETE_ALL_PROJECTS = 'DELETE FROM projects';
+
+// "WHERE true" keeps SQLite from reading the upsert's ON as a join's.
+export const UPSERT_GRIDS = `
+  INSERT INTO grids (id, projectId, ${columns(GRID_FIELDS)})
+  SELECT gridId, projects.id, ${fromJson(GRID_FIELDS)}
+  FROM json_each(?) CROSS JOIN projects ON projects.id = value ->> 'projectId' WHERE true
+  ON CONFLICT (projectId) DO UPDATE SET ${overwrite(GRID_FIELDS)}`;
+
+/** A frame in the column order of UPSERT_FRAMES, which takes [[projectId, [row, …]], …]. */
+export const frameRow = (frame) => [
+  frame.index,
+  frame.left,
+  frame.top,
+  frame.right,
+  frame.bottom,
+  frame.included,
+  frame.edited,
+];
+
+export const UPSERT_FRAMES = `
+  WITH owners AS MATERIALIZED (
+    SELECT value ->> 0 AS owner, value -> 1 AS frameRows FROM json_each(?)
+  )
+  INSERT INTO frames (projectId, "index", ${columns(FRAME_FIELDS)})
+  SELECT owner, value ->> 0, ${each(FRAME_FIELDS, (_, place) => `value ->> ${place + 1}`)}
+  FROM owners, json_each(frameRows) WHERE true
+  ON CONFLICT (projectId, "index") DO UPDATE SET ${overwrite(FRAME_FIELDS)}`;
+
+export const DELETE_FRAMES_FROM = 'DELETE FROM frames WHERE projectId = ? AND "index" >= ?';
+
+export const UPSERT_HISTORY = `
+  INSERT INTO history (projectId, seq, kind, "before", "after")
+  SELECT ?, ${fromJson(['seq', 'kind'])}, value -> 'before', value -> 'after'
+  FROM json_each(?) WHERE true
+  ON CONFLICT (projectId, seq) DO UPDATE SET ${overwrite(['kind', 'before', 'after'])}`;
+
+export const DELETE_HISTORY_EXCEPT = `
+  DELETE FROM history WHERE projectId = ? AND seq NOT IN (SELECT value FROM json_each(?))`;
+
+export const CAP_HISTORY = `
+  DELETE FROM history WHERE id IN (
+    SELECT id FROM history WHERE projectId = ? ORDER BY seq DESC LIMIT -1 OFFSET ${MAX_HISTORY}
+  )`;
+
+export const SET_HISTORY_POSITION = 'UPDATE projects SET historyPosition = ? WHERE id = ?';
+
+export const LOAD_SETTINGS = 'SELECT json_group_object(name, json(json)) AS json FROM settings';
+
+export const UPSERT_SETTINGS = `
+  INSERT INTO settings (name, json) SELECT value ->> 0, value -> 1 FROM json_each(?) WHERE true
+  ON CONFLICT (name) DO UPDATE SET json = excluded.json`;

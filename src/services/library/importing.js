@@ -1,0 +1,72 @@
+import { DEFAULT_PLAYBACK } from '../../constants/choices.js';
+import { wholeSheetGrid } from '../../slicing/grid.js';
+import { createPacer, isCancellation } from '../../utils/pacer.js';
+import { nameFromFile } from '../../utils/projectName.js';
+import { coverName, wholeSheet } from './fileNames.js';
+import { relinkWaiting } from './relinking.js';
+
+// The progress bar's share for checking the file. Storing it and drawing its cover are the rest.
+const CHECKING_SHARE = 0.8;
+const SLICE_MS = 16;
+
+export function createImporting({ repository, files, picker, crypto, images, incoming, now }) {
+  function addProject(source, writeImage, pace = async () => {}) {
+    return images.change(async (store) => {
+      const createdAt = now();
+      const project = {
+        id: crypto.newId(),
+        name: nameFromFile(source.sourceName),
+        ...source,
+        thumbnailUri: coverName(source.sourceHash, wholeSheet(source)),
+        favorite: false,
+        createdAt,
+        updatedAt: createdAt,
+        gridId: crypto.newId(),
+        ...DEFAULT_PLAYBACK,
+      };
+      const grid = wholeSheetGrid({ width: source.sourceWidth, height: source.sourceHeight });
+
+      await pace();
+      await store.add(source.sourceUri, writeImage);
+      await store.addCovers([project]);
+      await pace();
+      await repository.addProjects([{ project, grid, excluded: [], edited: [] }]);
+      return project;
+    });
+  }
+
+  async function importSource({ source, animated }, writeImage, pace) {
+    const project = await addProject(source, writeImage, pace);
+    // The import stands even if restored projects that lack this image cannot be given it now.
+    await images.change((store) => relinkWaiting({ repository, store, source })).catch(() => {});
+    return { project, animated };
+  }
+
+  async function importPicked({ signal, onProgress = () => {} } = {}) {
+    const [picked] = await picker.pickImages({ multiple: false });
+    if (!picked) return null;
+    try {
+      onProgress(0);
+      const pace = createPacer(signal, SLICE_MS);
+      const described = await incoming.describePicked(picked, {
+        signal,
+        onProgress: (share) => onProgress(share * CHECKING_SHARE),
+      });
+      onProgress(CHECKING_SHARE);
+      const imported = await importSource(described, (name) => files.adopt(picked.uri, name), pace);
+      onProgress(1);
+      return imported;
+    } catch (error) {
+      if (isCancellation(error)) return null;
+      throw error;
+    } finally {
+      await files.discard(picked.uri);
+    }
+  }
+
+  async function importBytes(file) {
+    return importSource(await incoming.describe(file, {}), (name) => files.write(name, file.bytes));
+  }
+
+  return { importPicked, importBytes };
+}
