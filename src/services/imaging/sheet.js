@@ -1,0 +1,59 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { barePng, parsePng } from '../../png/index.js';
+import { Refusal } from '../../utils/Refusal.js';
+import { disposing } from './disposing.js';
+import { identify } from './identify.js';
+import { withoutExif } from './webp/container.js';
+
+/** Whether Skia and the system lay the file out alike. They differ on a WebP's orientation. */
+export const isDrawnAsIs = ({ type, webp }) =>
+  webp ? !webp.exif : ['jpg', 'gif', 'bmp'].includes(type);
+
+function withEncodedImage(bytes, work) {
+  // On a phone Skia takes the whole buffer behind a view.
+  const whole = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+  return disposing((own) => {
+    const image = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(whole))));
+    const result = image && work(image);
+    if (!result) throw new Error('Skia could not decode the image');
+    return result;
+  });
+}
+
+const sizeOf = (image) => ({ width: image.width(), height: image.height() });
+
+/** The size at which Skia would draw a file. It decodes no pixels. */
+export const drawnSize = (bytes) => withEncodedImage(bytes, sizeOf);
+
+function sheetOf(image) {
+  const layout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  return {
+    image,
+    ...sizeOf(image),
+    readPixels: (x, y, width, height) => image.readPixels(x, y, { width, height, ...layout }),
+    dispose: () => image.dispose(),
+  };
+}
+
+export function createSheetOpener({ files, manipulator }) {
+  /** A file that Skia draws lying exactly as the cropper cuts it. */
+  async function drawable(bytes, sourceUri) {
+    const header = identify(bytes);
+    if (header.type === 'png') return barePng(parsePng(bytes));
+    if (isDrawnAsIs(header)) return bytes;
+    if (header.webp?.lossless) return withoutExif(bytes, header.webp);
+
+    const source = manipulator.open(await files.uriOf(sourceUri));
+    return source.toPng().finally(source.close);
+  }
+
+  return async function openSheet(sourceUri) {
+    const bytes = await files.read(sourceUri);
+    try {
+      const encoded = await drawable(bytes, sourceUri);
+      return sheetOf(withEncodedImage(encoded, (image) => image.makeNonTextureImage()));
+    } catch (cause) {
+      throw new Refusal('imageUnreadable', {}, { cause });
+    }
+  };
+}
