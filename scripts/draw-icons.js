@@ -1,0 +1,59 @@
+// Draws every picture in assets/ from Kerf's mark: four tiles, with one lifted out.
+import { writeFileSync } from 'node:fs';
+import loadCanvasKit from 'canvaskit-wasm';
+
+const SIDE = 1024;
+const DARK = '#1B1B1F';
+const LIGHT = '#FAFAFB';
+const YELLOW = '#FFC233';
+
+// Lengths are in tiles, and positions are from the middle of the grid.
+const SLOT = 0.555;
+const LIFT = 0.2;
+const CORNER = 0.22;
+const TILES = [
+  { x: -SLOT, y: -SLOT, degrees: 0 },
+  { x: -SLOT, y: SLOT, degrees: 0 },
+  { x: SLOT, y: SLOT, degrees: 0 },
+  { x: SLOT + LIFT, y: -SLOT - LIFT, degrees: 10, lifted: true },
+];
+// The lifted tile pulls the eye up and to the right, so the whole mark leans the other way.
+const BALANCE = 0.08;
+
+// Android shows only a circle of an adaptive icon for certain, 66/108 of its side across.
+const ADAPTIVE_TILE = 176;
+const SPLASH_TILE = 400;
+
+const PICTURES = {
+  'icon.png': { tile: 272, ink: LIGHT, accent: YELLOW, ground: DARK },
+  'icon-adaptive.png': { tile: ADAPTIVE_TILE, ink: LIGHT, accent: YELLOW },
+  'icon-monochrome.png': { tile: ADAPTIVE_TILE, ink: LIGHT, accent: LIGHT },
+  'splash-light.png': { tile: SPLASH_TILE, ink: DARK, accent: YELLOW },
+  'splash-dark.png': { tile: SPLASH_TILE, ink: LIGHT, accent: YELLOW },
+};
+
+const kit = await loadCanvasKit();
+
+function drawMark({ tile, ink, accent, ground }) {
+  const surface = kit.MakeSurface(SIDE, SIDE);
+  const canvas = surface.getCanvas();
+  const paint = new kit.Paint();
+  paint.setAntiAlias(true);
+  canvas.clear(ground ? kit.parseColorString(ground) : kit.TRANSPARENT);
+  canvas.translate(SIDE / 2, SIDE / 2);
+  canvas.scale(tile, tile);
+  for (const { x, y, degrees, lifted } of TILES) {
+    canvas.save();
+    canvas.translate(x - BALANCE, y + BALANCE);
+    canvas.rotate(degrees, 0, 0);
+    paint.setColor(kit.parseColorString(lifted ? accent : ink));
+    canvas.drawRRect(kit.RRectXY(kit.XYWHRect(-0.5, -0.5, 1, 1), CORNER, CORNER), paint);
+    canvas.restore();
+  }
+  return surface.makeImageSnapshot().encodeToBytes();
+}
+
+for (const [name, picture] of Object.entries(PICTURES)) {
+  writeFileSync(new URL(`../assets/${name}`, import.meta.url), drawMark(picture));
+  console.log(`assets/${name}`);
+}
