@@ -1,5 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
-import { appRules, pureRules } from './scripts/lint/appRules.js';
+import { appPlugins, appRules, pureRules } from './scripts/lint/appRules.js';
 
 const APP_FILES = ['src/**/*.js', 'index.js', 'App.js', 'platform.js'];
 const NODE_GLOBALS = ['Buffer'];
@@ -31,6 +31,6 @@ export default [
   },
   { ignores: [...APP_FILES, 'dev/**'], languageOptions: declare(NODE_GLOBALS) },
   { files: ['test/**/*.js'], ignores: ['test/browser/**'], languageOptions: declare(JEST_GLOBALS) },
-  { files: APP_FILES, rules: appRules },
+  { files: APP_FILES, plugins: appPlugins, rules: appRules },
   { files: ['src/slicing/**/*.js', 'src/png/**/*.js'], rules: pureRules },
 ];

@@ -1,6 +1,7 @@
 import { builtinModules } from 'node:module';
 import { environmentQuestions, frameworkImports, layoutZones } from './layout.js';
 import { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATICS } from './phoneGaps.js';
+import { workletRule } from './workletRule.js';
 
 const message = 'This works in Node and Chromium, but not on a phone.';
 
@@ -27,8 +28,11 @@ const otherEncodings = {
   message: "A phone's TextDecoder knows only UTF-8.",
 };
 
+export const appPlugins = { kerf: { rules: { worklets: workletRule } } };
+
 export const appRules = {
   'import/no-restricted-paths': ['error', { zones: layoutZones }],
+  'kerf/worklets': 'error',
   'no-restricted-globals': ['error', { globals: bannedGlobals, checkGlobalObject: true }],
   'no-restricted-imports': ['error', { patterns: [nodeImports] }],
   'no-restricted-properties': ['error', ...bannedProperties],
