@@ -1,4 +1,5 @@
 import packageInfo from './package.json' with { type: 'json' };
+import { PALETTES } from './src/constants/look.js';
 
 const { version } = packageInfo;
 // The stores want a whole number that grows with each upload: 1.2.3 becomes 10203.
@@ -45,7 +46,7 @@ export default {
     adaptiveIcon: {
       foregroundImage: './assets/icon-adaptive.png',
       monochromeImage: './assets/icon-monochrome.png',
-      backgroundColor: '#1B1B1F',
+      backgroundColor: PALETTES.dark.card,
     },
   },
   plugins: [
@@ -56,8 +57,8 @@ export default {
       {
         image: './assets/splash-light.png',
         imageWidth: 128,
-        backgroundColor: '#FFFFFF',
-        dark: { image: './assets/splash-dark.png', backgroundColor: '#0C0C0E' },
+        backgroundColor: PALETTES.light.page,
+        dark: { image: './assets/splash-dark.png', backgroundColor: PALETTES.dark.page },
       },
     ],
     './plugins/withOfflineRelease.js',

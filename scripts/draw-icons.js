@@ -1,11 +1,11 @@
 // Draws every picture in assets/ from Kerf's mark: four tiles, with one lifted out.
 import { writeFileSync } from 'node:fs';
 import loadCanvasKit from 'canvaskit-wasm';
+import { PALETTES } from '../src/constants/look.js';
+
+const { light, dark } = PALETTES;
 
 const SIDE = 1024;
-const DARK = '#1B1B1F';
-const LIGHT = '#FAFAFB';
-const YELLOW = '#FFC233';
 
 // Lengths are in tiles, and positions are from the middle of the grid.
 const SLOT = 0.555;
@@ -25,11 +25,11 @@ const ADAPTIVE_TILE = 176;
 const SPLASH_TILE = 400;
 
 const PICTURES = {
-  'icon.png': { tile: 272, ink: LIGHT, accent: YELLOW, ground: DARK },
-  'icon-adaptive.png': { tile: ADAPTIVE_TILE, ink: LIGHT, accent: YELLOW },
-  'icon-monochrome.png': { tile: ADAPTIVE_TILE, ink: LIGHT, accent: LIGHT },
-  'splash-light.png': { tile: SPLASH_TILE, ink: DARK, accent: YELLOW },
-  'splash-dark.png': { tile: SPLASH_TILE, ink: LIGHT, accent: YELLOW },
+  'icon.png': { tile: 272, ink: dark.ink, accent: dark.highlight, ground: dark.card },
+  'icon-adaptive.png': { tile: ADAPTIVE_TILE, ink: dark.ink, accent: dark.highlight },
+  'icon-monochrome.png': { tile: ADAPTIVE_TILE, ink: dark.ink, accent: dark.ink },
+  'splash-light.png': { tile: SPLASH_TILE, ink: light.ink, accent: light.highlight },
+  'splash-dark.png': { tile: SPLASH_TILE, ink: dark.ink, accent: dark.highlight },
 };
 
 const kit = await loadCanvasKit();

@@ -5,7 +5,7 @@ import configPlugins from 'expo/config-plugins.js';
 import { androidBackupProblems, iosProblems, permissionProblems } from './nativeProblems.js';
 import { ROOT, runCheck, runExpo } from './runCheck.js';
 
-const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'plugins'];
+const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'plugins', 'src/constants'];
 const RELEASE_SOURCE_SETS = ['src/release', 'src/main'];
 
 const read = (...parts) => readFileSync(path.join(...parts), 'utf8');
