@@ -36,6 +36,8 @@ const entryOf = (directory, handle) => ({
 
 const directoryOf = (directory) => ({
   name: directory.name,
+  // A write here is mostly waiting for the browser's process.
+  writesAtOnce: 32,
   list: async () => (await childrenOf(directory)).map((handle) => entryOf(directory, handle)),
   createDirectory: async (name) =>
     directoryOf(await directory.getDirectoryHandle(name, { create: true })),

@@ -6,7 +6,7 @@ export const DESCRIPTOR_VERSION = 1;
 const FALLBACK_STEM = 'frame';
 
 /** The files that an export writes. With no usable stem, they take the project's name. */
-export function planExport(project, frames, typedStem) {
+export function planExport(project, frames, typedStem = '') {
   const stem = cleanStem(typedStem) || cleanStem(project.name) || FALLBACK_STEM;
   const included = frames.filter((frame) => frame.included);
   const files = included.map(({ left, top, right, bottom }, number) => ({

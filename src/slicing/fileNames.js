@@ -5,7 +5,9 @@ const MAX_NAME_BYTES = 255;
 const MIN_DIGITS = 3;
 
 // Legal on a disk, but a URI parser rejects them or Android's storage renames them.
-const UNSAFE_ON_DEVICE = /[%#^`\x7f\ud800-\udfff\ufffe\uffff]/gu;
+const UNSAFE_ON_DEVICE = /[%#^`\x7f\ufffe\uffff]/g;
+// A whole emoji, or half of one. Babel's rewrite of the `u` flag gets lone halves wrong.
+const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 /** Names with the same key are one file on a phone's shared storage. */
 export const nameKey = (name) => name.normalize('NFC').toLowerCase();
@@ -24,6 +26,14 @@ function leaveRoom(text, ending) {
 }
 
 export const withEnding = (stem, ending) => leaveRoom(stem, ending) + ending;
+
+/** The local time as part of a name: 2027-01-08-090503. */
+export function nameStamp(time) {
+  const date = new Date(time);
+  const pad = (part) => String(part).padStart(2, '0');
+  const day = [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(pad).join('-');
+  return `${day}-${[date.getHours(), date.getMinutes(), date.getSeconds()].map(pad).join('')}`;
+}
 
 /** One width serves all `count` frames, so that their names sort. */
 export function frameName(stem, number, count) {
@@ -44,6 +54,7 @@ export function cleanStem(typed) {
     .replace(/^[ ./\\]+/, '')
     .replace(/[[{]/g, '(')
     .replace(/[\]}]/g, ')')
+    .replace(SURROGATES, (_, whole) => whole ?? '_')
     .replace(UNSAFE_ON_DEVICE, '_');
   // Cut for the longest number, so that a stem stays the same when the frame count changes.
   const short = leaveRoom(plain, frameName('', 0, MAX_FRAMES)).replace(/[ .]+$/, '');

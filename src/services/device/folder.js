@@ -4,6 +4,7 @@ import { nameKey } from '../../slicing/fileNames.js';
  * A folder that the user picked. A name is null where the provider hides it.
  *
  *   name
+ *   writesAtOnce                  how many writes are worth overlapping: 1 where they block
  *   list()                        -> [{ name, isFolder, size(), read(), remove() }]
  *   write(name, mimeType, bytes)  -> the new entry. Never overwrites, nor leaves a partial file.
  *   createFolder(name)            -> a new, empty folder
@@ -14,6 +15,7 @@ import { nameKey } from '../../slicing/fileNames.js';
 export function openFolder(directory) {
   return {
     name: directory.name,
+    writesAtOnce: directory.writesAtOnce ?? 1,
 
     async list() {
       const entries = await directory.list();
