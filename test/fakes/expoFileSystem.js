@@ -1,0 +1,158 @@
+// A double of expo-file-system's File and Directory, with the traps that its Kotlin and Swift set.
+// Use: jest.mock('expo-file-system', () => jest.requireActual('../fakes/expoFileSystem.js')).
+import { createPhone } from './expoFileSystemPhone.js';
+
+const actual = jest.requireActual('expo-file-system');
+
+const EXTENSIONS = { 'image/png': '.png', 'application/json': '.json', 'text/plain': '.txt' };
+// Far below a real heap, so that a test need not build a file of hundreds of megabytes.
+export const JAVA_HEAP_BYTES = 40 * 1024 * 1024;
+
+let phone;
+
+/** Puts a fresh phone behind the double. */
+export const startPhone = (profileName) => (phone = createPhone(profileName));
+
+export const { FileMode } = actual;
+
+export const Paths = {
+  get document() {
+    return new Directory(phone.uriOf(phone.documentFolder));
+  },
+};
+
+const isSaf = (item) => item.uri.startsWith('content:');
+
+function reach(item) {
+  const node = phone.nodeAt(item.uri);
+  if (!node) throw new Error(`Cannot reach ${item.uri}`);
+  return node;
+}
+
+function createChild(directory, asked, bytes) {
+  phone.beginChange();
+  const parent = reach(directory);
+  if (phone.fault === 'full') throw new Error('No space left on device');
+
+  let name = phone.isIos ? asked.normalize('NFD') : asked.replace(/["*:<>?|\x7f]/g, '_');
+  if (/[/\\]/.test(name) || new TextEncoder().encode(name).length > 255) {
+    throw new Error('Invalid name');
+  }
+  if (phone.isIos) {
+    // A folder does not count as an existing file, and the new file takes its place.
+    const there = phone.childOf(parent, name);
+    if (there && !(bytes && there.children)) throw new Error('File already exists');
+  } else {
+    const first = name;
+    for (let copy = 1; phone.childOf(parent, name); copy += 1) {
+      name = first.replace(bytes ? /(\.\w+)?$/ : /()$/, ` (${copy})$1`);
+    }
+  }
+  return phone.uriOf(phone.put(parent, name, bytes));
+}
+
+class Item {
+  constructor(...parts) {
+    this.uri = actual.Paths.join(...parts);
+  }
+
+  get name() {
+    return actual.Paths.basename(this.uri);
+  }
+
+  /** Takes a folder with all that it holds, even when called on a File. */
+  delete() {
+    phone.beginChange();
+    phone.remove(reach(this));
+  }
+}
+
+export class File extends Item {
+  get exists() {
+    return Boolean(phone.nodeAt(this.uri)?.bytes);
+  }
+
+  get size() {
+    return phone.nodeAt(this.uri)?.bytes?.length ?? null;
+  }
+
+  async bytes() {
+    const { bytes } = reach(this);
+    if (!phone.isIos && bytes.length * 2 > JAVA_HEAP_BYTES) throw new Error('OutOfMemoryError');
+    return bytes.slice();
+  }
+
+  open() {
+    const { bytes } = reach(this);
+    const leaks = isSaf(this);
+    let offset = 0;
+    phone.openHandles += 1;
+    return {
+      readBytes: (length) => bytes.slice(offset, (offset += length)),
+      close() {
+        if (!leaks) phone.openHandles -= 1;
+      },
+    };
+  }
+
+  write(bytes) {
+    phone.beginChange();
+    if (!isSaf(this) && !this.exists && phone.fault !== 'revoked') {
+      const { parent, name } = phone.placeOf(this.uri);
+      phone.put(parent, name, new Uint8Array());
+    }
+    const node = reach(this);
+    const full = phone.fault === 'full';
+    const fitting = full ? bytes.subarray(0, bytes.length >> 1) : bytes;
+    const oldTail = isSaf(this) ? node.bytes.subarray(fitting.length) : [];
+    node.bytes = Uint8Array.from([...fitting, ...oldTail]);
+    // Android writes a private file with one channel call, and ignores a short count.
+    if (full && (phone.isIos || isSaf(this))) throw new Error('No space left on device');
+  }
+
+  async move(target, { overwrite = false } = {}) {
+    phone.beginChange();
+    const node = reach(this);
+    if (target.exists && !overwrite) throw new Error('Destination already exists');
+    const { parent, name } = phone.placeOf(target.uri);
+    phone.put(parent, name, node.bytes);
+    phone.remove(node);
+    this.uri = target.uri;
+  }
+}
+
+export class Directory extends Item {
+  static async pickDirectoryAsync() {
+    if (phone.pickerAnswer === 'pick') return new Directory(phone.uriOf(phone.folder));
+    const cancelCode = phone.isIos ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    const code = phone.pickerAnswer === 'cancel' ? cancelCode : 'ERR_UNEXPECTED';
+    throw Object.assign(new Error(code), { code });
+  }
+
+  get exists() {
+    return Boolean(phone.nodeAt(this.uri)?.children);
+  }
+
+  create({ idempotent = false } = {}) {
+    if (isSaf(this) || (this.exists && !idempotent)) throw new Error('Unable to create');
+    phone.makePathTo(this.uri);
+  }
+
+  list() {
+    // Android swallows a failed query.
+    if (isSaf(this) && !this.exists) return [];
+    return [...reach(this).children.values()].map(
+      (node) => new (node.children ? Directory : File)(phone.uriOf(node)),
+    );
+  }
+
+  createFile(name, mimeType) {
+    const extension = phone.isIos ? '' : EXTENSIONS[mimeType ?? 'text/plain'];
+    const fullName = name.toLowerCase().endsWith(extension) ? name : name + extension;
+    return new File(createChild(this, fullName, new Uint8Array()));
+  }
+
+  createDirectory(name) {
+    return new Directory(createChild(this, name));
+  }
+}
