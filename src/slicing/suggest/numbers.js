@@ -1,0 +1,35 @@
+export const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+/** A quotient that is 0 where there is nothing to divide by. */
+export const share = (part, whole) => (whole > 0 ? part / whole : 0);
+
+/** From -1, where `b` dwarfs `a`, to 1. `floor` damps the verdict when both are small. */
+export const contrast = (a, b, floor) => (a - b) / (a + b + floor);
+
+/** The whole numbers from `first` to `last`. */
+export const range = (first, last) =>
+  Array.from({ length: Math.max(0, last - first + 1) }, (_, index) => first + index);
+
+/** The `count` items that measure highest, best first. */
+export const best = (items, count, measure) =>
+  items
+    .map((item) => ({ item, value: measure(item) }))
+    .sort((a, b) => b.value - a.value)
+    .slice(0, count)
+    .map(({ item }) => item);
+
+/** `totals[n]` is the sum of the first n values. */
+export function runningTotals(values) {
+  const totals = new Float64Array(values.length + 1);
+  for (let at = 0; at < values.length; at++) totals[at + 1] = totals[at] + values[at];
+  return totals;
+}
+
+/** Remembers the results of a function of one number. */
+export function remembered(compute) {
+  const known = new Map();
+  return (key) => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key);
+  };
+}
