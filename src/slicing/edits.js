@@ -26,13 +26,20 @@ const boundsEdit = (layout, index, bounds) => ({
   after: { index, bounds },
 });
 
-/** Moves the given edges. Each stops at the sheet's border and one pixel from its opposite. */
+/** An edge stops at the sheet's border, and one pixel from its opposite. */
+export function edgeLimits(sheet, bounds, edge) {
+  const { start, end, extent } = AXES.find((axis) => edge === axis.start || edge === axis.end);
+  return edge === start
+    ? { min: 0, max: bounds[end] - 1 }
+    : { min: bounds[start] + 1, max: sheet[extent] };
+}
+
 export function edgesEdit(layout, sheet, index, edges) {
   const current = boundsAt(layout, index);
   const bounds = { ...current };
-  for (const { start, end, extent } of AXES) {
-    if (start in edges) bounds[start] = clamp(edges[start], 0, bounds[end] - 1);
-    if (end in edges) bounds[end] = clamp(edges[end], bounds[start] + 1, sheet[extent]);
+  for (const [edge, value] of Object.entries(edges)) {
+    const { min, max } = edgeLimits(sheet, bounds, edge);
+    bounds[edge] = clamp(value, min, max);
   }
   const kept = layout.edited[index] ?? null;
   return boundsEdit(layout, index, sameBounds(bounds, current) ? kept : bounds);

@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+
+/** The jobs and stores that `startKerf` builds. */
+export const KerfContext = createContext(null);
+
+/** The open project: { project, editor, sheet, survey }. */
+export const WorkbenchContext = createContext(null);
+
+export const TranslatorContext = createContext(null);

@@ -1,0 +1,79 @@
+import { createStore } from 'zustand';
+import { MAX_FPS, MIN_FPS } from '../constants/limits.js';
+import {
+  batchEdit,
+  cellCount,
+  edgesEdit,
+  gridEdit,
+  includeEdit,
+  recordEdit,
+  redoEdit,
+  resetEdit,
+  sheetSize,
+  undoEdit,
+} from '../slicing/index.js';
+import { clamp } from '../utils/clamp.js';
+
+/** The state of one open project. Every change to it is handed to the save queue. */
+export function createEditorStore({ snapshot, autosave, now = Date.now }) {
+  // While a gesture lasts, each update replaces the last, so it ends as one history entry.
+  let gesture = null;
+
+  return createStore((set, get) => {
+    function commit(changes, projectPatch) {
+      const { project, layout, history, selected } = get();
+      const previous = { project, layout, history };
+      const next = {
+        ...previous,
+        ...changes,
+        project: { ...project, ...projectPatch, updatedAt: now() },
+      };
+      const lastIndex = cellCount(next.layout.grid) - 1;
+      set({ ...next, selected: selected === null ? null : Math.min(selected, lastIndex) });
+      autosave.schedule(previous, next);
+    }
+
+    function moveTo(state) {
+      if (state.history !== get().history) commit(state);
+    }
+
+    function edit(makeEdit, gestureKey) {
+      const start = gestureKey && gesture?.key === gestureKey ? gesture.start : get();
+      gesture = gestureKey ? { key: gestureKey, start } : null;
+      moveTo(recordEdit(start, makeEdit(start.layout)));
+    }
+
+    function travel(step) {
+      gesture = null;
+      moveTo(step(get()));
+    }
+
+    const actions = {
+      select: (selected) => set({ selected }),
+      applyGrid(grid) {
+        edit((layout) => gridEdit(layout, grid));
+        set({ selected: null });
+      },
+      moveEdges: (index, edges) =>
+        edit(
+          (layout) => edgesEdit(layout, sheetSize(get().project), index, edges),
+          [index, ...Object.keys(edges)].join(),
+        ),
+      endGesture() {
+        gesture = null;
+      },
+      resetFrame: (index) => edit((layout) => resetEdit(layout, index)),
+      setIncluded: (index, include) => edit((layout) => includeEdit(layout, index, include)),
+      includeByRule: (rule) => edit((layout) => batchEdit(layout, rule)),
+      undo: () => travel(undoEdit),
+      redo: () => travel(redoEdit),
+      setFps(wanted) {
+        const fps = clamp(Math.round(wanted), MIN_FPS, MAX_FPS);
+        if (fps !== get().project.fps) commit({}, { fps });
+      },
+      setBackground: (previewBg) => commit({}, { previewBg }),
+    };
+
+    return { ...snapshot, selected: null, actions };
+  });
+}

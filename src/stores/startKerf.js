@@ -1,0 +1,37 @@
+import { createStore } from 'zustand';
+import { createAutosave } from '../services/autosave.js';
+import { createExporter } from '../services/export/index.js';
+import { createLibrary } from '../services/library/index.js';
+import { createProjectListStore } from './projectListStore.js';
+import { createQuestionStore } from './questionStore.js';
+import { createWorkbenchStore } from './workbenchStore.js';
+
+/** Opens the database, and builds the jobs and stores on what the platform hands in. */
+export async function startKerf(platform, preferenceStore) {
+  const { openRepository, files, picker, crypto, imaging } = platform;
+  const repository = await openRepository();
+  await preferenceStore.getState().connect(repository);
+
+  const saveStore = createStore(() => ({ status: 'saved' }));
+  const autosave = createAutosave({
+    repository,
+    onStatus: (status) => saveStore.setState({ status }),
+  });
+  const library = createLibrary({ repository, files, picker, crypto, imaging, autosave });
+  const projectListStore = createProjectListStore({ library });
+  await projectListStore.getState().refresh();
+  // Files that an interrupted job left behind only take up space, so the next start may try again.
+  library.sweep().catch(() => {});
+
+  return {
+    files,
+    library,
+    autosave,
+    exporter: createExporter({ files, cropper: imaging.cropper }),
+    saveStore,
+    preferenceStore,
+    projectListStore,
+    questionStore: createQuestionStore(),
+    workbenchStore: createWorkbenchStore({ library, imaging, autosave }),
+  };
+}
