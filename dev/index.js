@@ -1,0 +1,8 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
+
+// Skia reads CanvasKit when it is first imported, so the app loads only afterwards.
+LoadSkiaWeb({ locateFile: () => canvasKitUrl })
+  .then(() => import('./BrowserApp.js'))
+  .then(({ default: BrowserApp }) => registerRootComponent(BrowserApp));

@@ -1,0 +1,9 @@
+import { Text } from 'react-native-paper';
+import { TYPE_SCALE } from '../constants/look.js';
+import { usePalette } from '../hooks/useLook.js';
+
+/** `kind` is a step of the type scale, and `tone` a colour of the palette. */
+export default function AppText({ kind = 'body', tone = 'ink', style, ...props }) {
+  const palette = usePalette();
+  return <Text {...props} style={[TYPE_SCALE[kind], { color: palette[tone] }, style]} />;
+}

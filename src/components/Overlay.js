@@ -1,0 +1,18 @@
+import { Modal, Portal } from 'react-native-paper';
+import { useTranslator } from '../hooks/useKerf.js';
+
+/** Lies over the app on a veil. It is no native modal, which could leave an iOS picker stuck. */
+export default function Overlay({ onDismiss, ...props }) {
+  const t = useTranslator();
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={Boolean(onDismiss)}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        onDismiss={onDismiss}
+        {...props}
+      />
+    </Portal>
+  );
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../constants/look.js';
+import { useLook } from '../hooks/useLook.js';
+import AppText from './AppText.js';
+import Tappable from './Tappable.js';
+
+export default function PillToggle({ label, options, labelOf, value, onChange }) {
+  const styles = useLook(stylesFor);
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option === value;
+        return (
+          <Tappable
+            key={option}
+            role="radio"
+            aria-checked={chosen}
+            style={styles.option}
+            onPress={() => chosen || onChange(option)}
+          >
+            {chosen && <View style={styles.thumb} />}
+            <AppText
+              kind="control"
+              tone={chosen ? 'onHighlight' : 'secondInk'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {labelOf(option)}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const stylesFor = (palette) =>
+  StyleSheet.create({
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: 22,
+      backgroundColor: palette.well,
+    },
+    option: { flexGrow: 1, paddingHorizontal: 14, borderRadius: RADIUS.pill },
+    thumb: {
+      position: 'absolute',
+      inset: 4,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.highlight,
+    },
+  });

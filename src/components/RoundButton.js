@@ -1,0 +1,20 @@
+import { RADIUS } from '../constants/look.js';
+import { usePalette } from '../hooks/useLook.js';
+import Glyph from './Glyph.js';
+import Tappable from './Tappable.js';
+
+/** An icon button. With `fill` it is a disc of that palette colour. */
+export default function RoundButton({ icon, label, fill, tone, size, iconSize, ...props }) {
+  const palette = usePalette();
+  const disc = {
+    width: size,
+    height: size,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette[fill],
+  };
+  return (
+    <Tappable {...props} aria-label={label} style={disc}>
+      <Glyph name={icon} size={iconSize} tone={tone} />
+    </Tappable>
+  );
+}

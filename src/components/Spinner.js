@@ -1,0 +1,9 @@
+import { ActivityIndicator } from 'react-native';
+import { useTranslator } from '../hooks/useKerf.js';
+import { usePalette } from '../hooks/useLook.js';
+
+export default function Spinner(props) {
+  const t = useTranslator();
+  const palette = usePalette();
+  return <ActivityIndicator aria-label={t('common.working')} color={palette.star} {...props} />;
+}

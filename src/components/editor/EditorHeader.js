@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { useEditor, useSaveStatus, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { cellCount, includedCount } from '../../slicing/index.js';
+import AppText from '../AppText.js';
+import Glyph from '../Glyph.js';
+import TopBar from '../TopBar.js';
+
+const SAVE_ICONS = {
+  saved: { name: 'checkmark-circle', tone: 'good' },
+  saving: { name: 'ellipsis-horizontal-circle', tone: 'muted' },
+  failed: { name: 'alert-circle', tone: 'bad' },
+};
+
+export default function EditorHeader() {
+  const t = useTranslator();
+  const { project } = useWorkbench();
+  const included = useEditor((state) => includedCount(state.layout));
+  const count = useEditor((state) => cellCount(state.layout.grid));
+  const status = useSaveStatus();
+
+  return (
+    <TopBar title={project.name} subtitle={t('projects.facts', { ...project, included, count })}>
+      <View style={styles.status}>
+        <Glyph {...SAVE_ICONS[status]} size={16} />
+        <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.3}>
+          {t(`save.${status}`)}
+        </AppText>
+      </View>
+    </TopBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,0 +1,109 @@
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton.js';
+import { useGridFlow } from '../../hooks/useGridFlow.js';
+import { useGridReview } from '../../hooks/useGridReview.js';
+import { useEditorActions, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { useViewport } from '../../hooks/useViewport.js';
+import { boundsAt, dragFirstCell, firstCell, pickFrame } from '../../slicing/index.js';
+import CornerHandles from '../canvas/CornerHandles.js';
+import TouchArea from '../canvas/TouchArea.js';
+import FramePanel from '../frame/FramePanel.js';
+import FrameTools from '../frame/FrameTools.js';
+import GridPanel from '../grid/GridPanel.js';
+import EditorCanvas from './EditorCanvas.js';
+import EmptiesOffer from './EmptiesOffer.js';
+import GridOffer from './GridOffer.js';
+import StageLayout from './StageLayout.js';
+import ToolPill from './ToolPill.js';
+
+/** The Editor under its header. The Grid panel is open for as long as there is a draft. */
+export default function Workspace() {
+  const t = useTranslator();
+  const { editor, sheet } = useWorkbench();
+  const { select, endGesture } = useEditorActions();
+  const [draft, setDraft] = useState(null);
+  const [framePanelOpen, setFramePanelOpen] = useState(false);
+
+  const closePanel = useCallback(() => {
+    Keyboard.dismiss();
+    endGesture();
+    setDraft(null);
+    setFramePanelOpen(false);
+  }, [endGesture]);
+  useBackButton(draft || framePanelOpen ? closePanel : null);
+
+  const flow = useGridFlow({ onApplied: closePanel });
+  const review = useGridReview(framePanelOpen ? null : (draft ?? flow.proposal), flow.suggestions);
+
+  const viewport = useViewport({
+    width: sheet.width,
+    height: sheet.height,
+    onTap(point) {
+      const { layout, selected } = editor.getState();
+      const picked = pickFrame(layout, point, selected);
+      Keyboard.dismiss();
+      if (!review && (picked !== null || !framePanelOpen)) select(picked);
+    },
+    keptBounds() {
+      const { layout, selected } = editor.getState();
+      return framePanelOpen && boundsAt(layout, selected);
+    },
+  });
+
+  function openFramePanel() {
+    select(editor.getState().selected ?? 0);
+    setFramePanelOpen(true);
+  }
+
+  const gridPanel = (placement) => (
+    <GridPanel
+      {...placement}
+      spec={draft}
+      review={review}
+      suggestions={flow.suggestions}
+      onChange={setDraft}
+      onApply={flow.apply}
+      onClose={closePanel}
+    />
+  );
+  const framePanel = (placement) => (
+    <FramePanel {...placement} onReveal={viewport.reveal} onClose={closePanel} />
+  );
+
+  const offer = flow.proposal ? (
+    <GridOffer
+      grid={flow.proposal}
+      onApply={flow.apply}
+      onAdjust={setDraft}
+      onDismiss={flow.declineProposal}
+    />
+  ) : (
+    flow.empties && <EmptiesOffer empties={flow.empties} onDismiss={flow.declineEmpties} />
+  );
+
+  return (
+    <StageLayout
+      canvas={<EditorCanvas viewport={viewport} review={review} />}
+      area={
+        <TouchArea viewport={viewport} label={t('editor.canvas')}>
+          {framePanelOpen && <FrameTools view={viewport.view} />}
+          <CornerHandles
+            view={viewport.view}
+            bounds={draft && firstCell(sheet, draft)}
+            onDrag={(edges) => setDraft(dragFirstCell(sheet, draft, edges))}
+          />
+        </TouchArea>
+      }
+      panel={draft ? gridPanel : framePanelOpen && framePanel}
+      offer={offer}
+      toolbar={
+        <ToolPill
+          calm={Boolean(offer)}
+          onGrid={() => setDraft(editor.getState().layout.grid)}
+          onFrame={openFramePanel}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { GRID_MODES } from '../../constants/choices.js';
+import { useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { switchMode } from '../../slicing/index.js';
+import PillToggle from '../PillToggle.js';
+import SheetPanel from '../SheetPanel.js';
+import GridChips from './GridChips.js';
+import GridFields from './GridFields.js';
+import GridFooter from './GridFooter.js';
+
+export default function GridPanel({ spec, review, suggestions, onChange, onApply, ...sheetProps }) {
+  const t = useTranslator();
+  const { sheet } = useWorkbench();
+  return (
+    <SheetPanel
+      {...sheetProps}
+      title={t('tools.grid')}
+      accessory={
+        <PillToggle
+          label={t('grid.mode')}
+          options={GRID_MODES}
+          labelOf={(mode) => t(`grid.modes.${mode}`)}
+          value={spec.mode}
+          onChange={(mode) => onChange(switchMode(sheet, spec, mode))}
+        />
+      }
+      footer={<GridFooter mode={spec.mode} review={review} onRepair={onChange} onApply={onApply} />}
+    >
+      <GridChips suggestions={suggestions} current={review.grid} onPick={onChange} />
+      <GridFields spec={spec} faulty={review.problem?.field} onChange={onChange} />
+    </SheetPanel>
+  );
+}

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { RADIUS } from '../../constants/look.js';
+import { useTranslator } from '../../hooks/useKerf.js';
+import { useLook } from '../../hooks/useLook.js';
+import { useTileRow } from '../../hooks/useTileRow.js';
+import FrameTiles from '../canvas/FrameTiles.js';
+import Tappable from '../Tappable.js';
+
+function Marker({ playhead, slots, size, gap }) {
+  const styles = useLook(stylesFor);
+  const left = (useStore(playhead) % slots) * (size + gap);
+  return <View style={[styles.marker, { left, width: size, height: size }]} />;
+}
+
+/** The frames around the playhead, a row at a time. */
+export default function FrameStrip({ frames, box, playhead, onPick }) {
+  const t = useTranslator();
+  const styles = useLook(stylesFor);
+  const { onLayout, ...row } = useTileRow();
+  const { slots, size, gap } = row;
+  const first = useStore(playhead, (position) => position - (position % slots));
+  const shown = useMemo(() => frames.slice(first, first + slots), [frames, first, slots]);
+
+  return (
+    <View style={[styles.strip, { height: size, gap }]} onLayout={onLayout}>
+      <FrameTiles frames={shown} box={box} size={size} gap={gap} />
+      {shown.map((_frame, slot) => (
+        <Tappable
+          key={slot}
+          aria-label={t('preview.show', { number: first + slot + 1, total: frames.length })}
+          style={[styles.tile, { width: size }]}
+          onPress={() => onPick(first + slot)}
+        />
+      ))}
+      <Marker playhead={playhead} {...row} />
+    </View>
+  );
+}
+
+const stylesFor = (palette) =>
+  StyleSheet.create({
+    strip: { flexDirection: 'row' },
+    tile: { borderRadius: RADIUS.field },
+    marker: {
+      position: 'absolute',
+      borderRadius: RADIUS.field,
+      borderWidth: 2.5,
+      borderColor: palette.star,
+      pointerEvents: 'none',
+    },
+  });

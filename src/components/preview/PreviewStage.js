@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { RADIUS } from '../../constants/look.js';
+import { useEditor, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { useLook, usePalette } from '../../hooks/useLook.js';
+import { useViewport } from '../../hooks/useViewport.js';
+import { placeInBox } from '../../slicing/index.js';
+import { toScreen } from '../../utils/viewport.js';
+import { drawChecker, drawPixels, recordPicture } from '../canvas/drawing.js';
+import PictureCanvas from '../canvas/PictureCanvas.js';
+import TouchArea from '../canvas/TouchArea.js';
+import FrameCounter from './FrameCounter.js';
+
+const PLAIN_GROUNDS = { black: ['#000000', '#000000'], white: ['#FFFFFF', '#FFFFFF'] };
+
+export default function PreviewStage({ frames, box, playhead }) {
+  const t = useTranslator();
+  const styles = useLook(stylesFor);
+  const { checker } = usePalette();
+  const { image } = useWorkbench().sheet;
+  const ground = PLAIN_GROUNDS[useEditor((state) => state.project.previewBg)] ?? checker;
+  const viewport = useViewport(box);
+  const { view, area } = viewport;
+
+  const shown = useSharedValue(frames[0]);
+  useEffect(
+    () => playhead.subscribe((position) => shown.set(frames[position])),
+    [playhead, shown, frames],
+  );
+
+  const picture = useDerivedValue(() =>
+    recordPicture((canvas) => {
+      drawChecker(canvas, { x: 0, y: 0, ...area.get() }, ground);
+      drawPixels(canvas, image, shown.get(), toScreen(view.get(), placeInBox(shown.get(), box)));
+    }),
+  );
+
+  return (
+    <View style={styles.stage}>
+      <PictureCanvas picture={picture} />
+      <TouchArea viewport={viewport} label={t('preview.canvas')}>
+        <FrameCounter playhead={playhead} count={frames.length} />
+      </TouchArea>
+    </View>
+  );
+}
+
+const stylesFor = (palette) =>
+  StyleSheet.create({
+    stage: {
+      flex: 1,
+      minHeight: 160,
+      overflow: 'hidden',
+      borderRadius: RADIUS.sheet,
+      borderWidth: 1,
+      borderColor: palette.line,
+    },
+  });

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { EDGE, RADIUS } from '../../constants/look.js';
+import { useTranslator } from '../../hooks/useKerf.js';
+import { useLook } from '../../hooks/useLook.js';
+import RoundButton from '../RoundButton.js';
+
+export default function AddButton({ onPress }) {
+  const t = useTranslator();
+  const styles = useLook(stylesFor);
+  return (
+    <View style={styles.corner}>
+      <RoundButton
+        icon="add"
+        label={t('projects.new')}
+        fill="highlight"
+        tone="onHighlight"
+        size={58}
+        iconSize={28}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const stylesFor = (palette) =>
+  StyleSheet.create({
+    corner: {
+      position: 'absolute',
+      right: EDGE,
+      bottom: EDGE,
+      borderRadius: RADIUS.pill,
+      boxShadow: palette.glowShadow,
+    },
+  });

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { DEFAULT_SETTINGS, SORT_ORDERS } from '../../constants/choices.js';
+import { EDGE } from '../../constants/look.js';
+import { useTranslator } from '../../hooks/useKerf.js';
+import { usePreferences } from '../../hooks/usePreferences.js';
+import ChipRail from '../ChipRail.js';
+import MenuSheet from '../MenuSheet.js';
+import PillChip from '../PillChip.js';
+import RoundButton from '../RoundButton.js';
+import TextWell from '../TextWell.js';
+
+const FILTER_ICONS = { favorites: 'star', exclusions: 'eye-off' };
+const SORT_ICONS = {
+  updatedAt: 'time-outline',
+  name: 'text-outline',
+  createdAt: 'calendar-outline',
+};
+
+export default function ListControls({ search, onSearch }) {
+  const t = useTranslator();
+  const [{ lastSort, lastFilter }, update] = usePreferences();
+  const [sorting, setSorting] = useState(false);
+
+  const sortItems = SORT_ORDERS.map((order) => {
+    const [field, direction] = order.split(':');
+    return {
+      label: t(`sort.${field}.${direction}`),
+      icon: SORT_ICONS[field],
+      checked: order === lastSort,
+      onPress: () => update({ lastSort: order }),
+    };
+  });
+
+  const clearSearch = search !== '' && (
+    <RoundButton
+      icon="close-circle"
+      tone="muted"
+      label={t('projects.clearSearch')}
+      onPress={() => onSearch('')}
+    />
+  );
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.searchRow}>
+        <TextWell
+          icon="search-outline"
+          label={t('projects.search')}
+          placeholder={t('projects.search')}
+          returnKeyType="search"
+          value={search}
+          trailing={clearSearch}
+          style={styles.search}
+          onChangeText={onSearch}
+        />
+        <RoundButton
+          icon="swap-vertical"
+          fill="well"
+          label={t('sort.title')}
+          onPress={() => {
+            Keyboard.dismiss();
+            setSorting(true);
+          }}
+        />
+      </View>
+      <ChipRail>
+        <PillChip
+          label={t('filters.all')}
+          checked={!Object.values(lastFilter).includes(true)}
+          onPress={() => update({ lastFilter: DEFAULT_SETTINGS.lastFilter })}
+        />
+        {Object.entries(FILTER_ICONS).map(([name, icon]) => (
+          <PillChip
+            key={name}
+            icon={icon}
+            label={t(`filters.${name}`)}
+            checked={lastFilter[name]}
+            onPress={() => update({ lastFilter: { ...lastFilter, [name]: !lastFilter[name] } })}
+          />
+        ))}
+      </ChipRail>
+      {sorting && (
+        <MenuSheet title={t('sort.title')} items={sortItems} onClose={() => setSorting(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 6, paddingHorizontal: EDGE },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  search: { flex: 1 },
+});

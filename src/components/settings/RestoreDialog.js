@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslator } from '../../hooks/useKerf.js';
+import { describeMoment } from '../../i18n/time.js';
+import AppText from '../AppText.js';
+import Callout from '../Callout.js';
+import DialogCard from '../DialogCard.js';
+import PillToggle from '../PillToggle.js';
+import Spinner from '../Spinner.js';
+
+const MODES = {
+  merge: { mood: 'good', look: 'main' },
+  replace: { mood: 'bad', look: 'danger' },
+};
+
+function describeEffect(t, mode, { projects, images }) {
+  if (mode === 'merge') return t('restore.mergeEffect');
+  return [
+    projects > 0 && t('restore.removesProjects', { count: projects }),
+    images > 0 && t('restore.removesImages', { count: images }),
+    t('restore.replacesSettings'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
+  const t = useTranslator();
+  const [mode, setMode] = useState('merge');
+  const { mood, look } = MODES[mode];
+
+  const number = (value) => value.toLocaleString(t.locale);
+  const facts = {
+    date: describeMoment(t, summary.createdAt),
+    projects: number(summary.projects),
+    frames: number(summary.frames),
+    missingImages: number(summary.missingImages),
+  };
+  const confirm = { label: t(`restore.confirm.${mode}`), look, disabled: busy };
+
+  return (
+    <DialogCard
+      title={t('restore.title')}
+      actions={[{ ...confirm, onPress: () => onRestore(mode) }]}
+      onDismiss={busy ? undefined : onClose}
+    >
+      <View style={styles.facts}>
+        {Object.entries(facts).map(([name, value]) => (
+          <View key={name} style={styles.fact}>
+            <AppText tone="secondInk">{t(`restore.facts.${name}`)}</AppText>
+            <AppText kind="control">{value}</AppText>
+          </View>
+        ))}
+      </View>
+      <PillToggle
+        label={t('restore.mode')}
+        options={Object.keys(MODES)}
+        labelOf={(option) => t(`restore.modes.${option}`)}
+        value={mode}
+        onChange={setMode}
+      />
+      {busy ? (
+        <Spinner />
+      ) : (
+        <Callout mood={mood} text={describeEffect(t, mode, summary.replaces)} />
+      )}
+    </DialogCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: 2 },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

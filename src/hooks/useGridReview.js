@@ -1,0 +1,39 @@
+import { useCallback, useMemo } from 'react';
+import {
+  findRepair,
+  leftoverRegions,
+  measureGrid,
+  nearMisses,
+  resolveGrid,
+} from '../slicing/index.js';
+import { useWorkbench } from './useKerf.js';
+import { useResolved } from './useResolved.js';
+
+function review(sheet, spec, suggestions) {
+  const { problem, leftoverX, leftoverY } = measureGrid(sheet, spec);
+  if (problem) return { problem };
+  const grid = resolveGrid(sheet, spec);
+  return {
+    grid,
+    layout: { grid, excluded: [], edited: {} },
+    leftoverX,
+    leftoverY,
+    fits: leftoverX + leftoverY === 0,
+    nearMisses: nearMisses(sheet, grid),
+    repair: findRepair(sheet, grid, suggestions),
+  };
+}
+
+/** What there is to say about a draft grid: its `problem`, or its cells and how they fit. */
+export function useGridReview(spec, suggestions) {
+  const { sheet, survey } = useWorkbench();
+  const result = useMemo(
+    () => spec && review(sheet, spec, suggestions),
+    [sheet, spec, suggestions],
+  );
+  const grid = result?.grid;
+  const cutsArt = useResolved(
+    useCallback(() => grid && survey.holdsArt(leftoverRegions(sheet, grid)), [sheet, survey, grid]),
+  );
+  return result && { ...result, cutsArt };
+}

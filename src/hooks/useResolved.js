@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+/**
+ * What `load()` resolves to, or undefined while it is pending. Pass a memoised function.
+ * It is for hints and pictures, which simply stay away if they fail.
+ */
+export function useResolved(load) {
+  const [settled, setSettled] = useState(null);
+
+  useEffect(() => {
+    let current = true;
+    Promise.resolve(load()).then(
+      (value) => current && setSettled({ load, value }),
+      () => {},
+    );
+    return () => {
+      current = false;
+    };
+  }, [load]);
+
+  return settled?.load === load ? settled.value : undefined;
+}

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { fitView, panView, revealView, zoomView } from '../utils/viewport.js';
+import { useStableCallback } from './useStableCallback.js';
+
+const TAP_SLOP = 10;
+
+/**
+ * Zoom and pan for content of the given size, kept on the UI thread. `onTap` gets a point of the
+ * content. `keptBounds()` names what should stay in view when the area changes size.
+ */
+export function useViewport({ width, height, onTap, keptBounds }) {
+  const view = useSharedValue({ x: 0, y: 0, zoom: 0 });
+  const area = useSharedValue({ width: 0, height: 0 });
+  // Until the user moves it, the view follows the area, as when a panel opens.
+  const fitted = useSharedValue(true);
+  const tapped = useStableCallback((point) => onTap?.(point));
+  const kept = useStableCallback(() => keptBounds?.());
+
+  return useMemo(() => {
+    const content = { width, height };
+
+    const zoomAbout = (factor, focus) => {
+      'worklet';
+      fitted.set(false);
+      view.set(zoomView(view.get(), factor, focus, content, area.get()));
+    };
+
+    const pan = Gesture.Pan()
+      .averageTouches(true)
+      .onChange((event) => {
+        'worklet';
+        fitted.set(false);
+        view.set(panView(view.get(), event.changeX, event.changeY, content, area.get()));
+      });
+
+    const pinch = Gesture.Pinch().onChange((event) => {
+      'worklet';
+      // With one finger lifted the pinch goes on, and its focus jumps.
+      if (event.numberOfPointers < 2) return;
+      zoomAbout(event.scaleChange, { x: event.focalX, y: event.focalY });
+    });
+
+    const tap = Gesture.Tap()
+      .maxDistance(TAP_SLOP)
+      .onEnd((event, succeeded) => {
+        'worklet';
+        const { x, y, zoom } = view.get();
+        if (succeeded) scheduleOnRN(tapped, { x: (event.x - x) / zoom, y: (event.y - y) / zoom });
+      });
+
+    function resized(next) {
+      if (fitted.get()) return fitView(content, next);
+      const [dx, dy] = ['width', 'height'].map((side) => (next[side] - area.get()[side]) / 2);
+      const centred = panView(view.get(), dx, dy, content, next);
+      return kept() ? revealView(centred, kept(), next) : centred;
+    }
+
+    return {
+      view,
+      area,
+      gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+
+      onLayout({ nativeEvent: { layout } }) {
+        // A covered screen may report no size at all.
+        if (layout.width === 0 || layout.height === 0) return;
+        const next = { width: layout.width, height: layout.height };
+        view.set(resized(next));
+        area.set(next);
+      },
+
+      fit() {
+        fitted.set(true);
+        view.set(fitView(content, area.get()));
+      },
+
+      zoomBy: (factor) => zoomAbout(factor, { x: area.get().width / 2, y: area.get().height / 2 }),
+
+      reveal(bounds) {
+        if (!fitted.get()) view.set(revealView(view.get(), bounds, area.get()));
+      },
+    };
+  }, [width, height, view, area, fitted, tapped, kept]);
+}

@@ -1,0 +1,20 @@
+import NothingIncluded from '../components/NothingIncluded.js';
+import Page from '../components/Page.js';
+import Player from '../components/preview/Player.js';
+import TopBar from '../components/TopBar.js';
+import { useIncludedFrames } from '../hooks/useFrames.js';
+import { useTranslator, useWorkbench } from '../hooks/useKerf.js';
+
+export default function PreviewScreen() {
+  const t = useTranslator();
+  const { project } = useWorkbench();
+  const frames = useIncludedFrames();
+  const count = t('count.frames', { count: frames.length });
+
+  return (
+    <Page wide>
+      <TopBar title={t('tools.preview')} subtitle={`${project.name} · ${count}`} />
+      {frames.length > 0 ? <Player frames={frames} /> : <NothingIncluded />}
+    </Page>
+  );
+}
