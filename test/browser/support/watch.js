@@ -1,0 +1,17 @@
+// Chromium's software WebGL says this of itself whenever a canvas is shown.
+const DRIVER_CHATTER = /GL Driver Message|CONTEXT_LOST_WEBGL: loseContext/;
+
+/** Collects what must never happen: an error or warning, or a request beyond the app's origin. */
+export function watchForTrouble(context, url) {
+  const trouble = [];
+  context.on('weberror', (failure) => trouble.push(`error: ${failure.error().message}`));
+  context.on('console', (message) => {
+    if (!['error', 'warning'].includes(message.type())) return;
+    if (!DRIVER_CHATTER.test(message.text())) trouble.push(`console: ${message.text()}`);
+  });
+  context.on('request', (request) => {
+    const { origin, protocol } = new URL(request.url());
+    if (origin !== url && protocol !== 'data:') trouble.push(`request: ${request.url()}`);
+  });
+  return trouble;
+}
