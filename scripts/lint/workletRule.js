@@ -21,6 +21,10 @@ function calleeFrom(node) {
   return callee === node || isIteratee ? node : null;
 }
 
+// Skia's objects are native, so their methods work on any runtime.
+const isMadeBySkia = (node) =>
+  node && (node.name === 'Skia' || isMadeBySkia(node.callee ?? node.object));
+
 const isHoisted = ({ type, node }) =>
   type === 'ImportBinding' || (type === 'FunctionName' && !isMarked(node));
 
@@ -42,13 +46,10 @@ function create(context) {
     if (!definition) return;
 
     const callee = calleeFrom(identifier);
-    if (
-      callee &&
-      !PORTABLE_METHODS.has(callee.property?.name) &&
-      !holdsWorklet(resolved, context)
-    ) {
-      report(callee, 'plainCall');
-    }
+    const isPortable =
+      PORTABLE_METHODS.has(callee?.property?.name) || isMadeBySkia(definition.node.init);
+    if (callee && !isPortable && !holdsWorklet(resolved, context)) report(callee, 'plainCall');
+
     if (startsBefore(identifier, worklet.body)) report(identifier, 'defaultParameter');
 
     const isLater = definition.name.range[0] > worklet.range[1] && !isHoisted(definition);

@@ -2,14 +2,12 @@
 const ENTRY_FILES = ['/index.js', '/App.js', '/platform.js'];
 
 const UNSHIPPED_FOLDER = /^\/(dev|test|scripts|plugins)\//;
-const WEB_TWIN = /\.web\.[jt]sx?$/;
 
 /** `sources` are a source map's paths. The web-only packages are among the `devPackages`. */
 export function bundleProblems(sources, devPackages) {
   const files = sources.map((source) => source.replaceAll('\\', '/'));
   const isStowaway = (file) =>
     UNSHIPPED_FOLDER.test(file) ||
-    WEB_TWIN.test(file) ||
     devPackages.some((name) => file.includes(`/node_modules/${name}/`));
   return [
     ...ENTRY_FILES.filter((file) => !files.includes(file)).map((file) => `lacks ${file}`),

@@ -34,6 +34,7 @@ const CASES = [
     "function w(min = 1) { 'worklet'; const f = () => min; withTiming(1, {}, () => f()); }",
   ],
   ['nothing', "const use = () => useDerivedValue(() => f()); function f() { 'worklet'; }"],
+  ['nothing', "const fx = Skia.RuntimeEffect.Make(''); useDerivedValue(() => fx.makeShader([]));"],
   ['nothing', '(props, value) => props.onChange(value);'],
   [
     'nothing',
