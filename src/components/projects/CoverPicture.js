@@ -12,7 +12,7 @@ export default function CoverPicture({ fileName }) {
   const styles = useLook(stylesFor);
   const { checker } = usePalette();
   const { files } = useKerf();
-  const uri = useResolved(useCallback(() => files.uriOf(fileName), [files, fileName]));
+  const uri = useResolved(useCallback(() => fileName && files.uriOf(fileName), [files, fileName]));
 
   return (
     <View aria-hidden style={styles.frame}>

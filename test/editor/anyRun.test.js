@@ -1,0 +1,56 @@
+import fc from 'fast-check';
+import { canRedo, canUndo, cellCount, INCLUSION_RULES } from '../../src/slicing/index.js';
+import { gridOf, openEditor } from './openEditor.js';
+
+jest.useFakeTimers();
+
+const STEPS = {
+  grid: ({ editor }, _index, n) => editor.applyGrid(gridOf(1 + (n % 5), 1 + (n % 7))),
+  edge: ({ editor }, index, n) =>
+    editor.moveEdges(index, { [['left', 'top', 'right', 'bottom'][index % 4]]: n }),
+  lift: ({ editor }) => editor.endGesture(),
+  reset: ({ editor }, index) => editor.resetFrame(index),
+  toggle: ({ editor }, index, n) => editor.setIncluded(index, n % 2 === 0),
+  range: ({ editor }, index, n) => editor.includeByRule(INCLUSION_RULES.onlyRange(index, n % 20)),
+  undo: ({ editor }) => editor.undo(),
+  redo: ({ editor }) => editor.redo(),
+  wait: (_session, _index, n) => jest.advanceTimersByTimeAsync(n * 8),
+  disk({ disk }, _index, n) {
+    disk.failure = [null, 'before', 'after'][n % 3];
+    disk.delay = new Promise((resolve) => setTimeout(resolve, n * 4));
+  },
+};
+
+const runs = fc.array(fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(5), fc.nat(300)), {
+  minLength: 10,
+  maxLength: 50,
+});
+
+test('any run of edits is undone, redone and saved exactly, whatever writes fail', async () => {
+  const property = fc.asyncProperty(runs, async (run) => {
+    const session = await openEditor();
+    const { editor, disk, stored } = session;
+    const original = editor.frames();
+
+    for (const [name, frame, n] of run) {
+      await STEPS[name](session, frame % cellCount(editor.state().layout.grid), n);
+      if (disk.status === 'saved') expect((await stored()).frames).toEqual(editor.frames());
+    }
+    disk.failure = null;
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(disk.status).toBe('saved');
+
+    const restarted = await session.reopen();
+    const { history } = editor.state();
+    expect(restarted.frames()).toEqual(editor.frames());
+    expect(restarted.state().history).toEqual(history);
+
+    while (canUndo(restarted.state().history)) restarted.undo();
+    expect(restarted.frames()).toEqual(original);
+    for (let step = 0; step < history.position; step++) restarted.redo();
+    expect(restarted.frames()).toEqual(editor.frames());
+    expect(canRedo(restarted.state().history)).toBe(canRedo(history));
+    jest.clearAllTimers();
+  });
+  await fc.assert(property, { seed: 4, numRuns: 120 });
+});

@@ -1,0 +1,62 @@
+import { createWorkbenchStore } from '../../src/stores/workbenchStore.js';
+import { openEditor, PROJECT } from './openEditor.js';
+
+/** The sheet is transparent left of x = 64, and fails the test if it is read once disposed. */
+async function setUp() {
+  const { autosave, disk, stored } = await openEditor();
+  const events = [];
+  function openSheet() {
+    events.push('open');
+    return {
+      width: 256,
+      height: 128,
+      dispose: () => events.push('dispose'),
+      readPixels(x, _y, width, height) {
+        expect(events.at(-1)).toBe('open');
+        return new Uint8Array(width * height * 4).map((_, at) =>
+          x + ((at >> 2) % width) < 64 ? 0 : 9,
+        );
+      },
+    };
+  }
+  const library = { open: stored, setCover: jest.fn() };
+  const { getState } = createWorkbenchStore({ library, imaging: { openSheet }, autosave });
+  return { workbench: getState, autosave, disk, events, library };
+}
+
+test('a project reopened before its edits could be saved still has them', async () => {
+  const { workbench, autosave, disk } = await setUp();
+  disk.failure = 'before';
+  await workbench().open(PROJECT.id);
+  workbench().editor.getState().actions.setIncluded(3, false);
+  await workbench().close();
+
+  await workbench().open(PROJECT.id);
+  expect(workbench().editor.getState().layout.excluded).toEqual([[3, 3]]);
+  disk.failure = null;
+  await autosave.flush();
+});
+
+test('closing saves at once, and makes the first frame with art the cover', async () => {
+  const { workbench, disk, library } = await setUp();
+  await workbench().open(PROJECT.id);
+  workbench().editor.getState().actions.setIncluded(2, false);
+  await workbench().close();
+
+  expect(disk.status).toBe('saved');
+  expect(library.setCover.mock.calls[0][2]).toMatchObject({ index: 3, left: 96 });
+});
+
+test('a sheet is disposed after its canvases, and before the next is opened', async () => {
+  const { workbench, events } = await setUp();
+  await workbench().open(PROJECT.id);
+  let seenWhileDrawn;
+  const canvasesGone = new Promise((resolve) => setTimeout(resolve, 20)).then(() => {
+    seenWhileDrawn = [...events];
+  });
+  workbench().close(canvasesGone);
+  await workbench().open(PROJECT.id);
+
+  expect(seenWhileDrawn).toEqual(['open']);
+  expect(events).toEqual(['open', 'dispose', 'open']);
+});
