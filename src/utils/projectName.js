@@ -1,5 +1,8 @@
 import { MAX_NAME_LENGTH } from '../constants/limits.js';
 
+// A lone surrogate has no UTF-8 form, so the database would garble it.
+const HALF_AN_EMOJI = /[\ud800-\udfff]/gu;
+
 // Lengths count code points, so an emoji is one character and is never cut in half.
 const lengthOf = (text) => Array.from(text).length;
 const shorten = (text, length) => Array.from(text).slice(0, length).join('').trimEnd();
@@ -7,6 +10,7 @@ const shorten = (text, length) => Array.from(text).slice(0, length).join('').tri
 /** A name as it is stored: on one line, trimmed, and composed (iOS spells й as two characters). */
 export function tidyName(text) {
   return text
+    .replace(HALF_AN_EMOJI, '')
     .normalize('NFC')
     .replace(/[\u0000-\u001f\u007f]+/g, ' ')
     .trim();

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/choices.js';
 import { MAX_HISTORY } from '../../src/constants/limits.js';
-import { snapshotFrames } from '../../src/services/database/snapshotFrames.js';
 import { cellCount } from '../../src/slicing/grid.js';
+import { listFrames } from '../../src/slicing/layout.js';
 
 const copy = (value) => value && JSON.parse(JSON.stringify(value));
 
@@ -13,6 +13,15 @@ const toSnapshot = ({ project, grid, frames }) => ({
     .filter((frame) => frame.edited)
     .map(({ index, left, top, right, bottom }) => [index, left, top, right, bottom]),
 });
+
+const snapshotFrames = ({ grid, excluded, edited }) =>
+  listFrames({
+    grid,
+    excluded: excluded.map((index) => [index, index]),
+    edited: Object.fromEntries(
+      edited.map(([index, left, top, right, bottom]) => [index, { left, top, right, bottom }]),
+    ),
+  });
 
 function withSnapshots(records, snapshots) {
   const next = new Map(records);

@@ -41,6 +41,15 @@ function freeName(createdAt, entries) {
   return name;
 }
 
+async function writeNewFile(folder, createdAt, bytes) {
+  try {
+    const fileName = freeName(createdAt, await folder.list());
+    return { fileName, entry: await folder.write(fileName, 'application/json', bytes) };
+  } catch (cause) {
+    throw new Refusal('writeFailed', {}, { cause });
+  }
+}
+
 const unverified = (cause) => new Refusal('backupUnverified', {}, { cause });
 
 /** Writes only what a restore would accept, and returns the file's name once it reads back. */
@@ -50,8 +59,7 @@ export async function writeBackupFile({ folder, crypto }, backup) {
   checkSize(bytes.length);
   await fromDocument(document).catch((error) => Promise.reject(unverified(error)));
 
-  const fileName = freeName(backup.createdAt, await folder.list());
-  const entry = await folder.write(fileName, 'application/json', bytes);
+  const { fileName, entry } = await writeNewFile(folder, backup.createdAt, bytes);
   try {
     const readBack = await crypto.sha256(await entry.read());
     if (readBack !== (await crypto.sha256(bytes))) throw new Error('The file differs');

@@ -8,7 +8,7 @@ import {
 } from '../../constants/choices.js';
 import { MAX_FPS, MAX_SHEET_SIDE, MIN_FPS } from '../../constants/limits.js';
 import { GRID_FIELDS } from '../../slicing/grid.js';
-import { nameProblem } from '../../utils/projectName.js';
+import { nameProblem, tidyName } from '../../utils/projectName.js';
 
 export const FORMAT = 'kerf-backup';
 export const VERSION = 1;
@@ -18,11 +18,12 @@ const LATEST_DATE = 8.64e15;
 const between = (min, max) => z.int().check(z.gte(min), z.lte(max));
 const natural = z.int().check(z.gte(0));
 const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
+const text = z.string().check(z.overwrite(tidyName));
 const time = between(0, LATEST_DATE);
 const side = between(1, MAX_SHEET_SIDE);
 
-// Their items are checked in a plain loop, against the sheet. A schema for each of two million
-// frames would take a phone most of a minute.
+// Their items are checked in a plain loop, against the sheet. Without a JIT, a schema for each
+// frame would be most of a restore's time.
 const frameList = z.custom(Array.isArray);
 
 export const headerSchema = z.object({
@@ -42,8 +43,8 @@ export const documentSchema = z.object({
   projects: z.array(
     z.object({
       id,
-      name: z.string().check(z.refine((name) => !nameProblem(name))),
-      sourceName: z.string().check(z.minLength(1)),
+      name: text.check(z.refine((name) => !nameProblem(name))),
+      sourceName: text.check(z.minLength(1)),
       sourceWidth: side,
       sourceHeight: side,
       sourceHash: z.string().check(z.regex(/^[0-9a-f]{64}$/)),

@@ -1,6 +1,13 @@
+import { MEGABYTE } from '../../constants/limits.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { createTaskQueue } from '../../utils/taskQueue.js';
 import { MIGRATIONS } from './migrations.js';
+
+// The connection is never closed, so without a limit the log would keep the size of a large restore.
+const PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = ${4 * MEGABYTE}`;
 
 /**
  * Migrates an expo-sqlite database and returns the two ways to use it: `read(task)`, and
@@ -41,7 +48,7 @@ export async function connect(db, migrations = MIGRATIONS) {
     const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
     if (version > migrations.length) throw new Refusal('databaseNewer');
 
-    await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    await db.execAsync(PRAGMAS);
     if (version < migrations.length) {
       await write(async () => {
         for (const migration of migrations.slice(version)) await db.execAsync(migration);

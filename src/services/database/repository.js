@@ -1,11 +1,20 @@
 import { DEFAULT_SETTINGS } from '../../constants/choices.js';
-import { cellCount } from '../../slicing/grid.js';
+import { X_AXIS, Y_AXIS } from '../../slicing/axes.js';
+import { cellBounds, cellCount } from '../../slicing/grid.js';
 import { connect } from './connection.js';
-import { snapshotFrames } from './snapshotFrames.js';
 import * as sql from './statements.js';
 
-// Keeps one statement's JSON near a megabyte even when every project has 4,096 frames.
-const PROJECTS_PER_STATEMENT = 8;
+// Keeps one statement's JSON to a few megabytes even when every frame is edited.
+const PROJECTS_PER_STATEMENT = 25;
+
+/** A grid's rows or columns, each as its project, its first cell's index and its two edges. */
+function strips({ project, grid }, axis) {
+  const step = axis === Y_AXIS ? grid.cols : 1;
+  return Array.from({ length: grid[axis.count] }, (_, place) => {
+    const cell = cellBounds(grid, place * step);
+    return [project.id, place * step, cell[axis.start], cell[axis.end]];
+  });
+}
 
 /**
  * The repository. Calls run in the order they were made, and each write is one transaction.
@@ -46,16 +55,21 @@ export async function createRepository(db) {
     return { ...bundle, history: { entries: await selectAll(sql.LOAD_HISTORY, id), position } };
   }
 
+  async function addFrames(snapshots) {
+    const stripsAlong = (axis) => snapshots.flatMap((snapshot) => strips(snapshot, axis));
+    const listsOf = (name) => snapshots.map((snapshot) => [snapshot.project.id, snapshot[name]]);
+    await run(sql.INSERT_CELLS, stripsAlong(Y_AXIS), stripsAlong(X_AXIS));
+    await run(sql.EXCLUDE_FRAMES, listsOf('excluded'));
+    await run(sql.EDIT_FRAMES, listsOf('edited'));
+  }
+
   async function addProjects(snapshots) {
     const projects = snapshots.map(({ project }) => project);
     const grids = snapshots.map(({ project, grid }) => ({ ...grid, projectId: project.id }));
     await run(sql.INSERT_PROJECTS, projects);
     await run(sql.UPSERT_GRIDS, grids);
     for (let first = 0; first < snapshots.length; first += PROJECTS_PER_STATEMENT) {
-      const owners = snapshots
-        .slice(first, first + PROJECTS_PER_STATEMENT)
-        .map((snapshot) => [snapshot.project.id, snapshotFrames(snapshot).map(sql.frameRow)]);
-      await run(sql.UPSERT_FRAMES, owners);
+      await addFrames(snapshots.slice(first, first + PROJECTS_PER_STATEMENT));
     }
     const ids = projects.map(({ id }) => id);
     await run(sql.RECOUNT_FRAMES, ids);
@@ -71,7 +85,7 @@ export async function createRepository(db) {
   async function saveEdits(id, { project, grid, frames, history }) {
     const { changes: found } = await run(sql.PATCH_PROJECTS, [{ ...project, id }]);
     if (!found) return;
-    if (frames) await run(sql.UPSERT_FRAMES, [[id, frames.map(sql.frameRow)]]);
+    if (frames) await run(sql.UPSERT_FRAMES, id, frames);
     if (grid) {
       await run(sql.UPSERT_GRIDS, [{ ...grid, projectId: id }]);
       await run(sql.DELETE_FRAMES_FROM, id, cellCount(grid));

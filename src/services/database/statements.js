@@ -3,6 +3,7 @@
 
 import { MAX_HISTORY } from '../../constants/limits.js';
 import { GRID_FIELDS } from '../../slicing/grid.js';
+import { EDGES } from '../../slicing/layout.js';
 
 const CHANGING_FIELDS = [
   'name',
@@ -17,13 +18,15 @@ const CHANGING_FIELDS = [
 ];
 const FIXED_FIELDS = ['id', 'sourceWidth', 'sourceHeight', 'createdAt', 'gridId'];
 const PROJECT_FIELDS = [...FIXED_FIELDS, ...CHANGING_FIELDS];
-const FRAME_FIELDS = ['left', 'top', 'right', 'bottom', 'included', 'edited'];
+const FRAME_FIELDS = [...EDGES, 'included', 'edited'];
 const BOOLEAN_FIELDS = ['favorite', 'included', 'edited'];
 
 const each = (fields, write) => fields.map(write).join(', ');
 const columns = (fields) => each(fields, (field) => `"${field}"`);
 const fromJson = (fields) => each(fields, (field) => `value ->> '${field}'`);
 const overwrite = (fields) => each(fields, (field) => `"${field}" = excluded."${field}"`);
+const tuples = (length) =>
+  `SELECT ${each(Array.from({ length }), (_, place) => `value ->> ${place}`)} FROM json_each(?)`;
 
 function toJson(table, fields) {
   const pairs = each(fields, (field) =>
@@ -74,7 +77,7 @@ export const READ_SNAPSHOTS = `
     'project', ${PROJECT_JSON},
     'grid', ${GRID_JSON},
     'excluded', ${framesAsJson('"index"', 'NOT included')},
-    'edited', ${framesAsJson('json_array("index", "left", top, "right", bottom)', 'edited')}
+    'edited', ${framesAsJson(`json_array("index", ${columns(EDGES)})`, 'edited')}
   ) AS json
   FROM projects JOIN grids ON grids.projectId = projects.id
   WHERE projects.id = coalesce(?, projects.id) ORDER BY projects.rowid`;
@@ -103,24 +106,32 @@ export const UPSERT_GRIDS = `
   FROM json_each(?) CROSS JOIN projects ON projects.id = value ->> 'projectId' WHERE true
   ON CONFLICT (projectId) DO UPDATE SET ${overwrite(GRID_FIELDS)}`;
 
-/** A frame in the column order of UPSERT_FRAMES, which takes [[projectId, [row, …]], …]. */
-export const frameRow = (frame) => [
-  frame.index,
-  frame.left,
-  frame.top,
-  frame.right,
-  frame.bottom,
-  frame.included,
-  frame.edited,
-];
+// Takes a list of rows and a list of columns, each as [projectId, index, start, end]. Crossing
+// them here is several times quicker than sending every cell.
+export const INSERT_CELLS = `
+  WITH down (owner, place, top, bottom) AS MATERIALIZED (${tuples(4)}),
+    across (owner, place, "left", "right") AS MATERIALIZED (${tuples(4)})
+  INSERT INTO frames (projectId, "index", ${columns(FRAME_FIELDS)})
+  SELECT owner, down.place + across.place, ${columns(EDGES)}, true, false
+  FROM down CROSS JOIN across USING (owner)`;
+
+// These two take [[projectId, the snapshot's list], …]. Unless the items are materialized, SQLite
+// scans the list again for every frame.
+const updateListed = (assignments, index) => `
+  WITH lists (owner, list) AS MATERIALIZED (${tuples(2)}),
+    items AS MATERIALIZED (SELECT owner, ${index} AS place, value FROM lists, json_each(list))
+  UPDATE frames SET ${assignments} FROM items WHERE projectId = owner AND "index" = place`;
+
+export const EXCLUDE_FRAMES = updateListed('included = false', 'value');
+
+export const EDIT_FRAMES = updateListed(
+  `edited = true, ${each(EDGES, (edge, place) => `"${edge}" = value ->> ${place + 1}`)}`,
+  'value ->> 0',
+);
 
 export const UPSERT_FRAMES = `
-  WITH owners AS MATERIALIZED (
-    SELECT value ->> 0 AS owner, value -> 1 AS frameRows FROM json_each(?)
-  )
   INSERT INTO frames (projectId, "index", ${columns(FRAME_FIELDS)})
-  SELECT owner, value ->> 0, ${each(FRAME_FIELDS, (_, place) => `value ->> ${place + 1}`)}
-  FROM owners, json_each(frameRows) WHERE true
+  SELECT ?, ${fromJson(['index', ...FRAME_FIELDS])} FROM json_each(?) WHERE true
   ON CONFLICT (projectId, "index") DO UPDATE SET ${overwrite(FRAME_FIELDS)}`;
 
 export const DELETE_FRAMES_FROM = 'DELETE FROM frames WHERE projectId = ? AND "index" >= ?';

@@ -18,8 +18,8 @@ export function createImageStore({ repository, files, imaging }) {
 
   /**
    * Runs a job that changes which files are in use. Jobs take turns, so that none removes a file
-   * that another has yet to commit. The job's last step is its one write to the repository: if it
-   * fails, the files that it added are removed, and if it succeeds, those no longer in use are.
+   * that another has yet to commit. A job must not fail after its write to the repository: on
+   * failure the files that it added are removed, and on success, those no longer in use.
    */
   const change = (job) =>
     enqueue(async () => {

@@ -10,7 +10,8 @@ const CHECKING_SHARE = 0.8;
 const SLICE_MS = 16;
 
 export function createImporting({ repository, files, picker, crypto, images, incoming, now }) {
-  function addProject(source, writeImage, pace = async () => {}) {
+  function importSource({ source, animated }, writeImage, signal) {
+    const pace = createPacer(signal, SLICE_MS);
     return images.change(async (store) => {
       const createdAt = now();
       const project = {
@@ -31,15 +32,10 @@ export function createImporting({ repository, files, picker, crypto, images, inc
       await store.addCovers([project]);
       await pace();
       await repository.addProjects([{ project, grid, excluded: [], edited: [] }]);
-      return project;
+      // Restored projects may be waiting for this image. The import stands even if this fails.
+      await relinkWaiting(repository, store, [source]).catch(() => {});
+      return { project, animated };
     });
-  }
-
-  async function importSource({ source, animated }, writeImage, pace) {
-    const project = await addProject(source, writeImage, pace);
-    // The import stands even if restored projects that lack this image cannot be given it now.
-    await images.change((store) => relinkWaiting({ repository, store, source })).catch(() => {});
-    return { project, animated };
   }
 
   async function importPicked({ signal, onProgress = () => {} } = {}) {
@@ -47,13 +43,13 @@ export function createImporting({ repository, files, picker, crypto, images, inc
     if (!picked) return null;
     try {
       onProgress(0);
-      const pace = createPacer(signal, SLICE_MS);
       const described = await incoming.describePicked(picked, {
         signal,
         onProgress: (share) => onProgress(share * CHECKING_SHARE),
       });
       onProgress(CHECKING_SHARE);
-      const imported = await importSource(described, (name) => files.adopt(picked.uri, name), pace);
+      const adopt = (name) => files.adopt(picked.uri, name);
+      const imported = await importSource(described, adopt, signal);
       onProgress(1);
       return imported;
     } catch (error) {

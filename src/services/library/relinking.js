@@ -8,22 +8,20 @@ const linkTo = ({ sourceUri, sourceHash }, project) => ({
   thumbnailUri: coverName(sourceHash, coverBounds(project)),
 });
 
-/** Points every project of this image at its stored file, along with any `others` given. */
-export async function relinkWaiting({ repository, store, source, others = [] }) {
+/** Gives stored images to the projects that have their hash, and makes any `otherLinks` too. */
+export async function relinkWaiting(repository, store, sources, otherLinks = []) {
+  const sourcesByKey = new Map(sources.map((source) => [imageKey(source), source]));
   const links = (await repository.listProjects())
-    .filter((project) => imageKey(project) === imageKey(source))
-    .map((project) => linkTo(source, project))
-    .concat(others);
+    .filter((project) => sourcesByKey.has(imageKey(project)))
+    .map((project) => linkTo(sourcesByKey.get(imageKey(project)), project))
+    .concat(otherLinks);
   await store.addCovers(links);
   await repository.patchProjects(links);
 }
 
 export function createRelinking({ repository, files, picker, crypto, images, incoming, now }) {
-  const attach = (picked, source, others) =>
-    images.change(async (store) => {
-      await store.add(source.sourceUri, (name) => files.adopt(picked.uri, name));
-      await relinkWaiting({ repository, store, source, others });
-    });
+  const adopt = (store, picked, source) =>
+    store.add(source.sourceUri, (name) => files.adopt(picked.uri, name));
 
   async function relinkTo(picked, id, confirmDifferent) {
     const { source } = await incoming.describePicked(picked);
@@ -36,12 +34,15 @@ export function createRelinking({ repository, files, picker, crypto, images, inc
       throw new Refusal('relinkSize', { width, height, expectedWidth, expectedHeight });
     }
 
-    if (source.sourceHash === project.sourceHash) {
-      await attach(picked, source);
-      return true;
+    const otherLinks = [];
+    if (source.sourceHash !== project.sourceHash) {
+      if (!(await confirmDifferent())) return false;
+      otherLinks.push({ ...linkTo(source, project), sourceName, updatedAt: now() });
     }
-    if (!(await confirmDifferent())) return false;
-    await attach(picked, source, [{ ...linkTo(source, project), sourceName, updatedAt: now() }]);
+    await images.change(async (store) => {
+      await adopt(store, picked, source);
+      await relinkWaiting(repository, store, [source], otherLinks);
+    });
     return true;
   }
 
@@ -56,36 +57,43 @@ export function createRelinking({ repository, files, picker, crypto, images, inc
   }
 
   // The hash comes first, so that a file of no project is never decoded.
-  async function attachIfKnown(picked, knownHashes) {
+  async function recognise(picked, knownHashes) {
     try {
       const bytes = await incoming.read(picked);
       const hash = await crypto.sha256(bytes);
       if (!knownHashes.has(hash)) return null;
-      const { source } = await incoming.describe({ bytes, hash }, { uri: picked.uri });
-      await attach(picked, source);
-      return source;
+      return (await incoming.describe({ bytes, hash }, { uri: picked.uri })).source;
     } catch (error) {
       if (error instanceof Refusal) return null;
       throw error;
     }
   }
 
+  async function relinkAll(picks, store) {
+    const projects = await repository.listProjects();
+    const waiting = projects.filter((project) => !store.has(project.sourceUri));
+    const knownHashes = new Set(projects.map((project) => project.sourceHash));
+    const sources = [];
+    for (const picked of picks) {
+      const source = await recognise(picked, knownHashes);
+      if (!source) continue;
+      await adopt(store, picked, source);
+      sources.push(source);
+    }
+    await relinkWaiting(repository, store, sources);
+
+    const found = new Set(sources.map(imageKey));
+    return {
+      relinked: waiting.filter((project) => found.has(imageKey(project))).length,
+      unmatched: picks.length - sources.length,
+    };
+  }
+
   async function relinkMany() {
     const picks = await picker.pickImages({ multiple: true });
     if (picks.length === 0) return null;
     try {
-      const projects = await repository.listProjects();
-      const stored = await images.listStored();
-      const knownHashes = new Set(projects.map((project) => project.sourceHash));
-      const attached = [];
-      for (const picked of picks) {
-        const source = await attachIfKnown(picked, knownHashes);
-        if (source) attached.push(imageKey(source));
-      }
-      const relinked = projects.filter(
-        (project) => !stored.has(project.sourceUri) && attached.includes(imageKey(project)),
-      );
-      return { relinked: relinked.length, unmatched: picks.length - attached.length };
+      return await images.change((store) => relinkAll(picks, store));
     } finally {
       for (const { uri } of picks) await files.discard(uri);
     }

@@ -1,0 +1,66 @@
+// The files in test/fixtures were written by released versions, and are never written again.
+// A new schema or format adds its own beside them.
+
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { redoEdit, undoEdit } from '../../src/slicing/history.js';
+import { layoutOf, listFrames } from '../../src/slicing/layout.js';
+import { createPhone } from '../library/phone.js';
+
+const fixture = (name) => readFileSync(join(__dirname, '../fixtures', name));
+
+async function expectVersion1Data({ library, repository }) {
+  const [knight, slime] = await library.list();
+  expect(knight).toMatchObject({
+    name: 'Рыцарь 🐉',
+    sourceName: 'knight.png',
+    sourceHash: '91b1923127d9e23a326ed2bc3d9d9ecf4f486054a0fd1258a9829b5bff9505f4',
+    favorite: true,
+    createdAt: Date.UTC(2027, 0, 8, 12, 0, 1),
+    updatedAt: Date.UTC(2027, 0, 8, 12, 0, 3),
+    fps: 24,
+    previewBg: 'black',
+    frameCount: 32,
+    includedCount: 31,
+  });
+  expect(slime).toMatchObject({ name: 'slime', sourceWidth: 64, sourceHeight: 16, frameCount: 1 });
+
+  const opened = await library.open(knight.id);
+  expect(opened.project.thumbnailUri).toBe(`${knight.sourceHash}-1-1-31-31.png`);
+  expect(opened.grid).toMatchObject({ mode: 'size', rows: 4, cols: 8, marginL: 1, spacingY: 2 });
+  expect([3, 9, 31].map((index) => opened.frames[index])).toEqual([
+    { index: 3, left: 97, top: 1, right: 127, bottom: 31, included: false, edited: false },
+    { index: 9, left: 33, top: 33, right: 256, bottom: 63, included: true, edited: true },
+    { index: 31, left: 225, top: 97, right: 255, bottom: 127, included: true, edited: false },
+  ]);
+  expect(await repository.loadSettings()).toEqual({
+    theme: 'dark',
+    language: 'ru',
+    lastSort: 'name:asc',
+    lastFilter: { favorites: true, exclusions: false },
+  });
+  return opened;
+}
+
+test('a version 1 backup restores whole', async () => {
+  const phone = await createPhone();
+  await phone.restore(fixture('backup-v1.json'), 'replace');
+  await expectVersion1Data(phone);
+});
+
+test('a version 1 database opens whole, and its history still undoes and redoes', async () => {
+  const phone = await createPhone({ databaseFile: fixture('database-v1.db') });
+  const { project, grid, frames, history } = await expectVersion1Data(phone);
+  expect(project.sourceUri).toBe(`${project.sourceHash}.png`);
+  expect(history.entries.map(({ kind }) => kind)).toEqual(['grid', 'include', 'bounds', 'include']);
+
+  const framesAfter = (...moves) => {
+    const start = { layout: layoutOf(grid, frames), history };
+    return listFrames(moves.reduce((state, move) => move(state), start).layout);
+  };
+  const undoAll = [undoEdit, undoEdit, undoEdit];
+  expect(framesAfter(redoEdit)[31].included).toBe(false);
+  expect(framesAfter(undoEdit)[9]).toMatchObject({ right: 63, edited: false });
+  expect(framesAfter(...undoAll)).toMatchObject([{ right: 256, bottom: 128 }]);
+  expect(framesAfter(...undoAll, redoEdit, redoEdit, redoEdit)).toEqual(frames);
+});

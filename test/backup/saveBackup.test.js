@@ -1,0 +1,93 @@
+import { MAX_FRAMES, MEGABYTE } from '../../src/constants/limits.js';
+import { MAX_BACKUP_MEGABYTES } from '../../src/services/backup/index.js';
+import { resolveGrid } from '../../src/slicing/grid.js';
+import { createMemoryFolder } from '../fakes/memoryFiles.js';
+import { applyGrid, createPhone, sheetFile } from '../library/phone.js';
+import { byCount } from '../support/grids.js';
+import { textOf } from './backupJson.js';
+import { createWorkedPhone } from './workedPhone.js';
+
+const LOCAL_TIME = new Date(2027, 2, 4, 5, 6, 7).getTime();
+
+let phone;
+beforeEach(async () => {
+  phone = await createWorkedPhone({ now: () => LOCAL_TIME });
+});
+
+async function expectRefusal(refusal, folder = createMemoryFolder()) {
+  phone.files.offerFolder(folder);
+  await expect(phone.library.saveBackup()).rejects.toMatchObject(refusal);
+  expect([...folder.contents.keys()]).toEqual([]);
+}
+
+test('a backup is named to the second and never overwrites another', async () => {
+  phone.files.offerFolder();
+  expect([await phone.library.saveBackup(), await phone.library.saveBackup()]).toEqual([
+    { fileName: 'kerf-backup-2027-03-04-050607.json', projects: 2 },
+    { fileName: 'kerf-backup-2027-03-04-050607-2.json', projects: 2 },
+  ]);
+});
+
+test('it holds unsaved edits and hashes, but no private file names', async () => {
+  await phone.editUnsaved(phone.slime.id, applyGrid(byCount(1, 4)));
+  const text = textOf(await phone.backUp());
+  expect(JSON.parse(text)).toMatchObject({
+    format: 'kerf-backup',
+    version: 1,
+    createdAt: LOCAL_TIME,
+    projects: [{ sourceHash: phone.knight.sourceHash }, { sourceHash: phone.slime.sourceHash }],
+    frames: [
+      { projectId: phone.knight.id, count: 32, excluded: [3], edited: [[9, 33, 33, 256, 63]] },
+      { projectId: phone.slime.id, count: 4, excluded: [], edited: [] },
+    ],
+  });
+  expect(text).not.toMatch(/sourceUri|thumbnailUri/);
+});
+
+test('cancelling the folder picker saves nothing', async () => {
+  expect(await phone.library.saveBackup()).toBeNull();
+});
+
+test('a file that reads back differently is removed', async () => {
+  const folder = createMemoryFolder('Backups', { garble: (bytes) => bytes.fill(0, 100, 101) });
+  await expectRefusal({ code: 'backupUnverified' }, folder);
+});
+
+test.each([
+  ['list', 'writeFailed'],
+  ['write', 'writeFailed'],
+  ['read', 'backupUnverified'],
+])('a folder that fails to %s is left empty', async (operation, code) => {
+  const folder = createMemoryFolder();
+  folder.failOn(operation);
+  await expectRefusal({ code }, folder);
+});
+
+test('what a restore would refuse is not written', async () => {
+  await phone.repository.patchProjects([{ id: phone.slime.id, fps: 0 }]);
+  await expectRefusal({ code: 'backupUnverified' });
+
+  const [snapshot] = await phone.repository.readSnapshots();
+  snapshot.project.sourceName = 'x'.repeat(MEGABYTE);
+  phone.repository.readSnapshots = async () => Array(MAX_BACKUP_MEGABYTES).fill(snapshot);
+  await expectRefusal({ code: 'backupTooLarge', values: { limit: MAX_BACKUP_MEGABYTES } });
+});
+
+test('500 of the largest project fit within the size limit', async () => {
+  phone = await createPhone();
+  const sheet = { width: 8192, height: 8192 };
+  const imported = await phone.importFile(sheetFile('🐉'.repeat(200), sheet));
+  const indexes = Array.from({ length: MAX_FRAMES }, (_, index) => index);
+  const largest = {
+    project: { ...imported, id: 'p'.repeat(36), gridId: 'g'.repeat(36) },
+    grid: resolveGrid(sheet, byCount(64, 64)),
+    excluded: indexes,
+    edited: indexes.map((index) => [index, 8000, 8000, 8192, 8192]),
+  };
+  await phone.repository.replaceAll([largest], {});
+
+  const backup = await phone.backUp();
+  expect(backup.length * 500).toBeLessThan(MAX_BACKUP_MEGABYTES * MEGABYTE);
+  await phone.restore(backup, 'replace');
+  expect(await phone.repository.readSnapshots()).toEqual([largest]);
+});

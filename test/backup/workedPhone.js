@@ -1,0 +1,32 @@
+import { edgesEdit, includeEdit } from '../../src/slicing/edits.js';
+import { undoEdit } from '../../src/slicing/history.js';
+import { applyGrid, createPhone, sheetFile, step } from '../library/phone.js';
+import { bySize } from '../support/grids.js';
+
+/** A phone with changed settings, a project with edits of which one is undone, and a plain one. */
+export async function createWorkedPhone(options) {
+  const phone = await createPhone(options);
+  const knight = await phone.importFile(sheetFile('knight'));
+  const slime = await phone.importFile(sheetFile('slime', { width: 64, height: 16 }));
+
+  await phone.library.rename(knight.id, 'Рыцарь 🐉');
+  await phone.library.setFavorite(knight.id, true);
+  await phone.edit(
+    knight.id,
+    applyGrid(bySize(30, 30, { margins: [1, 1, 1, 1], spacing: [2, 2] })),
+    step((layout) => includeEdit(layout, 3, false)),
+    step((layout, sheet) => edgesEdit(layout, sheet, 9, { right: 256 })),
+    step((layout) => includeEdit(layout, 31, false)),
+    undoEdit,
+    ({ project }) => ({ project: { ...project, fps: 24, previewBg: 'black' } }),
+  );
+  const cover = { left: 1, top: 1, right: 31, bottom: 31 };
+  await phone.library.setCover(knight.id, { art: 'knight' }, cover);
+  await phone.repository.saveSettings({
+    theme: 'dark',
+    language: 'ru',
+    lastSort: 'name:asc',
+    lastFilter: { favorites: true, exclusions: false },
+  });
+  return { ...phone, knight, slime };
+}

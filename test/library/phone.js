@@ -1,0 +1,85 @@
+import { createAutosave } from '../../src/services/autosave.js';
+import { createRepository } from '../../src/services/database/repository.js';
+import { createLibrary } from '../../src/services/library/index.js';
+import { gridEdit } from '../../src/slicing/edits.js';
+import { resolveGrid } from '../../src/slicing/grid.js';
+import { recordEdit } from '../../src/slicing/history.js';
+import { layoutOf, sheetSize } from '../../src/slicing/layout.js';
+import { createFakeCrypto } from '../fakes/fakeCrypto.js';
+import { createFakeImaging, fakeImage, readFakeImage } from '../fakes/fakeImaging.js';
+import { createFakePicker } from '../fakes/fakePicker.js';
+import { createMemoryFiles } from '../fakes/memoryFiles.js';
+import { openSqlJsDatabase } from '../fakes/sqlJsDatabase.js';
+
+export const sheetFile = (art, facts) => ({
+  name: `${art}.png`,
+  bytes: fakeImage({ art, ...facts }),
+});
+
+/** A step for `phone.edit` that records `makeEdit(layout, sheet)`. */
+export const step = (makeEdit) => (state) =>
+  recordEdit(state, makeEdit(state.layout, sheetSize(state.project)));
+
+export const applyGrid = (spec) =>
+  step((layout, sheet) => gridEdit(layout, resolveGrid(sheet, spec)));
+
+let phones = 0;
+
+/** The library on real SQL and the real save queue. Its clock gains a second at each reading. */
+export async function createPhone({ databaseFile, now } = {}) {
+  let time = Date.UTC(2027, 0, 8, 12);
+  const db = await openSqlJsDatabase(databaseFile);
+  const repository = await createRepository(db);
+  const files = createMemoryFiles();
+  const picker = createFakePicker(files);
+  const autosave = createAutosave({ repository, onStatus() {} });
+  const crypto = createFakeCrypto(`phone${(phones += 1)}`);
+  const imaging = createFakeImaging({ files });
+  const services = { repository, files, picker, autosave, crypto, imaging };
+  const library = createLibrary({ ...services, now: now ?? (() => (time += 1000)) });
+
+  /** Edits as the Editor does, and leaves the save pending. */
+  async function editUnsaved(id, ...steps) {
+    const { project, grid, frames, history } = await library.open(id);
+    const saved = { project, layout: layoutOf(grid, frames), history };
+    const latest = steps.reduce((state, next) => ({ ...state, ...next(state) }), saved);
+    autosave.schedule(saved, latest);
+  }
+
+  function pickBackup(bytes) {
+    picker.offer({ name: 'backup.json', bytes });
+    return library.pickBackup();
+  }
+
+  return {
+    ...services,
+    db,
+    library,
+    editUnsaved,
+    pickBackup,
+    edit: (...edits) => editUnsaved(...edits).then(autosave.flush),
+    async importFile(file, options) {
+      picker.offer(file);
+      return (await library.importPicked(options))?.project ?? null;
+    },
+    async backUp() {
+      const folder = files.offerFolder();
+      const { fileName } = await library.saveBackup();
+      return folder.contents.get(fileName);
+    },
+    restore: async (bytes, mode) => library.restore((await pickBackup(bytes)).backup, mode),
+    listed: async (field) => (await library.list()).map((project) => project[field]),
+    async coverOf(id) {
+      const { thumbnailUri } = (await library.list()).find((project) => project.id === id);
+      return thumbnailUri && readFakeImage(files.stored.get(thumbnailUri));
+    },
+    /** Every row and every file. */
+    dump: () => ({
+      rows: ['projects', 'grids', 'frames', 'history', 'settings'].flatMap((table) =>
+        db.rows(`SELECT * FROM ${table}`),
+      ),
+      stored: [...files.stored.keys()].sort(),
+      temporary: [...files.temporary.keys()],
+    }),
+  };
+}
