@@ -31,6 +31,11 @@ export default [
   },
   { ignores: [...APP_FILES, 'dev/**'], languageOptions: declare(NODE_GLOBALS) },
   { files: ['test/**/*.js'], ignores: ['test/browser/**'], languageOptions: declare(JEST_GLOBALS) },
+  {
+    files: ['test/browser/**/*.js'],
+    // Playwright reads a fixture's needs from its first parameter, which may be `{}`.
+    rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: APP_FILES, plugins: appPlugins, rules: appRules },
   { files: ['src/slicing/**/*.js', 'src/png/**/*.js'], rules: pureRules },
 ];
