@@ -2,6 +2,9 @@ import { crc32 } from './crc32.js';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 
+// A chunk is its length and type, its data, and a CRC.
+export const DATA_START = 8;
+
 export const int32At = (bytes, at) =>
   (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
 
@@ -21,7 +24,7 @@ export function listChunks(bytes) {
   const chunks = [];
   for (let at = SIGNATURE.length; ;) {
     const type = tagAt(bytes, at + 4);
-    const start = at + 8;
+    const start = at + DATA_START;
     const end = start + (int32At(bytes, at) >>> 0);
     at = end + 4;
     if (at > bytes.length) throw new Error('The PNG is cut short');
@@ -31,16 +34,21 @@ export function listChunks(bytes) {
 }
 
 /** A listed chunk with its length, type and CRC. */
-export const wholeChunk = (bytes, { start, end }) => bytes.subarray(start - 8, end + 4);
+export const wholeChunk = (bytes, { start, end }) => bytes.subarray(start - DATA_START, end + 4);
+
+/** Frames the data that lies in `chunk` from DATA_START to `end`, and returns the whole. */
+export function sealChunk(type, chunk, end) {
+  putInt32(chunk, 0, end - DATA_START);
+  for (let at = 0; at < 4; at++) chunk[4 + at] = type.charCodeAt(at);
+  putInt32(chunk, end, crc32(chunk, 4, end));
+  return chunk.subarray(0, end + 4);
+}
 
 export function makeChunk(type, data) {
-  const end = 8 + data.length;
+  const end = DATA_START + data.length;
   const chunk = new Uint8Array(end + 4);
-  putInt32(chunk, 0, data.length);
-  for (let at = 0; at < 4; at++) chunk[4 + at] = type.charCodeAt(at);
-  chunk.set(data, 8);
-  putInt32(chunk, end, crc32(chunk, 4, end));
-  return chunk;
+  chunk.set(data, DATA_START);
+  return sealChunk(type, chunk, end);
 }
 
 function concat(parts) {

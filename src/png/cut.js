@@ -1,10 +1,11 @@
+import { createDeflaters } from './deflater.js';
 import { createLargeFrameStream } from './largeFrames.js';
 import { rowBytesOf } from './parse.js';
 import { createSmallFrameEncoder } from './smallFrames.js';
 
 const MAX_KEPT_ROW_BYTES = 16 * 1024 * 1024;
 // A compressor that is handed in cannot be interrupted, and a larger frame would delay Cancel.
-const MAX_SMALL_PIXELS = 512 * 512;
+const MAX_SMALL_PIXELS = 384 * 384;
 
 export const isLargeCell = ({ left, top, right, bottom }) =>
   (right - left) * (bottom - top) > MAX_SMALL_PIXELS;
@@ -31,14 +32,15 @@ export async function* cutRows(image, openRows, frames, { compress, pace }) {
   const format = { depth, colorType, pixelBits, colorChunks };
   const maxKeptRows = MAX_KEPT_ROW_BYTES / rowBytesOf(image.width, pixelBits);
   const isSmall = (frame) => frame.height <= maxKeptRows && !isLargeCell(frame);
-  const encodeSmall = createSmallFrameEncoder(format, compress, pace);
+  const tools = { compress, pace, openDeflater: createDeflaters() };
+  const encodeSmall = createSmallFrameEncoder(format, tools);
 
   const small = frames.filter(isSmall).sort((a, b) => b.bottom - a.bottom || b.index - a.index);
   let large = frames.filter((frame) => !isSmall(frame));
 
   while (small.length + large.length > 0) {
     const rows = openRows(small.reduce((tallest, { height }) => Math.max(tallest, height), 0));
-    const stream = createLargeFrameStream(format, rows, large, pace);
+    const stream = createLargeFrameStream(format, rows, large, tools);
     for (let first = 0; small.length > 0 || stream.isBusy();) {
       await pace();
       const ready = rows.advance();

@@ -1,5 +1,4 @@
-import { assemblePng, makeHead } from './chunks.js';
-import { createDeflater } from './deflater.js';
+import { makeHead } from './chunks.js';
 import { NONE, predictFirst } from './filters.js';
 import { rowBytesOf } from './parse.js';
 import { copyRegion } from './rows.js';
@@ -29,7 +28,7 @@ function copyFiltered(rows, { left, right }, y, target, at) {
  * Compresses frames while their rows go by, so that none is ever held raw. When the open frames
  * outgrow their memory, the latest are moved to `postponed`, for another reading of the sheet.
  */
-export function createLargeFrameStream(format, rows, frames, pace) {
+export function createLargeFrameStream(format, rows, frames, { openDeflater, pace }) {
   const waiting = [...frames].sort((a, b) => b.top - a.top || b.index - a.index);
   const postponed = [];
   const open = [];
@@ -59,21 +58,18 @@ export function createLargeFrameStream(format, rows, frames, pace) {
     for (const entry of open.splice(0)) {
       const { frame } = entry;
       if (held > 0 && held + (entry.deflater?.heldBytes() ?? 0) > MAX_HELD_BYTES) {
+        entry.deflater?.close();
         postponed.push(frame);
         continue;
       }
       await pace();
       const { index, width, height, top, bottom } = frame;
-      entry.deflater ??= createDeflater(rowBytesOf(width, rows.pixelBits) * REACH_ROWS);
-      const isLast = bottom <= ready;
-      entry.deflater.write(
-        scanlinesOf(frame, Math.max(first, top), Math.min(ready, bottom)),
-        isLast,
-      );
-      if (isLast) {
-        const head = makeHead({ ...format, width, height });
-        yield { index, bytes: assemblePng(head, entry.deflater.take()) };
+      entry.deflater ??= openDeflater(rowBytesOf(width, rows.pixelBits) * REACH_ROWS);
+      const next = scanlinesOf(frame, Math.max(first, top), Math.min(ready, bottom));
+      if (bottom <= ready) {
+        yield { index, bytes: entry.deflater.finish(next, makeHead({ ...format, width, height })) };
       } else {
+        entry.deflater.write(next);
         held += entry.deflater.heldBytes();
         open.push(entry);
       }

@@ -1,19 +1,33 @@
 import { assemblePng, makeHead } from './chunks.js';
-import { createDeflater } from './deflater.js';
 import { dataChunksOf, parsePng, pixelBytesOf, rowBytesOf } from './parse.js';
 import { copyRegion } from './rows.js';
 import { rowsPerStep } from './steps.js';
+
+function isBlank(bytes, words) {
+  for (let at = 0, end = words.length; at < end; at++) if (words[at] !== 0) return false;
+  return !bytes.subarray(words.byteLength).some(Boolean);
+}
+
+/** Lays a cell's rows `stride` apart and packs them into a PNG. Blank cells are common, and packed once. */
+function createWriter({ height, rowBytes }, stride, pack) {
+  const bytes = new Uint8Array(stride * height);
+  const words = new Int32Array(bytes.buffer, 0, bytes.length >> 2);
+  let blank;
+  return function write(rows, cell) {
+    copyRegion(rows, cell, bytes, stride - rowBytes, stride);
+    return isBlank(bytes, words) ? (blank ??= pack(bytes)) : pack(bytes);
+  };
+}
 
 /**
  * Filters see only bytes and the size of a pixel, so the data of any PNG that agrees with a frame
  * on those can stand under the frame's own header.
  */
-function borrowingWriter({ height, pixelBits }, rowBytes, compress) {
+function borrowingWriter(shape, head, compress) {
+  const { height, rowBytes, pixelBits } = shape;
   const channels = pixelBytesOf(pixelBits);
   const width = rowBytes / channels;
-  const pixels = new Uint8Array(rowBytes * height);
-  return function write(rows, cell) {
-    copyRegion(rows, cell, pixels, 0, rowBytes);
+  return createWriter(shape, rowBytes, (pixels) => {
     const encoded = compress({ width, height, channels, pixels });
     if (!encoded) return null;
     const png = parsePng(encoded);
@@ -24,47 +38,42 @@ function borrowingWriter({ height, pixelBits }, rowBytes, compress) {
       png.pixelBits === channels * 8 &&
       !png.interlaced &&
       !png.chunks.some(({ type }) => type === 'PLTE');
-    return fits ? dataChunksOf(png) : null;
-  };
+    return fits ? assemblePng(head, dataChunksOf(png)) : null;
+  });
 }
 
 /** Leaves rows unfiltered, which is both the fastest and the smallest for pixel art. */
-function deflatingWriter({ height }, rowBytes, pace) {
-  const scanlines = new Uint8Array((rowBytes + 1) * height);
-  const step = rowsPerStep(rowBytes) * (rowBytes + 1);
-  const deflater = createDeflater(scanlines.length);
-  return async function write(rows, cell) {
-    copyRegion(rows, cell, scanlines, 1, rowBytes + 1);
-    for (let at = 0; at < scanlines.length; at += step) {
-      if (at > 0) await pace();
-      deflater.write(scanlines.subarray(at, at + step), at + step >= scanlines.length);
+function deflatingWriter(shape, head, { openDeflater, pace }) {
+  const stride = shape.rowBytes + 1;
+  const step = rowsPerStep(shape.rowBytes) * stride;
+  return createWriter(shape, stride, async (scanlines) => {
+    const deflater = openDeflater(scanlines.length);
+    let at = 0;
+    for (; at + step < scanlines.length; at += step) {
+      deflater.write(scanlines.subarray(at, at + step));
+      await pace();
     }
-    return deflater.take();
-  };
+    return deflater.finish(scanlines.subarray(at), head);
+  });
 }
 
-function createSizedEncoder(format, compress, pace) {
+function createSizedEncoder(format, tools) {
   const head = makeHead(format);
-  const rowBytes = rowBytesOf(format.width, format.pixelBits);
-  const borrow = compress && borrowingWriter(format, rowBytes, compress);
-  let deflate;
-  return async function encode(rows, cell) {
-    const borrowed = borrow?.(rows, cell);
-    if (borrowed) return assemblePng(head, borrowed);
-    deflate ??= deflatingWriter(format, rowBytes, pace);
-    return assemblePng(head, await deflate(rows, cell));
-  };
+  const shape = { ...format, rowBytes: rowBytesOf(format.width, format.pixelBits) };
+  const borrow = tools.compress && borrowingWriter(shape, head, tools.compress);
+  const deflate = deflatingWriter(shape, head, tools);
+  return (rows, cell) => borrow?.(rows, cell) ?? deflate(rows, cell);
 }
 
 /** Returns `encode(rows, frame)` for frames whose rows are all at hand. */
-export function createSmallFrameEncoder(format, compress, pace) {
+export function createSmallFrameEncoder(format, tools) {
   // Frames mostly come in runs of one size, which share their header and buffers.
   let run = null;
   return function encode(rows, frame) {
     const { width, height } = frame;
     if (run?.width !== width || run.height !== height) {
       const sized = { ...format, width, height };
-      run = { width, height, encode: createSizedEncoder(sized, compress, pace) };
+      run = { width, height, encode: createSizedEncoder(sized, tools) };
     }
     return run.encode(rows, frame);
   };
