@@ -3,14 +3,16 @@ import { crc32 } from './crc32.js';
 import { checkFilter } from './filters.js';
 import { createInflater } from './inflater.js';
 import { passesOf } from './interlace.js';
-import { isUsed, parsePng, rowBytesOf } from './parse.js';
+import { parsePng, rowBytesOf } from './parse.js';
 import { createStepPacer, rowsPerStep } from './steps.js';
 
 const CRC_STEP_BYTES = 256 * 1024;
-
 // A damaged comment or timestamp changes no pixel, and every viewer lets it pass.
+const NOTES = ['tEXt', 'zTXt', 'iTXt', 'tIME'];
+
 function* checkCrcs({ bytes, chunks }) {
-  for (const { type, start, end } of chunks.filter(isUsed)) {
+  for (const { type, start, end } of chunks) {
+    if (NOTES.includes(type)) continue;
     let crc = 0;
     for (let at = start - type.length; at < end; at += CRC_STEP_BYTES) {
       const stop = Math.min(at + CRC_STEP_BYTES, end);

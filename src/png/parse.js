@@ -12,10 +12,11 @@ const COLOR_TYPES = {
 
 // These say what the samples look like, and hold for any part of the image.
 const COLOR_CHUNKS = 'PLTE tRNS iCCP sRGB gAMA cHRM cICP mDCV cLLI sBIT bKGD pHYs'.split(' ');
-const USED_CHUNKS = new Set(['IHDR', 'IDAT', 'IEND', ...COLOR_CHUNKS]);
+const CRITICAL_CHUNKS = ['IHDR', 'PLTE', 'IDAT', 'IEND'];
 
-export const isUsed = ({ type }) => USED_CHUNKS.has(type);
-const isCritical = ({ type }) => (type.charCodeAt(0) & 0x20) === 0;
+// A capital first letter says that the image cannot be read without the chunk.
+const isUnknownButCritical = ({ type }) =>
+  (type.charCodeAt(0) & 0x20) === 0 && !CRITICAL_CHUNKS.includes(type);
 
 function parseHeader(bytes, { type, start, end }) {
   const width = int32At(bytes, start);
@@ -40,7 +41,7 @@ function parseHeader(bytes, { type, start, end }) {
 export function parsePng(bytes) {
   const chunks = listChunks(bytes);
   const header = parseHeader(bytes, chunks[0]);
-  if (chunks.some((chunk) => isCritical(chunk) && !isUsed(chunk))) {
+  if (chunks.some(isUnknownButCritical)) {
     throw new Error('The PNG needs a chunk that is not in the standard');
   }
 

@@ -9,6 +9,8 @@ import { withoutExif } from './webp/container.js';
 export const isDrawnAsIs = ({ type, webp }) =>
   webp ? !webp.exif : ['jpg', 'gif', 'bmp'].includes(type);
 
+const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+
 function withEncodedImage(bytes, work) {
   // On a phone Skia takes the whole buffer behind a view.
   const whole = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
@@ -25,12 +27,22 @@ const sizeOf = (image) => ({ width: image.width(), height: image.height() });
 /** The size at which Skia would draw a file. It decodes no pixels. */
 export const drawnSize = (bytes) => withEncodedImage(bytes, sizeOf);
 
+/** Decodes once and for all, so that neither drawing nor reading a region decodes again. */
+function decoded(image) {
+  if (image.getImageInfo().colorType !== ColorType.Gray_8) return image.makeNonTextureImage();
+  // CanvasKit's makeNonTextureImage fails on a grey image.
+  const info = { ...sizeOf(image), ...RGBA };
+  return disposing((own) => {
+    const pixels = own(Skia.Data.fromBytes(image.readPixels(0, 0, info)));
+    return Skia.Image.MakeImage(info, pixels, info.width * 4);
+  });
+}
+
 function sheetOf(image) {
-  const layout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   return {
     image,
     ...sizeOf(image),
-    readPixels: (x, y, width, height) => image.readPixels(x, y, { width, height, ...layout }),
+    readPixels: (x, y, width, height) => image.readPixels(x, y, { width, height, ...RGBA }),
     dispose: () => image.dispose(),
   };
 }
@@ -51,7 +63,7 @@ export function createSheetOpener({ files, manipulator }) {
     const bytes = await files.read(sourceUri);
     try {
       const encoded = await drawable(bytes, sourceUri);
-      return sheetOf(withEncodedImage(encoded, (image) => image.makeNonTextureImage()));
+      return sheetOf(withEncodedImage(encoded, decoded));
     } catch (cause) {
       throw new Refusal('imageUnreadable', {}, { cause });
     }

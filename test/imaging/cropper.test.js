@@ -1,0 +1,128 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import { cutPng } from '../../src/png/index.js';
+import { planBands } from '../../src/services/imaging/bands.js';
+import { createSkiaCompressor } from '../../src/services/imaging/compressor.js';
+import { gridCells, wholeSheetGrid } from '../../src/slicing/grid.js';
+import {
+  cellAt,
+  changedCells,
+  collectFrames,
+  decodePng,
+  isOpaque,
+} from '../support/imagesCompare.js';
+import {
+  exifOf,
+  extendWebp,
+  ORIENTATIONS,
+  paint,
+  QUARTERS,
+  quartersInEveryFormat,
+  quartersOf,
+  withJpegExif,
+} from '../support/imagesFormats.js';
+import { PNG_LAYOUTS, randomPng, rewriteChunk, splitChunks } from '../support/imagesPng.js';
+import { codecs, skiaModule, system } from './phoneLike.js';
+import { cut, draw, imaging, inspect, store } from './setUp.js';
+
+const cellsOf = (sheet, rows, cols) => gridCells(sheet, { ...wholeSheetGrid(sheet), rows, cols });
+
+/** Proves that import, the canvas and export all see the same picture, and returns it. */
+async function expectAgreement(file) {
+  const drawn = await draw(file);
+  expect(await inspect(file)).toMatchObject({ width: drawn.width, height: drawn.height });
+  const cells = cellsOf(drawn, 3, 3);
+  expect(changedCells(drawn, cells, await cut(file, cells))).toEqual([]);
+  return drawn;
+}
+
+test.each(quartersInEveryFormat(codecs))('a $kind is cut as it is drawn', async ({ bytes }) => {
+  const picture = await expectAgreement(bytes);
+  expect(quartersOf(picture)).toBe('RGBW');
+  expect(isOpaque(picture)).toBe(true);
+});
+
+test.each(PNG_LAYOUTS)(
+  'Skia changes no sample of type $colorType at $depth bits',
+  async (layout) => {
+    const file = randomPng(layout);
+    const cells = [cellAt(3, 1, 17, 11)];
+    const compress = jest.fn(createSkiaCompressor(skiaModule()));
+    const frames = await collectFrames(cutPng(file, cells, { compress }));
+    expect(changedCells(decodePng(file), cells, frames)).toEqual([]);
+
+    const dataOf = (png) => png && splitChunks(png).at(-2);
+    const isSkias = [1, 3, 4].includes(compress.mock.calls[0][0].channels);
+    expect(dataOf(compress.mock.results[0].value)).toEqual(isSkias ? dataOf(frames[0]) : null);
+  },
+);
+
+describe('EXIF orientation', () => {
+  const turnedWebp = (encode) => extendWebp(QUARTERS, { webp: encode(QUARTERS), orientation: 6 });
+  const turnedPng = rewriteChunk(codecs.encodePng(QUARTERS), 'IDAT', (data) => [
+    ['eXIf', exifOf(6)],
+    ['IDAT', data],
+  ]);
+
+  test.each(ORIENTATIONS)('$orientation turns a JPEG', async ({ orientation, ...upright }) => {
+    const picture = await expectAgreement(withJpegExif(codecs.encodeJpeg(QUARTERS), orientation));
+    expect({ ...picture, quarters: quartersOf(picture) }).toMatchObject(upright);
+  });
+
+  test.each([
+    ['PNG', turnedPng],
+    ['lossless WebP', turnedWebp(codecs.encodeLosslessWebp)],
+  ])('of a %s never reaches Skia', async (_, file) => {
+    expect(quartersOf(await expectAgreement(file))).toBe('RGBW');
+    expect(system.drawn.map((drawn) => /exif/i.test(drawn.toString('latin1')))).toEqual([false]);
+  });
+
+  test.each([
+    ['heeds', paint(32, 64, (x, y) => [x, y, 0, 255])],
+    ['ignores', QUARTERS],
+  ])('of a lossy WebP follows a system that %s it', async (_, decoded) => {
+    system.decode.mockReturnValue(decoded);
+    const picture = await expectAgreement(turnedWebp(codecs.encodeLossyWebp));
+    expect(picture.width).toBe(decoded.width);
+  });
+});
+
+test('a format that only the system decodes is drawn from its PNG', async () => {
+  system.decode.mockReturnValue(QUARTERS);
+  expect(quartersOf(await expectAgreement(Buffer.from('P6 64 32 255 pixels')))).toBe('RGBW');
+});
+
+describe('through the manipulator', () => {
+  const photo = codecs.encodeJpeg(paint(410, 400, (x, y) => [x, y, x + y, 255]));
+  const cells = [cellAt(300, 380, 20, 20), cellAt(5, 3, 390, 390), cellAt(7, 9, 30, 11)];
+
+  test('small and large cells in any order come from one decoding', async () => {
+    expect(changedCells(codecs.decode(photo), cells, await cut(photo, cells))).toEqual([]);
+    expect(system.decode).toHaveBeenCalledTimes(1);
+  });
+
+  test('a reader that stops early leaves nothing behind', async () => {
+    const cutting = imaging.cropper.cut(store(photo), cells);
+    await cutting.next();
+    expect(system.unfreed.size).toBeGreaterThan(0);
+    await cutting.return();
+  });
+
+  test('Cancel does not wait for the decoding', async () => {
+    const controller = new AbortController();
+    let finishDecoding;
+    system.decode.mockImplementation(() => {
+      controller.abort();
+      return new Promise((resolve) => (finishDecoding = resolve));
+    });
+    const cutting = imaging.cropper.cut(store(photo), cells, controller);
+    await expect(cutting.next()).rejects.toMatchObject({ name: 'AbortError' });
+    finishDecoding(codecs.decode(photo));
+  });
+
+  test('4,096 cells of the largest sheet take 16 crops', () => {
+    const bands = planBands(cellsOf({ width: 8192, height: 8192 }, 64, 64));
+    expect(bands.map(({ bounds }) => bounds)).toEqual(
+      Array.from({ length: 16 }, (_, band) => cellAt(0, band * 512, 8192, 512)),
+    );
+  });
+});

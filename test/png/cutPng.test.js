@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+import { PNG } from 'pngjs';
+import { cutPng, cutRgba, encodeRgba } from '../../src/png/index.js';
+import { cellAt, changedCells, collectFrames, decodePng } from '../support/imagesCompare.js';
+import { exifOf, paint } from '../support/imagesFormats.js';
+import { PNG_LAYOUTS, randomPng, splitChunks } from '../support/imagesPng.js';
+
+async function expectExact(file, cells, options) {
+  const frames = await collectFrames(cutPng(file, cells, options));
+  expect(changedCells(decodePng(file), cells, frames)).toEqual([]);
+  return frames;
+}
+
+const typesOf = (file) => splitChunks(file).map(([type]) => type);
+
+const spanIn = (extent) =>
+  fc
+    .tuple(fc.nat(extent - 1), fc.nat(extent - 1))
+    .map((ends) => [Math.min(...ends), Math.max(...ends) + 1]);
+
+const sheetsWithCells = fc
+  .record({ width: fc.integer({ min: 1, max: 37 }), height: fc.integer({ min: 1, max: 19 }) })
+  .chain(({ width, height }) =>
+    fc.record({
+      size: fc.constant({ width, height }),
+      seed: fc.nat(),
+      interlaced: fc.boolean(),
+      cells: fc.array(
+        fc
+          .tuple(spanIn(width), spanIn(height))
+          .map(([[left, right], [top, bottom]]) => ({ left, top, right, bottom })),
+        { minLength: 1, maxLength: 5 },
+      ),
+    }),
+  );
+
+test.each(PNG_LAYOUTS)('any cell of colour type $colorType at $depth bits is exact', (layout) =>
+  fc.assert(
+    fc.asyncProperty(sheetsWithCells, async ({ size, cells, ...rest }) => {
+      const frames = await expectExact(randomPng({ ...layout, ...size, ...rest }), cells);
+      expect(decodePng(frames[0])).toMatchObject(layout);
+    }),
+    { seed: 7, numRuns: 16 },
+  ),
+);
+
+test.each([
+  { colorType: 6, depth: 8 },
+  { colorType: 2, depth: 8 },
+  { colorType: 3, depth: 2 },
+  { colorType: 0, depth: 8, interlaced: true },
+])('large frames stream beside small ones: %j', async (layout) => {
+  const file = randomPng({ ...layout, width: 411, height: 405 });
+  const large = [cellAt(3, 5, 401, 400), cellAt(0, 0, 390, 391)];
+  await expectExact(file, [cellAt(7, 390, 9, 15), ...large, cellAt(101, 30, 300, 333)]);
+});
+
+test('more overlapping large frames than fit in memory all arrive', async () => {
+  const file = randomPng({ colorType: 0, depth: 1, width: 400, height: 700 });
+  const cells = Array.from({ length: 600 }, (_, at) => cellAt(at % 13, 299 - (at % 7), 385, 385));
+  const frames = await collectFrames(cutPng(file, cells));
+  expect(frames.filter(Boolean)).toHaveLength(cells.length);
+  const sampled = (_, at) => at % 41 === 0;
+  expect(changedCells(decodePng(file), cells.filter(sampled), frames.filter(sampled))).toEqual([]);
+});
+
+test('a blank frame is never given for one with a single sample set', async () => {
+  const { width, height, data } = paint(20, 3, (x, y) => [
+    Number(x === 5 && y === 0),
+    0,
+    0,
+    Number(x === 14 && y === 2),
+  ]);
+  const cells = [0, 5, 10, 15].map((left) => cellAt(left, 0, 5, 3));
+  await expectExact(encodeRgba({ width, height, pixels: data }), cells);
+});
+
+describe('chunks', () => {
+  const color = [
+    ['cICP', [12, 13, 0, 1]],
+    ['iCCP', 'P3\0\0profile'],
+    ['sRGB', [0]],
+    ['gAMA', [0, 0, 177, 143]],
+    ['cHRM', new Uint8Array(32)],
+    ['sBIT', [5, 6, 5]],
+    ['tRNS', [0, 1, 0, 2, 0, 3]],
+  ];
+  const others = [
+    ['acTL', [0, 0, 0, 2, 0, 0, 0, 0]],
+    ['fcTL', new Uint8Array(26)],
+    ['eXIf', exifOf(6)],
+    ['tEXt', 'Comment\0hello'],
+    ['prVt', [1]],
+  ];
+
+  test('those of colour are kept, and animation, orientation and the rest dropped', async () => {
+    const file = randomPng({ colorType: 2, chunks: [...others, ...color] });
+    for (const frame of await expectExact(file, [cellAt(1, 1, 4, 4), cellAt(0, 0, 21, 13)])) {
+      const kept = splitChunks(frame).slice(1, -2);
+      expect(kept).toEqual(color.map(([type, data]) => [type, Buffer.from(data)]));
+      expect(typesOf(frame).slice(-2)).toEqual(['IDAT', 'IEND']);
+    }
+  });
+
+  test('the whole of a still PNG is a copy of the file', async () => {
+    const file = randomPng({ interlaced: true, chunks: [['tEXt', 'Comment\0hello']] });
+    expect(await expectExact(file, [cellAt(0, 0, 21, 13)])).toEqual([file]);
+  });
+});
+
+describe('a compressor that is handed in', () => {
+  const cells = [cellAt(1, 2, 7, 5), cellAt(9, 2, 7, 5)];
+  const writing = (options) =>
+    jest.fn(({ width, height, pixels }) =>
+      PNG.sync.write({ width, height, data: Buffer.from(pixels) }, options),
+    );
+  const dataOf = (file) => splitChunks(file).filter(([type]) => type === 'IDAT');
+
+  test('gets whole arrays, and its data goes into the frame', async () => {
+    const compress = writing({});
+    const frames = await expectExact(randomPng(), cells, { compress });
+    expect(frames.map(dataOf)).toEqual(compress.mock.results.map(({ value }) => dataOf(value)));
+    expect(compress.mock.calls[0][0].pixels.buffer.byteLength).toBe(7 * 5 * 4);
+  });
+
+  test.each([
+    ['declines', jest.fn(() => null)],
+    ['drops the alpha', writing({ colorType: 2 })],
+  ])('gives way to pako if it %s', async (_, compress) => {
+    await expectExact(randomPng(), cells, { compress });
+    expect(compress).toHaveBeenCalled();
+  });
+});
+
+test.each([cellAt(-1, 0, 4, 4), cellAt(18, 0, 4, 4), cellAt(0, 0, 0, 4), cellAt(0.5, 0, 4, 4)])(
+  'refuses the cell %j',
+  (cell) => expect(collectFrames(cutPng(randomPng(), [cell]))).rejects.toThrow(RangeError),
+);
+
+test('no frame follows an abort', async () => {
+  const controller = new AbortController();
+  const cutting = cutPng(randomPng(), [cellAt(0, 0, 4, 4), cellAt(4, 0, 4, 4)], controller);
+  await cutting.next();
+  controller.abort();
+  await expect(cutting.next()).rejects.toMatchObject({ name: 'AbortError' });
+});
+
+test('an abort is heard in the middle of one large frame', async () => {
+  const sheet = { width: 8192, height: 8192, pixels: new Uint8Array(8192 * 8192 * 4) };
+  const controller = new AbortController();
+  setTimeout(() => controller.abort());
+  const cutting = cutRgba(sheet, [cellAt(0, 0, 8192, 8192)], controller);
+  await expect(cutting.next()).rejects.toMatchObject({ name: 'AbortError' });
+});
+
+test('encodeRgba keeps colour under transparent pixels', () => {
+  const { width, height, data } = paint(5, 3, (x, y) => [x * 50, y * 90, 7, x * y * 9]);
+  const decoded = decodePng(encodeRgba({ width, height, pixels: data }));
+  expect(decoded).toMatchObject({ width, height, data: Buffer.from(data) });
+});
