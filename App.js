@@ -3,6 +3,7 @@ import { useState } from 'react';
 import AppFrame from './src/components/shell/AppFrame.js';
 import CrashGuard from './src/components/shell/CrashGuard.js';
 import QuestionDialog from './src/components/shell/QuestionDialog.js';
+import UnderOverlays from './src/components/shell/UnderOverlays.js';
 import { KerfContext } from './src/context/KerfContext.js';
 import { useStartup } from './src/hooks/useStartup.js';
 import ScreenStack from './src/screens/ScreenStack.js';
@@ -21,7 +22,9 @@ export default function App({ platform }) {
       {settled && kerf && (
         <KerfContext value={kerf}>
           <CrashGuard fallback={(recover) => <TroubleScreen kind="crash" onRetry={recover} />}>
-            <ScreenStack />
+            <UnderOverlays>
+              <ScreenStack />
+            </UnderOverlays>
             <QuestionDialog />
           </CrashGuard>
         </KerfContext>

@@ -1,22 +1,26 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from './AppText.js';
 import IconTile from './IconTile.js';
 import KerfMark from './KerfMark.js';
 
 /** Fills a screen that has one thing to say. Its children are what to do next. */
 export default function BlankSlate({ icon, tone, title, message, children }) {
+  const { width, height } = useWindowDimensions();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.centre, width > height * 1.5 && styles.sideways]}
+    >
       {icon ? <IconTile icon={icon} tone={tone} size={88} /> : <KerfMark />}
-      <View aria-live="polite" style={styles.group}>
+      <View aria-live="polite" style={styles.words}>
         <AppText role="heading" aria-level={2} kind="headline" style={styles.text}>
           {title}
         </AppText>
-        <AppText tone="secondInk" style={styles.text}>
+        <AppText tone="secondInk" style={[styles.text, styles.message]}>
           {message}
         </AppText>
+        {children}
       </View>
-      <View style={styles.group}>{children}</View>
     </ScrollView>
   );
 }
@@ -30,6 +34,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingBottom: 40,
   },
-  group: { width: '100%', maxWidth: 320, gap: 8 },
+  sideways: { flexDirection: 'row', gap: 48, paddingBottom: 16 },
+  words: { width: '100%', maxWidth: 320, gap: 8 },
   text: { textAlign: 'center' },
+  message: { marginBottom: 16 },
 });

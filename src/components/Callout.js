@@ -6,7 +6,12 @@ import Glyph from './Glyph.js';
 import PillChip from './PillChip.js';
 
 const MOODS = {
-  good: { icon: 'checkmark-circle', tone: 'good', fill: 'well' },
+  good: {
+    icon: 'checkmark-circle',
+    tone: 'good',
+    fill: 'well',
+    wording: { kind: 'control', tone: 'good' },
+  },
   neutral: { icon: 'information-circle', tone: 'onWash', fill: 'wash' },
   bad: { icon: 'alert-circle', tone: 'bad', fill: 'wash' },
 };
@@ -14,20 +19,22 @@ const MOODS = {
 /** A remark on the state of things, with the `action` ({ label, onPress }) that mends it. */
 export default function Callout({ text, mood = 'neutral', action, style }) {
   const palette = usePalette();
-  const { icon, tone, fill } = MOODS[mood];
+  const { icon, tone, fill, wording } = MOODS[mood];
   return (
     <View
       role="status"
       aria-live="polite"
       style={[styles.callout, { backgroundColor: palette[fill] }, style]}
     >
-      <View style={styles.message}>
-        <Glyph name={icon} tone={tone} />
-        <AppText kind="detail" style={styles.text}>
-          {text}
-        </AppText>
-      </View>
-      {action && <PillChip {...action} />}
+      <Glyph name={icon} tone={tone} />
+      <AppText kind="detail" {...wording} style={styles.text}>
+        {text}
+      </AppText>
+      {action && (
+        <View style={styles.action}>
+          <PillChip {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -36,22 +43,12 @@ const styles = StyleSheet.create({
   callout: {
     minHeight: 48,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 8,
+    gap: 8,
     paddingLeft: 10,
     paddingRight: 6,
     borderRadius: RADIUS.field,
   },
-  message: {
-    flexGrow: 1,
-    flexBasis: 150,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 6,
-  },
-  text: { flex: 1 },
+  text: { flex: 1, marginVertical: 6 },
+  action: { maxWidth: '44%', marginVertical: 2 },
 });

@@ -32,8 +32,12 @@ export default function DialogCard({ title, actions = [], dismissLabel, onDismis
           {children}
           {buttons.length > 0 && (
             <View style={[styles.buttons, buttons.length === 2 && styles.pair]}>
-              {buttons.map((button) => (
-                <WideButton key={button.label} {...button} style={styles.button} />
+              {buttons.map(({ sharesRow, ...button }) => (
+                <WideButton
+                  key={button.label}
+                  {...button}
+                  style={[styles.button, buttons.length > 2 && !sharesRow && styles.ownRow]}
+                />
               ))}
             </View>
           )}
@@ -44,11 +48,12 @@ export default function DialogCard({ title, actions = [], dismissLabel, onDismis
 }
 
 const styles = StyleSheet.create({
-  screen: { alignItems: 'center', padding: EDGE },
-  holder: { width: '100%', maxWidth: 420, maxHeight: '100%', borderRadius: RADIUS.sheet },
+  screen: { alignItems: 'center', padding: 8 },
+  holder: { width: '100%', maxWidth: 358, maxHeight: '100%', borderRadius: RADIUS.sheet },
   card: { flexShrink: 1, borderRadius: RADIUS.sheet },
-  content: { gap: 12, paddingHorizontal: 20, paddingVertical: 20 },
-  buttons: { gap: 8, marginTop: 4 },
-  pair: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  content: { gap: 12, paddingTop: 20, paddingBottom: EDGE },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
+  pair: { flexDirection: 'row-reverse' },
+  ownRow: { width: '100%' },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -24,7 +24,7 @@ export default function PillChip({ label, icon, checked, ...props }) {
 
 const stylesFor = (palette) =>
   StyleSheet.create({
-    target: { alignItems: 'stretch', maxWidth: '100%', borderRadius: RADIUS.pill },
+    target: { alignItems: 'stretch', maxWidth: '100%', borderRadius: RADIUS.sheet },
     chip: {
       minHeight: 36,
       flexDirection: 'row',
@@ -32,7 +32,7 @@ const stylesFor = (palette) =>
       justifyContent: 'center',
       gap: 6,
       paddingHorizontal: 12,
-      borderRadius: RADIUS.pill,
+      borderRadius: RADIUS.sheet,
       borderWidth: 1,
       borderColor: palette.line,
       backgroundColor: palette.card,

@@ -13,11 +13,12 @@ import RoundButton from './RoundButton.js';
 const SWIPE_TO_CLOSE = 48;
 
 /**
- * The bottom sheet: a handle, a close button, a title with an `accessory`, a body that scrolls and
- * a `footer`. `beside` stands it next to the canvas. When `cramped`, all of it scrolls.
+ * The bottom sheet: a title with an `accessory`, a `notice`, a body that scrolls and a `footer`.
+ * The notice grows upwards, so the body holds still under a finger.
+ * `beside` stands the sheet next to the canvas. When `cramped`, all of it scrolls.
  */
 export default function SheetPanel(props) {
-  const { title, subtitle, accessory, footer, beside, cramped, onClose, children } = props;
+  const { title, accessory, notice, footer, beside, cramped, onClose, children } = props;
   const t = useTranslator();
   const styles = useLook(stylesFor);
   const { bottom } = useSafeAreaInsets();
@@ -35,18 +36,19 @@ export default function SheetPanel(props) {
         <View style={[styles.handle, beside && styles.noHandle]} />
         <View style={styles.head}>
           <RoundButton icon="close" fill="well" label={t('common.close')} onPress={onClose} />
-          <View style={styles.titles}>
-            <AppText role="heading" aria-level={2} kind="header" numberOfLines={1}>
-              {title}
-            </AppText>
-            {subtitle && (
-              <AppText kind="detail" tone="muted">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
+          <AppText
+            role="heading"
+            aria-level={2}
+            kind="header"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
           {accessory}
         </View>
+        {notice && <View style={styles.notice}>{notice}</View>}
       </View>
     </GestureDetector>
   );
@@ -90,7 +92,8 @@ const stylesFor = (palette) =>
     },
     noHandle: { opacity: 0 },
     head: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
-    titles: { flex: 1 },
-    body: { gap: 6 },
-    foot: { gap: 8, paddingTop: 8 },
+    title: { flex: 1 },
+    notice: { paddingVertical: 4 },
+    body: { gap: 6, paddingTop: 2 },
+    foot: { paddingTop: 8 },
   });

@@ -7,7 +7,7 @@ import RoundButton from './RoundButton.js';
 import SaveFailureBanner from './SaveFailureBanner.js';
 
 /** A screen's header. The first screen's is `large`, and has no way back. */
-export default function TopBar({ title, subtitle, large, children }) {
+export default function TopBar({ title, subtitle, status, large, children }) {
   const t = useTranslator();
   const goBack = useGoBack();
   return (
@@ -17,11 +17,19 @@ export default function TopBar({ title, subtitle, large, children }) {
           <RoundButton icon="chevron-back" fill="well" label={t('common.back')} onPress={goBack} />
         )}
         <View style={styles.titles}>
-          <AppText role="heading" kind={large ? 'title' : 'header'} numberOfLines={1}>
-            {title}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText
+              role="heading"
+              kind={large ? 'title' : 'header'}
+              numberOfLines={1}
+              style={styles.titles}
+            >
+              {title}
+            </AppText>
+            {status}
+          </View>
           {subtitle && (
-            <AppText kind="detail" tone="muted" numberOfLines={2}>
+            <AppText kind="detail" tone="muted" numberOfLines={1}>
               {subtitle}
             </AppText>
           )}
@@ -43,4 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

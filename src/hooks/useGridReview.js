@@ -34,6 +34,8 @@ export function useGridReview(spec, suggestions) {
   const grid = result?.grid;
   const cutsArt = useResolved(
     useCallback(() => grid && survey.holdsArt(leftoverRegions(sheet, grid)), [sheet, survey, grid]),
+    // Otherwise the warning would blink at each step.
+    { keepLast: true },
   );
   return result && { ...result, cutsArt };
 }

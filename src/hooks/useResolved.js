@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
 /**
- * What `load()` resolves to, or undefined while it is pending. Pass a memoised function.
+ * What `load()` resolves to, or while it is pending, undefined or with `keepLast` the last value.
+ * Pass a memoised function.
  * It is for hints and pictures, which simply stay away if they fail.
  */
-export function useResolved(load) {
+export function useResolved(load, { keepLast } = {}) {
   const [settled, setSettled] = useState(null);
 
   useEffect(() => {
@@ -18,5 +19,5 @@ export function useResolved(load) {
     };
   }, [load]);
 
-  return settled?.load === load ? settled.value : undefined;
+  return keepLast || settled?.load === load ? settled?.value : undefined;
 }

@@ -16,6 +16,7 @@ export function useViewport({ width, height, onTap, keptBounds }) {
   const area = useSharedValue({ width: 0, height: 0 });
   // Until the user moves it, the view follows the area, as when a panel opens.
   const fitted = useSharedValue(true);
+  const fingers = useSharedValue({ x: 0, y: 0 });
   const tapped = useStableCallback((point) => onTap?.(point));
   const kept = useStableCallback(() => keptBounds?.());
 
@@ -36,12 +37,17 @@ export function useViewport({ width, height, onTap, keptBounds }) {
         view.set(panView(view.get(), event.changeX, event.changeY, content, area.get()));
       });
 
-    const pinch = Gesture.Pinch().onChange((event) => {
-      'worklet';
-      // With one finger lifted the pinch goes on, and its focus jumps.
-      if (event.numberOfPointers < 2) return;
-      zoomAbout(event.scaleChange, { x: event.focalX, y: event.focalY });
-    });
+    // The pinch's own focal point is measured from a different corner on each platform.
+    const pinch = Gesture.Pinch()
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        'worklet';
+        if (second) fingers.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
+      .onChange((event) => {
+        'worklet';
+        // The pinch goes on after one finger is lifted.
+        if (event.numberOfPointers >= 2) zoomAbout(event.scaleChange, fingers.get());
+      });
 
     const tap = Gesture.Tap()
       .maxDistance(TAP_SLOP)
@@ -63,10 +69,7 @@ export function useViewport({ width, height, onTap, keptBounds }) {
       area,
       gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
 
-      onLayout({ nativeEvent: { layout } }) {
-        // A covered screen may report no size at all.
-        if (layout.width === 0 || layout.height === 0) return;
-        const next = { width: layout.width, height: layout.height };
+      resize(next) {
         view.set(resized(next));
         area.set(next);
       },
@@ -82,5 +85,5 @@ export function useViewport({ width, height, onTap, keptBounds }) {
         if (!fitted.get()) view.set(revealView(view.get(), bounds, area.get()));
       },
     };
-  }, [width, height, view, area, fitted, tapped, kept]);
+  }, [width, height, view, area, fitted, fingers, tapped, kept]);
 }

@@ -13,7 +13,7 @@ export default function PreviewScreen() {
 
   return (
     <Page wide>
-      <TopBar title={t('tools.preview')} subtitle={`${project.name} · ${count}`} />
+      <TopBar title={t('tools.preview')} subtitle={`${count} · ${project.name}`} />
       {frames.length > 0 ? <Player frames={frames} /> : <NothingIncluded />}
     </Page>
   );

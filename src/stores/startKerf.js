@@ -31,6 +31,7 @@ export async function startKerf(platform, preferenceStore) {
     saveStore,
     preferenceStore,
     projectListStore,
+    overlayCountStore: createStore(() => 0),
     questionStore: createQuestionStore(),
     workbenchStore: createWorkbenchStore({ library, imaging, autosave }),
   };

@@ -4,18 +4,21 @@ import { clamp } from './clamp.js';
 // A view is { x, y, zoom }: where the content's corner lies in the area, and its scale.
 
 const PADDING = 16;
-const CHIP_ROOM = 60;
-const ROOMY_HEIGHT = 280;
+const CHIPS = { width: 104, height: 60 };
 const ALWAYS_IN_SIGHT = 48;
 
-/** The part of the area that fitted content may fill. A roomy area keeps clear of the zoom chip. */
+/** In an area lower than this, the canvas's chips stand at its right side, and not along its top. */
+export const LOW_AREA = 280;
+
+/** The part of the area that no chip covers. */
 function innerArea(area) {
   'worklet';
-  const top = area.height >= ROOMY_HEIGHT ? CHIP_ROOM : PADDING;
+  const low = area.height < LOW_AREA;
+  const top = low ? PADDING : CHIPS.height;
   return {
     x: PADDING,
     y: top,
-    width: Math.max(1, area.width - 2 * PADDING),
+    width: Math.max(1, area.width - PADDING - (low ? CHIPS.width : PADDING)),
     height: Math.max(1, area.height - top - PADDING),
   };
 }
@@ -24,10 +27,12 @@ export function fitView(content, area) {
   'worklet';
   const inner = innerArea(area);
   const zoom = Math.min(inner.width / content.width, inner.height / content.height, MAX_ZOOM);
+  const width = content.width * zoom;
+  const height = content.height * zoom;
   return {
     zoom,
-    x: Math.round(inner.x + (inner.width - content.width * zoom) / 2),
-    y: Math.round(inner.y + (inner.height - content.height * zoom) / 2),
+    x: Math.round(Math.min((area.width - width) / 2, inner.x + inner.width - width)),
+    y: Math.round(Math.max((area.height - height) / 2, inner.y)),
   };
 }
 

@@ -1,18 +1,44 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { RADIUS } from '../../constants/look.js';
+import { LOW_AREA } from '../../utils/viewport.js';
+import Card from '../Card.js';
 import ZoomChip from './ZoomChip.js';
 
-/** The part of a canvas that is in view: it takes the gestures, and holds the zoom chip. */
-export default function TouchArea({ viewport, label, children }) {
+/** The part of a canvas that is in view. It takes the gestures, and holds zoom and one more `chip`. */
+export default function TouchArea({ viewport, label, chip, children }) {
+  const [low, setLow] = useState(false);
+
+  function measure({ nativeEvent: { layout } }) {
+    // A covered screen may report no size at all.
+    if (layout.width === 0 || layout.height === 0) return;
+    setLow(layout.height < LOW_AREA);
+    viewport.resize({ width: layout.width, height: layout.height });
+  }
+
   return (
-    <View style={styles.area} onLayout={viewport.onLayout}>
+    <View style={styles.area} onLayout={measure}>
       <GestureDetector gesture={viewport.gesture}>
         <View accessible role="img" aria-label={label} style={styles.area} />
       </GestureDetector>
       {children}
-      <ZoomChip viewport={viewport} />
+      {chip && (
+        <Card floating style={[styles.chip, low ? styles.underZoom : styles.left]}>
+          {chip}
+        </Card>
+      )}
+      <Card floating style={[styles.chip, styles.right]}>
+        <ZoomChip viewport={viewport} />
+      </Card>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ area: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  area: { flex: 1, overflow: 'hidden' },
+  chip: { position: 'absolute', top: 8, flexDirection: 'row', borderRadius: RADIUS.pill },
+  left: { left: 8 },
+  right: { right: 8 },
+  underZoom: { top: 60, right: 8 },
+});

@@ -5,7 +5,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS } from '../../constants/look.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import AppText from '../AppText.js';
-import Card from '../Card.js';
 import Glyph from '../Glyph.js';
 import RoundButton from '../RoundButton.js';
 import Tappable from '../Tappable.js';
@@ -26,7 +25,7 @@ export default function ZoomChip({ viewport }) {
   );
 
   return (
-    <Card floating style={styles.chip}>
+    <>
       {open && (
         <>
           <RoundButton icon="remove" label={t('zoom.out')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
@@ -45,11 +44,10 @@ export default function ZoomChip({ viewport }) {
         <Glyph name="scan-outline" size={15} />
         <AppText kind="code">{`${percent}%`}</AppText>
       </Tappable>
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { position: 'absolute', top: 8, right: 8, flexDirection: 'row', borderRadius: RADIUS.pill },
   part: { flexDirection: 'row', gap: 6, paddingHorizontal: 12, borderRadius: RADIUS.pill },
 });

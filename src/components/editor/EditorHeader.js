@@ -11,22 +11,31 @@ const SAVE_ICONS = {
   failed: { name: 'alert-circle', tone: 'bad' },
 };
 
+function SaveStatus() {
+  const t = useTranslator();
+  const status = useSaveStatus();
+  return (
+    <View style={styles.status}>
+      <Glyph {...SAVE_ICONS[status]} size={16} />
+      <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.3}>
+        {t(`save.${status}`)}
+      </AppText>
+    </View>
+  );
+}
+
 export default function EditorHeader() {
   const t = useTranslator();
   const { project } = useWorkbench();
   const included = useEditor((state) => includedCount(state.layout));
   const count = useEditor((state) => cellCount(state.layout.grid));
-  const status = useSaveStatus();
 
   return (
-    <TopBar title={project.name} subtitle={t('projects.facts', { ...project, included, count })}>
-      <View style={styles.status}>
-        <Glyph {...SAVE_ICONS[status]} size={16} />
-        <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.3}>
-          {t(`save.${status}`)}
-        </AppText>
-      </View>
-    </TopBar>
+    <TopBar
+      title={project.name}
+      subtitle={t('projects.facts', { ...project, included, count })}
+      status={<SaveStatus />}
+    />
   );
 }
 

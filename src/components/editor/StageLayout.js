@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook, useSideBySide } from '../../hooks/useLook.js';
 
 const PANEL_SHARE = 0.68;
-const ROOMY_PANEL = 330;
+const ROOMY_PANEL = 310;
 
 /**
  * Shares the stage between the visible `area`, and either `panel({ beside, cramped })` or the

@@ -44,6 +44,6 @@ export default function ToolPill({ calm, onGrid, onFrame }) {
 const stylesFor = (palette) =>
   StyleSheet.create({
     pill: { flexDirection: 'row', alignItems: 'center', padding: 4, borderRadius: RADIUS.pill },
-    tool: { flexGrow: 1, minHeight: 50, gap: 1, borderRadius: RADIUS.pill },
-    main: { paddingHorizontal: 6, backgroundColor: palette.highlight },
+    tool: { flexGrow: 1, minHeight: 50, gap: 1, borderRadius: RADIUS.field },
+    main: { paddingHorizontal: 5, borderRadius: RADIUS.pill, backgroundColor: palette.highlight },
   });

@@ -9,11 +9,12 @@ import { boundsAt, dragFirstCell, firstCell, pickFrame } from '../../slicing/ind
 import CornerHandles from '../canvas/CornerHandles.js';
 import TouchArea from '../canvas/TouchArea.js';
 import FramePanel from '../frame/FramePanel.js';
-import FrameTools from '../frame/FrameTools.js';
+import FrameHandles from '../frame/FrameHandles.js';
 import GridPanel from '../grid/GridPanel.js';
 import EditorCanvas from './EditorCanvas.js';
 import EmptiesOffer from './EmptiesOffer.js';
 import GridOffer from './GridOffer.js';
+import HistoryButtons from './HistoryButtons.js';
 import StageLayout from './StageLayout.js';
 import ToolPill from './ToolPill.js';
 
@@ -86,8 +87,12 @@ export default function Workspace() {
     <StageLayout
       canvas={<EditorCanvas viewport={viewport} review={review} />}
       area={
-        <TouchArea viewport={viewport} label={t('editor.canvas')}>
-          {framePanelOpen && <FrameTools view={viewport.view} />}
+        <TouchArea
+          viewport={viewport}
+          label={t('editor.canvas')}
+          chip={framePanelOpen && <HistoryButtons />}
+        >
+          {framePanelOpen && <FrameHandles view={viewport.view} />}
           <CornerHandles
             view={viewport.view}
             bounds={draft && firstCell(sheet, draft)}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEditorActions, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
 import { useSelectedFrame } from '../../hooks/useFrames.js';
 import { AXES, boundsAt, cellCount, edgeLimits } from '../../slicing/index.js';
+import AppText from '../AppText.js';
 import RoundButton from '../RoundButton.js';
 import SheetPanel from '../SheetPanel.js';
 import NumberStepper from '../stepper/NumberStepper.js';
@@ -34,7 +35,6 @@ export default function FramePanel({ onReveal, ...sheetProps }) {
     <SheetPanel
       {...sheetProps}
       title={t('frame.title', { index })}
-      subtitle={t('frame.size', size) + (frame.edited ? ` · ${t('frame.edited')}` : '')}
       accessory={NEIGHBOURS.map(({ step, icon, name }) => (
         <RoundButton
           key={name}
@@ -59,6 +59,16 @@ export default function FramePanel({ onReveal, ...sheetProps }) {
           ))}
         </View>
       ))}
+      <View style={styles.facts}>
+        <AppText kind="detail" tone="secondInk">
+          {t('frame.size', size)}
+        </AppText>
+        {frame.edited && (
+          <AppText kind="detail" tone="onWash">
+            {t('frame.edited')}
+          </AppText>
+        )}
+      </View>
       <SwitchRow
         label={t('frame.include')}
         value={frame.included}
@@ -76,4 +86,7 @@ export default function FramePanel({ onReveal, ...sheetProps }) {
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: 8 } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: 8 },
+  facts: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -34,6 +34,7 @@ export default function RangeDialog({ editor, onClose }) {
 
   const buttons = CHOICES.map(({ name, look, rule }) => ({
     look,
+    sharesRow: look === 'quiet',
     label: t(`range.${name}`),
     disabled: !valid,
     onPress() {
@@ -65,5 +66,5 @@ export default function RangeDialog({ editor, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { width: '100%', minWidth: 272, alignSelf: 'center', flexDirection: 'row', gap: 8 },
+  pair: { flexDirection: 'row', gap: 6 },
 });

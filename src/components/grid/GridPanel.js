@@ -6,6 +6,7 @@ import SheetPanel from '../SheetPanel.js';
 import GridChips from './GridChips.js';
 import GridFields from './GridFields.js';
 import GridFooter from './GridFooter.js';
+import GridVerdict from './GridVerdict.js';
 
 export default function GridPanel({ spec, review, suggestions, onChange, onApply, ...sheetProps }) {
   const t = useTranslator();
@@ -23,7 +24,8 @@ export default function GridPanel({ spec, review, suggestions, onChange, onApply
           onChange={(mode) => onChange(switchMode(sheet, spec, mode))}
         />
       }
-      footer={<GridFooter mode={spec.mode} review={review} onRepair={onChange} onApply={onApply} />}
+      notice={<GridVerdict review={review} onRepair={onChange} />}
+      footer={<GridFooter grid={review.grid} onApply={onApply} />}
     >
       <GridChips suggestions={suggestions} current={review.grid} onPick={onChange} />
       <GridFields spec={spec} faulty={review.problem?.field} onChange={onChange} />

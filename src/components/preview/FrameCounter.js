@@ -1,27 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { RADIUS, TOUCH } from '../../constants/look.js';
 import AppText from '../AppText.js';
-import Card from '../Card.js';
 
 export default function FrameCounter({ playhead, count }) {
-  const position = useStore(playhead);
+  // Padded, so that the chip keeps its width while it plays.
+  const number = String(useStore(playhead) + 1).padStart(String(count).length, '0');
   return (
-    <Card floating role="timer" style={styles.counter}>
-      <AppText kind="code">{`${position + 1} / ${count}`}</AppText>
-    </Card>
+    <AppText role="timer" kind="code" style={styles.counter}>
+      {`${number} / ${count}`}
+    </AppText>
   );
 }
 
-const styles = StyleSheet.create({
-  counter: {
-    position: 'absolute',
-    top: 8,
-    left: 8,
-    minHeight: TOUCH,
-    justifyContent: 'center',
-    paddingHorizontal: 12,
-    borderRadius: RADIUS.pill,
-    pointerEvents: 'none',
-  },
-});
+const styles = StyleSheet.create({ counter: { padding: 12.5 } });

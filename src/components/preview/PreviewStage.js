@@ -39,9 +39,11 @@ export default function PreviewStage({ frames, box, playhead }) {
   return (
     <View style={styles.stage}>
       <PictureCanvas picture={picture} />
-      <TouchArea viewport={viewport} label={t('preview.canvas')}>
-        <FrameCounter playhead={playhead} count={frames.length} />
-      </TouchArea>
+      <TouchArea
+        viewport={viewport}
+        label={t('preview.canvas')}
+        chip={<FrameCounter playhead={playhead} count={frames.length} />}
+      />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import PillToggle from '../PillToggle.js';
 import Spinner from '../Spinner.js';
 
 const MODES = {
-  merge: { mood: 'good', look: 'main' },
+  merge: { mood: 'neutral', look: 'main' },
   replace: { mood: 'bad', look: 'danger' },
 };
 

@@ -35,7 +35,8 @@ export default function AppFrame({ preferenceStore, children }) {
         <SafeAreaProvider>
           <TranslatorContext value={t}>
             <PaperProvider theme={theme}>{children}</PaperProvider>
-            <ThemeProvider theme={theme}>
+            {/* Notices wear the opposite theme, to stand out from the cards under them. */}
+            <ThemeProvider theme={theme.dark ? PAPER_THEMES.light : PAPER_THEMES.dark}>
               <NoticeHost />
             </ThemeProvider>
           </TranslatorContext>

@@ -8,8 +8,8 @@ const SLICE_MS = 50;
 
 export const invalidBackup = (cause, values) => new Refusal('backupInvalid', { cause, ...values });
 
-/** The JSON of a backup file. */
-export function toDocument({ createdAt, settings, snapshots }) {
+/** The JSON of a backup file. The last grid used is only a shortcut, and stays on the phone. */
+export function toDocument({ createdAt, settings: { lastGrid, ...settings }, snapshots }) {
   return {
     format: FORMAT,
     version: VERSION,
