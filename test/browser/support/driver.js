@@ -1,8 +1,13 @@
-import { expect } from '@playwright/test';
+import { expect as hastyExpect } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { answerFolderPicker, readFolder } from './folder.js';
+import { findPixels } from './pixels.js';
+import { KNIGHT, KNIGHT_GRID } from './sheets.js';
 
 const exact = true;
+
+// Scripts use the driver too, and have no Playwright config.
+const expect = hastyExpect.configure({ timeout: 20_000 });
 
 /** Uses the app as a person would, by what it shows in English. */
 export class KerfDriver {
@@ -38,6 +43,10 @@ export class KerfDriver {
     await (target.tap ? target : this.button(target).last()).tap();
   }
 
+  async tapEach(...targets) {
+    for (const target of targets) await this.tap(target);
+  }
+
   /** `files` are paths, or { name, buffer }. */
   async pickFiles(target, ...files) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(target)]);
@@ -55,6 +64,44 @@ export class KerfDriver {
   async importSheet(file) {
     await this.offerSheet(file);
     await this.button('Grid').waitFor();
+  }
+
+  /** Imports each file, and ends on the list. */
+  async addProjects(...files) {
+    for (const file of files) {
+      await this.importSheet(file);
+      await this.tap('Back');
+    }
+  }
+
+  async deleteProjects(...names) {
+    for (const name of names) {
+      await this.useMenu(name, 'Delete');
+      await this.tap('Delete');
+      await expect(this.card(name)).toHaveCount(0);
+    }
+  }
+
+  /** From the list and back to it. Returns the backup as a file to pick. */
+  async backUp() {
+    await this.tapEach('Settings', /^Back up metadata/);
+    await this.sees(/^Saved \d+ projects? to /);
+    await this.tapEach('Hide message', 'Back');
+    const [name, buffer] = [...(await readFolder(this.page))].findLast(([file]) =>
+      file.startsWith('kerf-backup'),
+    );
+    return { name, buffer };
+  }
+
+  async offerBackup(file) {
+    await this.tap('Settings');
+    await this.pickFiles(/^Restore/, file);
+  }
+
+  async reloadInto(name) {
+    await this.sees('Saved');
+    await this.page.reload();
+    await this.openProject(name);
   }
 
   async openProject(name) {
@@ -90,8 +137,38 @@ export class KerfDriver {
     return readFolder(this.page);
   }
 
-  /** A screenshot of a locator as { width, height, data }. */
-  async pixelsOf(locator) {
-    return PNG.sync.read(await this.page.screenshot({ clip: await locator.boundingBox() }));
+  /** A 4×8 project of 32×32 frames, in the Editor. */
+  async startKnight() {
+    await this.importSheet(KNIGHT);
+    await this.applyGrid(KNIGHT_GRID);
+  }
+
+  canvas = () => this.role('img', /^(Sprite sheet|Animation)$/);
+
+  /** Looks for a colour on the canvas, or in `clip` of the screen. */
+  async look(matches, clip) {
+    const shot = await this.page.screenshot({ clip: clip ?? (await this.canvas().boundingBox()) });
+    return findPixels(PNG.sync.read(shot), matches);
+  }
+
+  /** An expectation of `look` that waits for the canvas to be drawn. */
+  expectOnCanvas = (matches, read = (found) => found.count) =>
+    expect.poll(async () => read(await this.look(matches)));
+
+  async zoom() {
+    return parseInt((await this.button(/^Zoom: /).innerText()).match(/\d+/)[0], 10);
+  }
+
+  /** Opens the Frame panel, and steps from frame 0 to this one. */
+  async openFrame(index) {
+    await this.tap('Frame');
+    for (let step = 0; step < index; step++) await this.tap('Next frame');
+    await this.sees(`Frame ${index}`);
+  }
+
+  async expectFields(fields) {
+    for (const [name, value] of Object.entries(fields)) {
+      await expect(this.field(name)).toHaveValue(String(value));
+    }
   }
 }

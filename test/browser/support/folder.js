@@ -1,3 +1,5 @@
+const PRIVATE_FOLDER = 'sheets';
+
 /** Headless Chromium has no folder dialog, so this stands for the user choosing one. */
 export function answerFolderPicker() {
   window.showDirectoryPicker = async () => {
@@ -36,3 +38,10 @@ export const writeToFolder = (page, name, text) =>
     },
     { name, text },
   );
+
+/** The names of the app's own files: sheets and covers. */
+export const listPrivateFiles = (page) =>
+  page.evaluate(async (name) => {
+    const root = await navigator.storage.getDirectory();
+    return Array.fromAsync((await root.getDirectoryHandle(name, { create: true })).keys());
+  }, PRIVATE_FOLDER);

@@ -1,0 +1,57 @@
+// Pictures of every screen, in screenshots/<device>-<language>-<theme>/.
+// Arguments keep only the runs whose name holds one of them: `npm run screenshots -- small-ru`.
+import { chromium } from '@playwright/test';
+import { launchOptions, PHONE } from '../test/browser/support/chromium.js';
+import { KerfDriver } from '../test/browser/support/driver.js';
+import { serveBuild } from '../test/browser/support/server.js';
+import { tour } from '../test/browser/support/tour.js';
+
+const DEVICES = {
+  phone: { viewport: { width: 390, height: 844 } },
+  small: { viewport: { width: 320, height: 568 } },
+  largetext: { viewport: { width: 360, height: 740 }, textScale: 1.3 },
+  landscape: { viewport: { width: 844, height: 390 } },
+  tablet: { viewport: { width: 820, height: 1180 } },
+};
+
+// A ripple fades in this time.
+const SETTLE_MS = 350;
+
+/** Does what a phone's text size setting does, which a browser has no switch for. */
+function enlargeText(scale) {
+  for (const text of document.querySelectorAll('[dir]:not([data-enlarged])')) {
+    const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
+    if (/ionicons/i.test(fontFamily)) continue;
+    text.dataset.enlarged = true;
+    text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    text.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+const wanted = process.argv.slice(2);
+const runs = Object.keys(DEVICES)
+  .flatMap((device) => ['en', 'ru'].map((language) => [device, language]))
+  .flatMap((run) => ['light', 'dark'].map((theme) => [...run, theme]))
+  .filter((run) => wanted.length === 0 || wanted.some((part) => run.join('-').includes(part)));
+
+const server = await serveBuild();
+const browser = await chromium.launch(launchOptions());
+
+for (const [device, locale, colorScheme] of runs) {
+  const { viewport, textScale } = DEVICES[device];
+  const folder = `screenshots/${device}-${locale}-${colorScheme}`;
+  const screen = { viewport, locale, colorScheme, deviceScaleFactor: 1.5 };
+  const context = await browser.newContext({ ...PHONE, ...screen });
+  const kerf = await new KerfDriver(await context.newPage(), server.url).start();
+
+  await tour(kerf, locale, async (name, page) => {
+    if (textScale) await page.evaluate(enlargeText, textScale);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: `${folder}/${name}.png` });
+  });
+  await context.close();
+  console.log(folder);
+}
+
+await browser.close();
+server.close();

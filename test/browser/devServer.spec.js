@@ -1,0 +1,43 @@
+import { spawn } from 'node:child_process';
+import { KerfDriver } from './support/driver.js';
+import { expect, test } from './support/fixtures.js';
+import { serveBuild } from './support/server.js';
+import { watchForTrouble } from './support/watch.js';
+
+const COLD_BUNDLE_MS = 300_000;
+
+test('npm run dev serves an app that opens its database', async ({ page }) => {
+  test.setTimeout(COLD_BUNDLE_MS);
+  const spare = await serveBuild();
+  spare.close();
+  const { port } = new URL(spare.url);
+  const url = `http://localhost:${port}`;
+  const server = spawn('npm', ['run', 'dev', '--', '--port', port], {
+    detached: true,
+    stdio: 'ignore',
+  });
+
+  try {
+    await expect(() => fetch(url)).toPass({ timeout: COLD_BUNDLE_MS });
+    const kerf = await new KerfDriver(page, url).start();
+    await kerf.sees('No projects yet');
+    await kerf.startKnight();
+    await kerf.reloadInto('knight');
+    await kerf.sees('256×128 · 32/32 frames');
+  } finally {
+    process.kill(-server.pid);
+  }
+});
+
+test('the watch on every test notices a request beyond the origin', async ({
+  page,
+  context,
+  appUrl,
+}) => {
+  const other = await serveBuild();
+  const trouble = watchForTrouble(context, appUrl);
+  await page.goto(appUrl);
+  await page.evaluate((url) => fetch(url, { mode: 'no-cors' }), other.url);
+  other.close();
+  expect(trouble).toEqual([`request: ${other.url}/`]);
+});

@@ -1,0 +1,103 @@
+import { expect, test } from './support/fixtures.js';
+import { listPrivateFiles } from './support/folder.js';
+import { KNIGHT } from './support/sheets.js';
+
+const named = (...names) => names.map((name) => ({ ...KNIGHT, name }));
+
+const expectOrder = (page, names) =>
+  expect
+    .poll(() => page.getByRole('group').evaluateAll((cards) => cards.map((card) => card.ariaLabel)))
+    .toEqual(names);
+
+test('search takes text as it is, and sort and filters persist', async ({ kerf, page }) => {
+  await kerf.addProjects(...named('walk10.png', 'Рыцарь (1).png', 'walk2.v2.PNG', '50%_off'));
+  for (const [search, found] of [
+    ['рыц', 'Рыцарь (1)'],
+    ['%', '50%_off'],
+    ['_', '50%_off'],
+  ]) {
+    await kerf.fill({ 'Search projects': search });
+    await expectOrder(page, [found]);
+  }
+
+  await kerf.tapEach('Clear search', 'Sort', kerf.role('radio', 'Name, A to Z'));
+  await expectOrder(page, ['50%_off', 'walk2.v2', 'walk10', 'Рыцарь (1)']);
+  await kerf.useMenu('walk10', 'Add to favorites');
+  await kerf.useMenu('50%_off', 'Add to favorites');
+  await kerf.tap(kerf.role('checkbox', 'Favorites'));
+  await kerf.openProject('walk10');
+  await kerf.tapEach('Frame', 'None');
+  await kerf.sees('Saved');
+
+  await page.reload();
+  await expectOrder(page, ['50%_off', 'walk10']);
+  await kerf.tap(kerf.role('checkbox', 'Has exclusions'));
+  await expectOrder(page, ['walk10']);
+});
+
+test('a name has 1 to 80 characters', async ({ kerf, page }) => {
+  await kerf.addProjects(KNIGHT);
+  await kerf.useMenu('knight', 'Rename');
+  for (const [name, reason] of [
+    ['  ', 'Enter a name.'],
+    ['я'.repeat(81), 'Shorten the name to 80 characters.'],
+  ]) {
+    await kerf.fill({ 'Project name': name });
+    await kerf.sees(reason);
+    await expect(kerf.button('Save')).toBeDisabled();
+  }
+  await kerf.fill({ 'Project name': `Sir "O'Neil"; 🐉` });
+  await kerf.tap('Save');
+  await expectOrder(page, [`Sir "O'Neil"; 🐉`]);
+});
+
+test('a duplicate shares the image, which goes with its last project', async ({ kerf, page }) => {
+  await kerf.startKnight();
+  await kerf.tapEach('Frame', 'Only this row', 'Back');
+  await kerf.useMenu('knight', 'Duplicate');
+  await kerf.tap('Hide message');
+  await kerf.deleteProjects('knight');
+
+  await kerf.openProject('knight (copy)');
+  await kerf.sees('256×128 · 8/32 frames');
+  await kerf.tap('Back');
+  await kerf.deleteProjects('knight (copy)');
+  await expect.poll(() => listPrivateFiles(page)).toEqual([]);
+});
+
+test('a cancelled picker creates nothing, and a double tap one project', async ({ kerf, page }) => {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), kerf.tap('Import sheet')]);
+  await chooser.element().dispatchEvent('cancel');
+  await kerf.sees('No projects yet');
+
+  await kerf.button('Try a sample sheet').dblclick();
+  await kerf.canvas().waitFor();
+  await kerf.button('Back').dblclick();
+  await expectOrder(page, ['fox']);
+});
+
+test('theme and language follow the system as it changes', async ({ kerf, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(kerf.text('Projects')).toHaveCSS('color', 'rgb(250, 250, 251)');
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'languages', { value: ['ru-RU'] });
+    window.dispatchEvent(new Event('languagechange'));
+  });
+  await kerf.sees('Проектов пока нет');
+});
+
+test('a database that cannot open shows Retry, which works once it can', async ({
+  kerf,
+  context,
+}) => {
+  await kerf.addProjects(KNIGHT);
+  const second = await context.newPage();
+  await second.goto(kerf.url);
+  await expect(second.getByText('Kerf can’t open your projects')).toBeVisible();
+
+  await kerf.page.close();
+  await expect(async () => {
+    await second.getByRole('button', { name: 'Retry' }).tap();
+    await expect(second.getByRole('group', { name: 'knight' })).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
+});
