@@ -100,6 +100,17 @@ describe('through the manipulator', () => {
     expect(system.decode).toHaveBeenCalledTimes(1);
   });
 
+  test('large cells are taken from the strip of their own row', async () => {
+    const words = Uint32Array.from({ length: 1200 }, (_, x) => 0xff000000 + x);
+    const data = new Uint8Array(1200 * 1200 * 4);
+    for (let y = 0; y < 1200; y++)
+      data.set(new Uint8Array(words.fill(~y, y % 400, (y % 400) + 1).buffer), y * 4800);
+    const picture = { width: 1200, height: 1200, data };
+    system.decode.mockReturnValue(picture);
+    const large = [cellAt(0, 400, 400, 400), cellAt(800, 400, 400, 400), cellAt(0, 800, 400, 400)];
+    expect(changedCells(picture, large, await cut(photo, large))).toEqual([]);
+  });
+
   test('a reader that stops early leaves nothing behind', async () => {
     const cutting = imaging.cropper.cut(store(photo), cells);
     await cutting.next();

@@ -1,6 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
-const noResult = () => {};
+import { createTaskQueue } from '../../utils/taskQueue.js';
 
 async function render(source, region) {
   const context = ImageManipulator.manipulate(source);
@@ -19,39 +18,43 @@ async function render(source, region) {
 export function createManipulator({ files }) {
   async function pngOf(image) {
     const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
-    try {
-      return await files.readUri(uri);
-    } finally {
-      await files.discard(uri);
-    }
+    return files.readUri(uri).finally(() => files.discard(uri));
   }
 
-  async function croppedPngOf(image, { left, top, right, bottom }) {
-    const region = { originX: left, originY: top, width: right - left, height: bottom - top };
-    if (region.width === image.width && region.height === image.height) return pngOf(image);
-    const cropped = await render(image, region);
-    try {
-      return await pngOf(cropped);
-    } finally {
-      cropped.release();
-    }
-  }
-
-  /** Starts to decode a file, once. `close` frees it when the work under way has ended. */
+  /** A file that is decoded once. `close` frees it when the work under way has ended. */
   function open(uri) {
-    const decoding = render(uri);
-    const jobs = [decoding];
-    function withImage(work) {
-      const job = decoding.then(work);
-      jobs.push(job.then(noResult, noResult));
-      return job;
+    const enqueue = createTaskQueue();
+    let whole = null;
+    let strip = null;
+
+    const withWhole = (work) => enqueue(async () => work((whole ??= await render(uri))));
+
+    // A crop can cost as much as the image it is taken from, so a row of frames shares a strip.
+    async function stripOf({ originY, height }) {
+      if (strip?.originY !== originY || strip.image.height !== height) {
+        const image = await render(whole, { originX: 0, originY, width: whole.width, height });
+        strip?.image.release();
+        strip = { originY, image };
+      }
+      return strip.image;
     }
+
+    async function crop({ left, top, right, bottom }) {
+      const region = { originX: left, originY: top, width: right - left, height: bottom - top };
+      if (region.width === whole.width && region.height === whole.height) return pngOf(whole);
+      const isOneOfMany = region.width * 3 <= whole.width && region.height * 3 <= whole.height;
+      const cropped = isOneOfMany
+        ? await render(await stripOf(region), { ...region, originY: 0 })
+        : await render(whole, region);
+      return pngOf(cropped).finally(() => cropped.release());
+    }
+
     return {
-      size: () => withImage(({ width, height }) => ({ width, height })),
-      toPng: () => withImage(pngOf),
-      crop: (bounds) => withImage((image) => croppedPngOf(image, bounds)),
+      size: () => withWhole(({ width, height }) => ({ width, height })),
+      toPng: () => withWhole(pngOf),
+      crop: (bounds) => withWhole(() => crop(bounds)),
       close() {
-        Promise.all(jobs).then(([image]) => image.release(), noResult);
+        enqueue(() => [strip?.image, whole].forEach((image) => image?.release()));
       },
     };
   }
