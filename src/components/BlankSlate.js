@@ -1,15 +1,16 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenShape } from '../hooks/useScreenShape.js';
 import AppText from './AppText.js';
 import IconTile from './IconTile.js';
 import KerfMark from './KerfMark.js';
 
 /** Fills a screen that has one thing to say. Its children are what to do next. */
 export default function BlankSlate({ icon, tone, title, message, children }) {
-  const { width, height } = useWindowDimensions();
+  const { sideways } = useScreenShape();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.centre, width > height * 1.5 && styles.sideways]}
+      contentContainerStyle={[styles.centre, sideways && styles.sideways]}
     >
       {icon ? <IconTile icon={icon} tone={tone} size={88} /> : <KerfMark />}
       <View aria-live="polite" style={styles.words}>

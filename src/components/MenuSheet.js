@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   screen: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
   holder: { width: '100%', maxWidth: 480, maxHeight: '95%', borderRadius: RADIUS.sheet },
   item: { flexDirection: 'row', gap: 20, paddingHorizontal: 12, borderRadius: RADIUS.field },
-  label: { flex: 1, fontSize: 15 },
+  label: { flex: 1, marginVertical: 4, fontSize: 15 },
 });

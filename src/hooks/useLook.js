@@ -1,7 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-const WIDE_SCREEN = 720;
 const builtStyles = new WeakMap();
 
 export const usePalette = () => useTheme().palette;
@@ -15,9 +13,3 @@ function buildOnce(stylesFor, palette) {
 
 /** The result of `stylesFor(palette)`, shared by every instance of a component. */
 export const useLook = (stylesFor) => buildOnce(stylesFor, usePalette());
-
-/** Whether controls stand beside the canvas, rather than under it. */
-export function useSideBySide() {
-  const { width, height } = useWindowDimensions();
-  return width >= WIDE_SCREEN || width > height * 1.5;
-}

@@ -14,16 +14,19 @@ const uiThreadDrained = () =>
 
 /** Keeps a project on the workbench while mounted. Returns a function that opens it afresh. */
 export function useOpenProject(projectId) {
-  const { workbenchStore, projectListStore } = useKerf();
+  const { autosave, workbenchStore, projectListStore } = useKerf();
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     const { open, close } = workbenchStore.getState();
+    const { refresh } = projectListStore.getState();
     open(projectId);
     return () => {
-      close(uiThreadDrained()).then(projectListStore.getState().refresh);
+      // The card's figures need not wait for its new cover.
+      autosave.saveNow().then(refresh);
+      close(uiThreadDrained()).then(refresh);
     };
-  }, [workbenchStore, projectListStore, projectId, attempt]);
+  }, [autosave, workbenchStore, projectListStore, projectId, attempt]);
 
   return useCallback(() => setAttempt((count) => count + 1), []);
 }

@@ -9,7 +9,7 @@ const TAP_SLOP = 10;
 
 /**
  * Zoom and pan for content of the given size, kept on the UI thread. `onTap` gets a point of the
- * content. `keptBounds()` names what should stay in view when the area changes size.
+ * content. `keptBounds()` names what should stay in view through resizing and the zoom buttons.
  */
 export function useViewport({ width, height, onTap, keptBounds }) {
   const view = useSharedValue({ x: 0, y: 0, zoom: 0 });
@@ -23,18 +23,17 @@ export function useViewport({ width, height, onTap, keptBounds }) {
   return useMemo(() => {
     const content = { width, height };
 
-    const zoomAbout = (factor, focus) => {
+    const moveTo = (next) => {
       'worklet';
       fitted.set(false);
-      view.set(zoomView(view.get(), factor, focus, content, area.get()));
+      view.set(next);
     };
 
     const pan = Gesture.Pan()
       .averageTouches(true)
       .onChange((event) => {
         'worklet';
-        fitted.set(false);
-        view.set(panView(view.get(), event.changeX, event.changeY, content, area.get()));
+        moveTo(panView(view.get(), event.changeX, event.changeY, content, area.get()));
       });
 
     // The pinch's own focal point is measured from a different corner on each platform.
@@ -46,7 +45,8 @@ export function useViewport({ width, height, onTap, keptBounds }) {
       .onChange((event) => {
         'worklet';
         // The pinch goes on after one finger is lifted.
-        if (event.numberOfPointers >= 2) zoomAbout(event.scaleChange, fingers.get());
+        if (event.numberOfPointers < 2) return;
+        moveTo(zoomView(view.get(), event.scaleChange, fingers.get(), content, area.get()));
       });
 
     const tap = Gesture.Tap()
@@ -79,7 +79,13 @@ export function useViewport({ width, height, onTap, keptBounds }) {
         view.set(fitView(content, area.get()));
       },
 
-      zoomBy: (factor) => zoomAbout(factor, { x: area.get().width / 2, y: area.get().height / 2 }),
+      zoomBy(factor) {
+        const size = area.get();
+        const centre = { x: size.width / 2, y: size.height / 2 };
+        const zoomed = zoomView(view.get(), factor, centre, content, size);
+        const revealed = kept() && revealView(zoomed, kept(), size);
+        moveTo(revealed?.zoom === zoomed.zoom ? revealed : zoomed);
+      },
 
       reveal(bounds) {
         if (!fitted.get()) view.set(revealView(view.get(), bounds, area.get()));

@@ -10,7 +10,7 @@ import { PixelRatio } from 'react-native';
 import { toScreen } from '../../utils/viewport.js';
 import { colorUniform, fillWithShader } from './drawing.js';
 
-const HAIRLINE = PixelRatio.roundToNearestPixel(0.9);
+const HAIRLINE = PixelRatio.roundToNearestPixel(0.7);
 
 const EXCLUDED = 255;
 const DRAWN_ELSEWHERE = 128;

@@ -11,7 +11,7 @@ export function canvasInks(palette, { draft, cutsArt }) {
     edited: '#4DB8FF',
     tag: 'rgba(27, 27, 31, 0.75)',
     onTag: '#FFFFFF',
-    line: draft ? palette.highlight : `rgba(${fore}, 0.55)`,
+    line: draft ? '#FFB300' : `rgba(${fore}, 0.55)`,
     halo: draft ? 'rgba(27, 27, 31, 0.3)' : `rgba(${back}, 0.35)`,
     outside: `rgba(18, 18, 21, ${draft ? 0.38 : 0.2})`,
     leftover: cutsArt ? ART_CUT_OFF : `rgba(255, 150, 40, ${draft ? 0.45 : 0.2})`,

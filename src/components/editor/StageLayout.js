@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook, useSideBySide } from '../../hooks/useLook.js';
+import { useLook } from '../../hooks/useLook.js';
+import { useScreenShape } from '../../hooks/useScreenShape.js';
 
 const PANEL_SHARE = 0.68;
 const ROOMY_PANEL = 310;
+const LOW_STAGE = 420;
 
 /**
  * Shares the stage between the visible `area`, and either `panel({ beside, cramped })` or the
@@ -12,10 +14,11 @@ const ROOMY_PANEL = 310;
  */
 export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
   const styles = useLook(stylesFor);
-  const beside = useSideBySide();
+  const beside = useScreenShape().wide;
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);
   const cramped = height * (beside ? 1 : PANEL_SHARE) < ROOMY_PANEL;
+  const offerBeside = beside && height < LOW_STAGE;
   const dock = [styles.dock, { paddingBottom: Math.max(bottom, 12) }];
 
   return (
@@ -28,7 +31,7 @@ export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
         {area}
         {!panel && (
           <View style={dock}>
-            {!beside && offer}
+            {!offerBeside && offer}
             {toolbar}
           </View>
         )}
@@ -36,7 +39,7 @@ export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
       {panel && (
         <View style={beside ? styles.side : styles.below}>{panel({ beside, cramped })}</View>
       )}
-      {!panel && beside && offer && <View style={[dock, styles.sideOffer]}>{offer}</View>}
+      {!panel && offerBeside && offer && <View style={[dock, styles.sideOffer]}>{offer}</View>}
     </View>
   );
 }

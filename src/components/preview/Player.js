@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/look.js';
 import { useEditor } from '../../hooks/useKerf.js';
-import { useSideBySide } from '../../hooks/useLook.js';
 import { usePlayback } from '../../hooks/usePlayback.js';
 import { commonBox } from '../../slicing/index.js';
 import FrameStrip from './FrameStrip.js';
@@ -10,8 +9,7 @@ import PlaybackCard from './PlaybackCard.js';
 import PreviewStage from './PreviewStage.js';
 import TransportButtons from './TransportButtons.js';
 
-export default function Player({ frames }) {
-  const beside = useSideBySide();
+export default function Player({ frames, beside }) {
   const fps = useEditor((state) => state.project.fps);
   const box = useMemo(() => commonBox(frames), [frames]);
   const { playhead, playing, toggle, step, pauseAt } = usePlayback({ count: frames.length, fps });

@@ -3,10 +3,14 @@ import { Refusal } from '../../utils/Refusal.js';
 import { createTaskQueue } from '../../utils/taskQueue.js';
 import { MIGRATIONS } from './migrations.js';
 
+// A restore that outgrows the cache writes its pages, and waits for the disk, many times over.
+const CACHE_KILOBYTES = 16 * 1024;
+
 // The connection is never closed, so without a limit the log would keep the size of a large restore.
 const PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -${CACHE_KILOBYTES};
   PRAGMA journal_size_limit = ${4 * MEGABYTE}`;
 
 /**
