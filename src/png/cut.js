@@ -5,7 +5,7 @@ import { createSmallFrameEncoder } from './smallFrames.js';
 
 const MAX_KEPT_ROW_BYTES = 16 * 1024 * 1024;
 // A compressor that is handed in cannot be interrupted, and a larger frame would delay Cancel.
-const MAX_SMALL_PIXELS = 384 * 384;
+const MAX_SMALL_PIXELS = 320 * 320;
 
 export const isLargeCell = ({ left, top, right, bottom }) =>
   (right - left) * (bottom - top) > MAX_SMALL_PIXELS;
