@@ -1,4 +1,4 @@
-// Draws every picture in assets/ from Kerf's mark: four tiles, with one lifted out.
+// Draws every picture in assets/. Kerf's mark is four tiles, with one lifted out.
 import { writeFileSync } from 'node:fs';
 import loadCanvasKit from 'canvaskit-wasm';
 import { PALETTES } from '../src/constants/look.js';
@@ -53,7 +53,19 @@ function drawMark({ tile, ink, accent, ground }) {
   return surface.makeImageSnapshot().encodeToBytes();
 }
 
-for (const [name, picture] of Object.entries(PICTURES)) {
-  writeFileSync(new URL(`../assets/${name}`, import.meta.url), drawMark(picture));
-  console.log(`assets/${name}`);
+// Every second square of the checker behind a card's cover, at 3×. The app tints it.
+const CHECKER = { square: 24, across: 9 };
+
+function drawChecker({ square, across }) {
+  const surface = kit.MakeSurface(square * across, square * across);
+  for (let place = 1; place < across * across; place += 2) {
+    const [x, y] = [place % across, Math.floor(place / across)].map((steps) => steps * square);
+    surface.getCanvas().drawRect(kit.XYWHRect(x, y, square, square), new kit.Paint());
+  }
+  return surface.makeImageSnapshot().encodeToBytes();
 }
+
+const save = (name, bytes) => writeFileSync(new URL(`../assets/${name}`, import.meta.url), bytes);
+
+for (const [name, picture] of Object.entries(PICTURES)) save(name, drawMark(picture));
+save('checker.png', drawChecker(CHECKER));

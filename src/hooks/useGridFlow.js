@@ -11,17 +11,17 @@ const isUntouched = ({ layout, history }) =>
 const noSearch = () => null;
 
 /** From the suggestion, through Apply, to the offer to exclude empty frames. */
-export function useGridFlow({ onApplied }) {
+export function useGridFlow({ drafting, onApplied }) {
   const t = useTranslator();
   const ask = useAsk();
   const { run } = useJob();
   const { editor, survey } = useWorkbench();
   const [, updateSettings] = usePreferences();
-  const suggestions = useResolved(survey.suggestions);
   const [declined, setDeclined] = useState(false);
   const [applied, setApplied] = useState(null);
 
   const untouched = useEditor(isUntouched);
+  const suggestions = useResolved(untouched || drafting ? survey.suggestions : noSearch);
   // The offer lapses as soon as the user decides about any frame's inclusion, or undoes the grid.
   const offerStands = useEditor((state) => state.layout.excluded === applied?.excluded);
   const empties = useResolved(applied?.findEmpties ?? noSearch);

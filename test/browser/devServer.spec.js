@@ -6,7 +6,7 @@ import { watchForTrouble } from './support/watch.js';
 
 const COLD_BUNDLE_MS = 300_000;
 
-test('npm run dev serves an app that opens its database', async ({ page }) => {
+test('npm run dev serves an app that opens its database', async ({ page, context }) => {
   test.setTimeout(COLD_BUNDLE_MS);
   const spare = await serveBuild();
   spare.close();
@@ -17,6 +17,8 @@ test('npm run dev serves an app that opens its database', async ({ page }) => {
     stdio: 'ignore',
   });
 
+  const trouble = watchForTrouble(context, url);
+
   try {
     await expect(() => fetch(url)).toPass({ timeout: COLD_BUNDLE_MS });
     const kerf = await new KerfDriver(page, url).start();
@@ -24,6 +26,7 @@ test('npm run dev serves an app that opens its database', async ({ page }) => {
     await kerf.startKnight();
     await kerf.reloadInto('knight');
     await kerf.sees('256×128 · 32/32 frames');
+    expect(trouble).toEqual([]);
   } finally {
     process.kill(-server.pid);
   }

@@ -34,7 +34,7 @@ export default function Workspace() {
   }, [endGesture]);
   useBackButton(draft || framePanelOpen ? closePanel : null);
 
-  const flow = useGridFlow({ onApplied: closePanel });
+  const flow = useGridFlow({ drafting: Boolean(draft), onApplied: closePanel });
   const review = useGridReview(framePanelOpen ? null : (draft ?? flow.proposal), flow.suggestions);
 
   const viewport = useViewport({
