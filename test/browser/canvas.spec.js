@@ -106,6 +106,28 @@ test('an 8192×64 strip draws from end to end', async ({ kerf }) => {
   await kerf.expectOnCanvas(BLUE, width).toBeGreaterThan(170);
 });
 
+test('a sheet of many megapixels draws whole from afar, and exactly up close', async ({ kerf }) => {
+  const [red, blue] = [
+    [255, 0, 0, 255],
+    [0, 0, 255, 255],
+  ];
+  // The right half alternates with each column, which no smaller copy could show.
+  await kerf.importSheet(
+    paintSheet('wall.png', 4096, 1100, (x) => (x < 2048 || x % 2 ? red : blue)),
+  );
+  await kerf.applyGrid({ Rows: 1, Columns: 2 });
+  await kerf.expectOnCanvas(RED).toBeGreaterThan(170 * 90);
+  await kerf.expectOnCanvas(BLUE, ({ right }) => right).toBeGreaterThan(360);
+
+  await kerf.tapEach(/^Zoom: /, ...Array(9).fill('Zoom in'));
+  const { x, y } = await centreOf(kerf.canvas());
+  const blueInColumn = async (column) =>
+    (await kerf.look(BLUE, { x: x + column * 32 + 8, y, width: 16, height: 1 })).count;
+  await expect
+    .poll(() => Promise.all([0, 1, 2, 3, 4].map(blueInColumn)))
+    .toEqual([16, 0, 16, 0, 16]);
+});
+
 test('Next brings a frame into view', async ({ kerf }) => {
   await kerf.importSheet(TARGET);
   await kerf.applyGrid({ Rows: 4, Columns: 2 });

@@ -31,7 +31,9 @@ function overlayOf({ grid, excluded, edited }) {
 
 /** The sheet under a `layout`, which is null while a `draft` is invalid. */
 export default function SheetCanvas({ viewport, layout, selected, draft, cutsArt }) {
-  const { image, width, height } = useWorkbench().sheet;
+  const { sheet } = useWorkbench();
+  const { image, width, height } = sheet;
+  const overview = sheet.overview();
   const { view, area } = viewport;
   const palette = usePalette();
   const { checker } = palette;
@@ -50,7 +52,10 @@ export default function SheetCanvas({ viewport, layout, selected, draft, cutsArt
       if (at.zoom === 0) return;
       const whole = { left: 0, top: 0, right: width, bottom: height };
       drawChecker(canvas, toScreen(at, whole), checker);
-      drawPixels(canvas, image, whole, toScreen(at, whole));
+      const shown =
+        overview && width * at.zoom <= overview.width ? overview : { image, width, height };
+      const shownBounds = { ...whole, right: shown.width, bottom: shown.height };
+      drawPixels(canvas, shown.image, shownBounds, toScreen(at, whole));
       if (!overlay) return;
 
       drawGrid(canvas, at, whole, overlay.grid, overlay.marks, inks);

@@ -10,7 +10,7 @@ import { thumbnail } from './thumbnail.js';
  * All that reads or writes image bytes.
  *
  *   inspect(bytes, { uri, signal, onProgress })   { extension, width, height, animated }, or a Refusal
- *   openSheet(sourceUri)                          { image, width, height, readPixels, dispose }
+ *   openSheet(sourceUri)                          { image, overview, width, height, readPixels, dispose }
  *   thumbnail(sheet, bounds)                      PNG bytes
  *   cropper.cut(sourceUri, cells, { signal })     async iterable of { index, bytes }, in any order
  */

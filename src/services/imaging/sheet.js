@@ -1,9 +1,12 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, FilterMode, Skia } from '@shopify/react-native-skia';
 import { barePng, parsePng } from '../../png/index.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { disposing } from './disposing.js';
 import { identify } from './identify.js';
+import { resample, scaled } from './resample.js';
 import { withoutExif } from './webp/container.js';
+
+const OVERVIEW_PIXELS = 2048 * 2048;
 
 /** Whether Skia and the system lay the file out alike. They differ on a WebP's orientation. */
 export const isDrawnAsIs = ({ type, webp }) =>
@@ -38,12 +41,26 @@ function decoded(image) {
   });
 }
 
+/** A smaller copy to draw from afar. A huge sheet outgrows the GPU's cache, and is sent for each frame. */
+function overviewOf(image) {
+  const whole = sizeOf(image);
+  const scale = Math.sqrt(OVERVIEW_PIXELS / (whole.width * whole.height));
+  if (scale >= 1) return null;
+  const size = scaled(whole, scale);
+  return { ...size, image: resample(image, whole, size, FilterMode.Nearest) };
+}
+
 function sheetOf(image) {
+  let overview = null;
   return {
     image,
+    overview: () => (overview ??= overviewOf(image)),
     ...sizeOf(image),
     readPixels: (x, y, width, height) => image.readPixels(x, y, { width, height, ...RGBA }),
-    dispose: () => image.dispose(),
+    dispose() {
+      image.dispose();
+      overview?.image.dispose();
+    },
   };
 }
 
