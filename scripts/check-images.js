@@ -1,7 +1,7 @@
 // Cuts real images and compares every frame with what an independent decoder reads.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { inTheApp } from './images/app.js';
+import { inTheApp } from './support/inTheApp.js';
 import { checkPhoto } from './images/photos.js';
 import { checkSamples } from './images/samples.js';
 
