@@ -1,11 +1,11 @@
 import { DESCRIPTOR_NAME, DESCRIPTOR_VERSION } from './exportPlan.js';
-import { isFrameOf, nameKey, withEnding } from './fileNames.js';
+import { isFrameOf, foldedName, withEnding } from './fileNames.js';
 
 /** The folder's entries that stand in the way: of each planned frame, and of the descriptor. */
 export function findCollisions(plan, entries) {
   const byKey = new Map();
-  const named = (name) => byKey.get(nameKey(name)) ?? [];
-  for (const entry of entries) byKey.set(nameKey(entry.name), [...named(entry.name), entry]);
+  const named = (name) => byKey.get(foldedName(name)) ?? [];
+  for (const entry of entries) byKey.set(foldedName(entry.name), [...named(entry.name), entry]);
   return { frames: plan.files.map(({ name }) => named(name)), descriptors: named(DESCRIPTOR_NAME) };
 }
 
@@ -20,12 +20,12 @@ function listedFiles(earlier) {
 export function findStaleFrames(plan, entries, earlier) {
   // Case counts here: on a disk that tells cases apart, a look-alike is someone else's file.
   const listed = new Set(listedFiles(earlier).map((name) => name.normalize('NFC')));
-  const planned = new Set(plan.files.map(({ name }) => nameKey(name)));
+  const planned = new Set(plan.files.map(({ name }) => foldedName(name)));
   return entries.filter(
     ({ name, isFolder }) =>
       !isFolder &&
       listed.has(name.normalize('NFC')) &&
-      !planned.has(nameKey(name)) &&
+      !planned.has(foldedName(name)) &&
       isFrameOf(plan.stem, name),
   );
 }
@@ -42,8 +42,8 @@ export function describesSameExport(plan, earlier) {
 
 /** "knight", or else "knight (2)" and so on: the first name that no entry bears. */
 export function freeFolderName(stem, entries) {
-  const taken = new Set(entries.map(({ name }) => nameKey(name)));
+  const taken = new Set(entries.map(({ name }) => foldedName(name)));
   let name = stem;
-  for (let copy = 2; taken.has(nameKey(name)); copy += 1) name = withEnding(stem, ` (${copy})`);
+  for (let copy = 2; taken.has(foldedName(name)); copy += 1) name = withEnding(stem, ` (${copy})`);
   return name;
 }

@@ -10,7 +10,7 @@ const UNSAFE_ON_DEVICE = /[%#^`\x7f\ufffe\uffff]/g;
 const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 /** Names with the same key are one file on a phone's shared storage. */
-export const nameKey = (name) => name.normalize('NFC').toLowerCase();
+export const foldedName = (name) => name.normalize('NFC').toLowerCase();
 
 /** As much of `text` as leaves room for an ASCII ending, measured decomposed as iOS stores it. */
 function leaveRoom(text, ending) {
@@ -43,7 +43,7 @@ export function frameName(stem, number, count) {
 
 export function isFrameOf(stem, name) {
   const parts = /^(.+)_\d{3,}\.png$/i.exec(name);
-  return parts !== null && nameKey(parts[1]) === nameKey(stem);
+  return parts !== null && foldedName(parts[1]) === foldedName(stem);
 }
 
 /** The start of a file name that is safe on any disk, or '' if nothing of `typed` is usable. */

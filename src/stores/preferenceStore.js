@@ -20,7 +20,7 @@ export function createPreferenceStore() {
       const before = get().settings;
       set({ settings: { ...before, ...patch } });
       try {
-        await repository.saveSettings(patch);
+        await repository.patchSettings(patch);
       } catch (error) {
         set({ settings: before });
         throw error;

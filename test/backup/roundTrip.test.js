@@ -68,7 +68,7 @@ test('backup, replace and relink give another phone equal data', () => {
       await old.edit(id, applyGrid(grid), ...steps);
       await old.repository.patchProjects([{ id, ...fields }]);
     }
-    await old.repository.saveSettings(settings);
+    await old.repository.patchSettings(settings);
 
     const phone = await createPhone();
     await phone.importFile(sheetFile('doomed'));

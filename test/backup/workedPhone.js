@@ -22,7 +22,7 @@ export async function createWorkedPhone(options) {
   );
   const cover = { left: 1, top: 1, right: 31, bottom: 31 };
   await phone.library.setCover(knight.id, { art: 'knight' }, cover);
-  await phone.repository.saveSettings({
+  await phone.repository.patchSettings({
     theme: 'dark',
     language: 'ru',
     lastSort: 'name:asc',

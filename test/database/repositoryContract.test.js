@@ -153,8 +153,8 @@ describe.each([
 
   test('saves settings over their defaults', async () => {
     const lastFilter = { favorites: true, exclusions: false };
-    await repository.saveSettings({ language: 'en', lastFilter });
-    await repository.saveSettings({ language: 'ru' });
+    await repository.patchSettings({ language: 'en', lastFilter });
+    await repository.patchSettings({ language: 'ru' });
     const expected = { ...DEFAULT_SETTINGS, language: 'ru', lastFilter };
     expect(await repository.loadSettings()).toEqual(expected);
   });

@@ -84,10 +84,10 @@ export function createMemoryRepository() {
     },
     replaceAll(snapshots, fields) {
       records = withSnapshots([], snapshots);
-      methods.saveSettings(fields);
+      methods.patchSettings(fields);
     },
     loadSettings: () => settings,
-    saveSettings(fields) {
+    patchSettings(fields) {
       Object.assign(settings, fields);
     },
   };

@@ -34,7 +34,7 @@ function strips({ project, grid }, axis) {
  *   deleteProject(id)
  *   replaceAll(snapshots, settings)
  *   loadSettings()          with defaults for what was never saved
- *   saveSettings(fields)
+ *   patchSettings(fields)
  */
 export async function createRepository(db) {
   const { read, write } = await connect(db);
@@ -94,12 +94,12 @@ export async function createRepository(db) {
     if (history) await saveHistory(id, history);
   }
 
-  const saveSettings = (fields) => run(sql.UPSERT_SETTINGS, Object.entries(fields));
+  const patchSettings = (fields) => run(sql.UPSERT_SETTINGS, Object.entries(fields));
 
   async function replaceAll(snapshots, settings) {
     await run(sql.DELETE_ALL_PROJECTS);
     await addProjects(snapshots);
-    await saveSettings(settings);
+    await patchSettings(settings);
   }
 
   return {
@@ -115,6 +115,6 @@ export async function createRepository(db) {
     replaceAll: (snapshots, settings) => write(() => replaceAll(snapshots, settings)),
     loadSettings: () =>
       read(async () => ({ ...DEFAULT_SETTINGS, ...(await select(sql.LOAD_SETTINGS)) })),
-    saveSettings: (fields) => write(() => saveSettings(fields)),
+    patchSettings: (fields) => write(() => patchSettings(fields)),
   };
 }

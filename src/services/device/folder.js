@@ -1,4 +1,4 @@
-import { nameKey } from '../../slicing/fileNames.js';
+import { foldedName } from '../../slicing/fileNames.js';
 
 /**
  * A folder that the user picked. A name is null where the provider hides it.
@@ -28,7 +28,7 @@ export function openFolder(directory) {
     async write(name, mimeType, bytes) {
       const { fill, ...entry } = await directory.createFile(name, mimeType);
       try {
-        if (entry.name !== null && nameKey(entry.name) !== nameKey(name)) {
+        if (entry.name !== null && foldedName(entry.name) !== foldedName(name)) {
           throw new Error(`Asked for ${name} but got ${entry.name}`);
         }
         await fill(bytes);
