@@ -1,8 +1,8 @@
 export const NONE = 0;
-export const SUB = 1;
-export const UP = 2;
-export const AVERAGE = 3;
-export const PAETH = 4;
+const SUB = 1;
+const UP = 2;
+const AVERAGE = 3;
+const PAETH = 4;
 
 export function checkFilter(filter) {
   if (filter > PAETH) throw new Error('The PNG has a row with an unknown filter');

@@ -21,7 +21,7 @@ export function wholeSheetGrid({ width, height }) {
 export const GRID_FIELDS = Object.keys(wholeSheetGrid({}));
 
 /** The field that the user sets on this axis. The other of count and size is derived. */
-export const givenField = (spec, axis) => (spec.mode === 'count' ? axis.count : axis.size);
+const givenField = (spec, axis) => (spec.mode === 'count' ? axis.count : axis.size);
 
 const invalid = (code, field, values) => ({ problem: { code, field, values } });
 

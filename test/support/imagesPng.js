@@ -15,7 +15,7 @@ const upTo = (length) => [...Array(length).keys()];
 const uint32 = (value) => Buffer.from([24, 16, 8, 0].map((shift) => value >>> shift));
 
 /** `chunks` are `[type, data]`. */
-export function joinChunks(chunks) {
+function joinChunks(chunks) {
   const framed = chunks.flatMap(([type, data]) => {
     const body = Buffer.concat([Buffer.from(type), Buffer.from(data)]);
     return [uint32(body.length - 4), body, uint32(crc32(body))];
