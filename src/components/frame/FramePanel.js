@@ -49,7 +49,8 @@ export default function FramePanel({ onReveal, ...sheetProps }) {
         <View key={start} style={styles.pair}>
           {[start, end].map((edge) => (
             <NumberStepper
-              key={edge}
+              // Half-typed text must not carry over to the next frame.
+              key={`${edge} of ${index}`}
               label={t(`fields.${edge}`)}
               value={frame[edge]}
               {...edgeLimits(sheet, frame, edge)}

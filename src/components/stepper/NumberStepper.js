@@ -6,14 +6,13 @@ import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/look.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useLook, usePalette } from '../../hooks/useLook.js';
 import { useScrub } from '../../hooks/useScrub.js';
+import { useTypedNumber } from '../../hooks/useTypedNumber.js';
 import { clamp } from '../../utils/clamp.js';
 import AppText from '../AppText.js';
 import Glyph from '../Glyph.js';
 import StepButton from './StepButton.js';
 
 const MAX_TEXT_SCALE = 1.3;
-
-const parseWhole = (text) => (/^\d+$/.test(text.trim()) ? Number(text) : NaN);
 
 /**
  * A whole number to type, step, hold or scrub. Steps stay within `min` and `max`. Typing is
@@ -23,33 +22,16 @@ export default function NumberStepper({ label, value, min, max, invalid, onChang
   const t = useTranslator();
   const palette = usePalette();
   const styles = useLook(stylesFor);
-  const [typing, setTyping] = useState(null);
   const [focused, setFocused] = useState(false);
   const current = Number.isNaN(value) ? min : value;
-
-  // Typed text stands until something else, such as undo or a handle, moves the value.
-  const typed = typing && parseWhole(typing.text);
-  const showsTyped =
-    typing && (Number.isNaN(typed) || [typed, clamp(typed, min, max)].includes(value));
-
-  function type(text) {
-    setTyping({ text, from: typing?.from ?? current });
-    onChange(parseWhole(text));
-  }
-
-  function finishTyping() {
-    if (!typing) return;
-    if (Number.isNaN(typed)) onChange(typing.from);
-    setTyping(null);
-    onSettle?.();
-  }
+  const settle = () => onSettle?.();
+  const typing = useTypedNumber({ value, min, max, onChange, onSettle: settle });
 
   function moveTo(next) {
-    finishTyping();
+    typing.finish();
     if (clamp(next, min, max) !== value) onChange(clamp(next, min, max));
   }
 
-  const settle = () => onSettle?.();
   const { gesture, scrubbing } = useScrub({ value: current, onChange: moveTo, onSettle: settle });
 
   const stepButton = (icon, key, step) => (
@@ -81,7 +63,7 @@ export default function NumberStepper({ label, value, min, max, invalid, onChang
         <TextInput
           aria-label={label}
           aria-invalid={invalid}
-          value={showsTyped ? typing.text : String(Number.isNaN(value) ? '' : value)}
+          value={typing.text}
           readOnly={scrubbing}
           inputMode="numeric"
           returnKeyType="done"
@@ -91,12 +73,12 @@ export default function NumberStepper({ label, value, min, max, invalid, onChang
           disableFullscreenUI
           selectTextOnFocus
           style={styles.input}
-          onChangeText={type}
-          onSubmitEditing={finishTyping}
+          onChangeText={typing.type}
+          onSubmitEditing={typing.finish}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
-            finishTyping();
+            typing.finish();
           }}
         />
         {stepButton('add', 'common.increase', 1)}
