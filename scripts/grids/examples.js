@@ -1,11 +1,15 @@
 import { findCandidates } from '../../src/slicing/suggest/candidates.js';
 import { layoutKey } from '../../src/slicing/suggest/layouts.js';
-import { deriveSheet, deriveSingle } from './derive.js';
+import { deriveFilm, deriveSheet } from './derive.js';
 import { createRandom } from './random.js';
+import { deriveScene, deriveSingle } from './singles.js';
+import { toTable } from './table.js';
 
 const DERIVATIONS = [
-  { origin: 'derived', derive: deriveSheet, tries: 40 },
-  { origin: 'single', derive: deriveSingle, tries: 8 },
+  { origin: 'derived', derive: deriveSheet, tries: 60 },
+  { origin: 'derived', derive: deriveFilm, tries: 1 },
+  { origin: 'single', derive: deriveSingle, tries: 12 },
+  { origin: 'single', derive: deriveScene, tries: 7 },
 ];
 
 export const unpaced = () => {};
@@ -16,7 +20,8 @@ export const sameLayouts = (a, b) => a.every((layout, axis) => sameLayout(layout
 
 /** An image's candidates beside its true layouts. Weights play no part yet. */
 export async function toExample({ name, kind, project, picture, truth }, origin) {
-  return { name, kind, project, origin, truth, axes: await findCandidates(picture, unpaced) };
+  const tables = (await findCandidates(picture, unpaced)).map(toTable);
+  return { name, kind, project, origin, truth, tables };
 }
 
 /** Each real sheet, and the sheets and single sprites derived from it, all under its project. */

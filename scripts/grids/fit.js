@@ -1,12 +1,8 @@
 // Fits the suggestions' weights to a folder of sheets, and writes them into the app.
-import { writeFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { format, resolveConfig } from 'prettier';
 import { readSheets } from './corpus.js';
 import { buildExamples } from './examples.js';
 import { fitWeights } from './fitWeights.js';
-
-const TARGET = fileURLToPath(new URL('../../src/slicing/suggest/weights.js', import.meta.url));
+import { writeWeights } from './writeWeights.js';
 
 const [folder] = process.argv.slice(2);
 if (!folder) {
@@ -14,8 +10,6 @@ if (!folder) {
   process.exit(1);
 }
 
-const examples = await buildExamples(await readSheets(folder));
-const source = `// Written by \`npm run fit:grids\`. See scorer.js for what the numbers mean.
-export const WEIGHTS = ${JSON.stringify(await fitWeights(examples))};`;
-writeFileSync(TARGET, await format(source, { ...(await resolveConfig(TARGET)), filepath: TARGET }));
+const examples = await buildExamples(readSheets(folder));
+writeWeights(await fitWeights(examples));
 console.log(`Fitted the weights to ${examples.length} images.`);

@@ -30,15 +30,6 @@ export const pixelAt = ({ width, height, words }, x, y) =>
 
 export const isVisible = (word) => word >>> 24 > 0;
 
-/** A word made channel by channel. `channelOf` gets a function that reads that channel of a word. */
-export function mix(channelOf) {
-  let mixed = 0;
-  for (let shift = 0; shift < 32; shift += 8) {
-    mixed |= clamp(Math.round(channelOf((word) => (word >>> shift) & 255)), 0, 255) << shift;
-  }
-  return mixed;
-}
-
 export const opaque = (word) => word | (0xff << 24);
 
 export const crop = (picture, { left, top, right, bottom }) =>
@@ -49,29 +40,37 @@ export const enlarge = (picture, factor) =>
     pixelAt(picture, Math.floor(x / factor), Math.floor(y / factor)),
   );
 
+function blend(from, to, amount) {
+  if (from === to) return from;
+  let blended = 0;
+  for (let shift = 0; shift < 32; shift += 8) {
+    const start = (from >>> shift) & 255;
+    blended |= Math.round(start + (((to >>> shift) & 255) - start) * amount) << shift;
+  }
+  return blended;
+}
+
 /** Bilinear, which turns pixel art into something like painted art. */
 export const resample = (picture, width, height) =>
   paint(width, height, (x, y) => {
     const u = ((x + 0.5) * picture.width) / width - 0.5;
     const v = ((y + 0.5) * picture.height) / height - 0.5;
-    const [left, top] = [Math.floor(u), Math.floor(v)];
-    return mix((channel) => {
-      const along = (row) =>
-        channel(pixelAt(picture, left, row)) * (left + 1 - u) +
-        channel(pixelAt(picture, left + 1, row)) * (u - left);
-      return along(top) * (top + 1 - v) + along(top + 1) * (v - top);
-    });
+    const left = Math.floor(u);
+    const top = Math.floor(v);
+    const upper = blend(pixelAt(picture, left, top), pixelAt(picture, left + 1, top), u - left);
+    const lower = blend(
+      pixelAt(picture, left, top + 1),
+      pixelAt(picture, left + 1, top + 1),
+      u - left,
+    );
+    return blend(upper, lower, v - top);
   });
 
-export const recolor = ({ width, height, words }, change) =>
-  createPicture(width, height, words.map(change));
-
-export const flatten = (picture, backdrop) =>
-  recolor(picture, (word) => {
-    const alpha = (word >>> 24) / 255;
-    if (alpha === 0 || alpha === 1) return alpha ? word : backdrop;
-    return opaque(mix((channel) => channel(word) * alpha + channel(backdrop) * (1 - alpha)));
-  });
+export function flatten({ width, height, words }, backdrop) {
+  const over = (word) =>
+    isVisible(word) ? blend(backdrop, opaque(word), (word >>> 24) / 255) : backdrop;
+  return createPicture(width, height, words.map(over));
+}
 
 /**
  * Lays frames of one size out as a sheet, and returns it with its true layouts. A null frame leaves

@@ -1,5 +1,6 @@
 // Fits the weights that createScorer reads, so that in each contest the right candidate scores
 // highest: softmax cross-entropy, minimised by Adam with weight decay.
+import { sum } from '../../src/slicing/suggest/numbers.js';
 import { logChances } from '../../src/slicing/suggest/scorer.js';
 import { createRandom } from './random.js';
 
@@ -11,27 +12,28 @@ const FAR_BEHIND = -11;
 const REVIEW_EVERY = 5;
 
 /** Each signal's mean and deviation, so that all are fitted on one scale. */
-function measureScales(contests, names) {
-  const sample = contests.flatMap(({ candidates, answer }) => [
-    candidates[answer],
-    candidates[candidates.length >> 1],
-  ]);
-  return names.map((name) => {
-    const average = (of) =>
-      sample.reduce((sum, { signals }) => sum + of(+signals[name]), 0) / sample.length;
-    const mean = average((value) => value);
-    return { name, mean, deviation: Math.sqrt(average((value) => (value - mean) ** 2)) || 1 };
-  });
+function measureScales(contests, omit) {
+  const { names } = contests[0].table;
+  const sample = contests.flatMap(({ table: { values, rows }, answer }) =>
+    [answer, rows.length >> 1].map((row) => values.subarray(row * names.length)),
+  );
+  return names
+    .map((name, column) => {
+      const average = (of) => sum(sample.map((row) => of(row[column]))) / sample.length;
+      const mean = average((value) => value);
+      const deviation = Math.sqrt(average((value) => (value - mean) ** 2)) || 1;
+      return { name, column, mean, deviation };
+    })
+    .filter(({ name }) => !omit.includes(name));
 }
 
-/** A contest's scaled signals, one candidate after another, each ending in a 1 for the bias. */
-function toInputs({ candidates }, scales) {
-  const inputs = new Float32Array(candidates.length * (scales.length + 1)).fill(1);
-  let at = 0;
-  for (const { signals } of candidates) {
-    for (const { name, mean, deviation } of scales)
-      inputs[at++] = (signals[name] - mean) / deviation;
-    at++;
+/** A table's scaled signals, one candidate after another, each ending in a 1 for the bias. */
+function toInputs({ names, values, rows }, scales) {
+  const inputs = new Float32Array(rows.length * (scales.length + 1)).fill(1);
+  for (let row = 0, at = 0; row < rows.length; row++, at++) {
+    for (const { column, mean, deviation } of scales) {
+      inputs[at++] = (values[row * names.length + column] - mean) / deviation;
+    }
   }
   return inputs;
 }
@@ -43,11 +45,18 @@ function createNetwork(width, units, random) {
     () => (random.fraction() - 0.5) * 0.3,
   );
   const gradient = new Float64Array(weights.length);
+  const shown = new Float64Array(width).fill(1);
+  const inUse = new Float64Array(outputAt);
+
+  /** Hides some signals for the next batch, so that the scorer leans on no single one. */
+  function hideSignals(dropout) {
+    for (let i = 0; i < width - 1; i++) shown[i] = random.chance(dropout) ? 0 : 1 / (1 - dropout);
+    for (let i = 0; i < outputAt; i++) inUse[i] = weights[i] * shown[i % width];
+  }
 
   function activation(inputs, from, unit) {
     let total = 0;
-    for (let i = 0, row = unit * width; i < width; i++)
-      total += weights[row + i] * inputs[from + i];
+    for (let i = 0, row = unit * width; i < width; i++) total += inUse[row + i] * inputs[from + i];
     return unit === 0 || total > 0 ? total : 0;
   }
   function score(inputs, candidate) {
@@ -64,10 +73,11 @@ function createNetwork(width, units, random) {
       if (active === 0) continue;
       gradient[outputAt + unit] += error * active;
       const pull = error * weights[outputAt + unit];
-      for (let i = 0; i < width; i++) gradient[unit * width + i] += pull * inputs[from + i];
+      for (let i = 0; i < width; i++)
+        gradient[unit * width + i] += pull * shown[i] * inputs[from + i];
     }
   }
-  return { weights, gradient, score, blame };
+  return { weights, gradient, hideSignals, score, blame };
 }
 
 function createAdam({ weights, gradient }, decay) {
@@ -103,18 +113,15 @@ function toNamedWeights(weights, scales, units) {
   };
 }
 
-/** A contest is { candidates: [{ signals }], answer: the right one's index, repeats }. */
-export function trainScorer(contests, { units, epochs, decay, seed = 1, omit = [] }) {
-  const random = createRandom(seed);
-  const names = Object.keys(contests[0].candidates[0].signals).filter(
-    (name) => !omit.includes(name),
-  );
-  const scales = measureScales(contests, names);
-  const network = createNetwork(names.length + 1, units, random);
+/** A contest is { table of candidates, answer: the right one's row, repeats }. */
+export function trainScorer(contests, { units, epochs, decay, dropout = 0, omit = [] }) {
+  const random = createRandom(1);
+  const scales = measureScales(contests, omit);
+  const network = createNetwork(scales.length + 1, units, random);
   const step = createAdam(network, decay);
   const lessons = contests.flatMap((contest) => {
-    const everyone = contest.candidates.map((_, index) => index);
-    const lesson = { inputs: toInputs(contest, scales), answer: contest.answer, everyone };
+    const everyone = contest.table.rows.map((_, index) => index);
+    const lesson = { inputs: toInputs(contest.table, scales), answer: contest.answer, everyone };
     return Array(contest.repeats).fill(lesson);
   });
 
@@ -132,6 +139,7 @@ export function trainScorer(contests, { units, epochs, decay, seed = 1, omit = [
 
   for (let epoch = 0; epoch < epochs; epoch++) {
     random.shuffled(lessons).forEach((lesson, index) => {
+      if (index % BATCH === 0) network.hideSignals(dropout);
       study(lesson, epoch === 0 || epoch % REVIEW_EVERY === 1);
       const progress = (epoch + index / lessons.length) / epochs;
       if (index % BATCH === BATCH - 1) step(LEARNING_RATE * (1 - progress));

@@ -37,7 +37,7 @@ function commonestWord(lines) {
 
 /**
  * The word of an opaque sheet's background colour, or null if it has no clear one. The commonest
- * colour is the background when it runs across the sheet both ways, or lines three of its sides.
+ * colour is the background when it runs across the sheet both ways, or surrounds the art.
  * A plain tile does neither.
  */
 export async function backgroundWord(scanLines, pace) {
@@ -55,8 +55,8 @@ export async function backgroundWord(scanLines, pace) {
   const covers = (share) => (line) =>
     line.filter((pixel) => pixel === word).length >= share * line.length;
   const sides = samples.flatMap((lines) => [lines[0], lines[lines.length - 1]]);
-  const isClear =
-    sides.filter(covers(OPEN_SIDE_SHARE)).length >= 3 ||
-    samples.every((lines) => lines.some(covers(OPEN_LINE_SHARE)));
-  return isClear ? word : null;
+  const surrounds =
+    sides.every((side) => side.includes(word)) && sides.filter(covers(OPEN_SIDE_SHARE)).length >= 3;
+  const runsAcross = samples.every((lines) => lines.some(covers(OPEN_LINE_SHARE)));
+  return surrounds || runsAcross ? word : null;
 }

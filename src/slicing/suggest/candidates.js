@@ -12,15 +12,14 @@ async function describeLayouts(survey, pace) {
   const repeatsAt = remembered((pitch) => repeatSignals(survey, pitch));
   const candidates = [];
   for (const layout of await listLayouts(survey, pace)) {
-    const signals = {
-      // The same for every layout: they tell the scorer which of the others to trust.
-      sheetDensity: survey.density,
-      sheetOpenness: survey.openness,
-      ...habitSignals(survey, layout),
-      ...cutSignals(survey, layout),
-      ...cellSignals(survey, layout),
-      ...repeatsAt(layout.count > 1 ? layout.size + layout.spacing : null),
-    };
+    // Spreading this many fields into a literal costs more than working them out.
+    const signals = Object.assign(
+      Object.create(null),
+      habitSignals(survey, layout),
+      cutSignals(survey, layout),
+      cellSignals(survey, layout),
+      repeatsAt(layout.count > 1 ? layout.size + layout.spacing : null),
+    );
     candidates.push({ layout, signals });
     await pace();
   }

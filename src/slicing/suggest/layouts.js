@@ -1,17 +1,18 @@
-import { range } from './numbers.js';
 import { findPitches, MIN_SIZE } from './pitches.js';
 
 // A layout is one axis of a grid: { margin, size, spacing, count, tail }. The tail is what lies
 // past the last cell.
 
 const MAX_COUNT = 1024;
-const SPACINGS = [0, 1, 2, 3, 4, 5, 6, 8, 10, 16];
+const SPACINGS = [0, 1, 2, 3, 4, 5, 6, 8, 10, 16, 32];
 const NARROW_SPACINGS = [0, 1, 2, 4];
 // Relative to a typical line of art. Above 0, to allow for stray pixels and JPEG noise.
 const MAX_GAP_CLUTTER = 0.1;
 
 export const layoutKey = ({ margin, size, spacing, count }) =>
   `${margin} ${size} ${count > 1 ? spacing : 0} ${count}`;
+
+export const isEdgeToEdge = ({ margin, spacing, tail }) => margin + spacing + tail === 0;
 
 /** The margins that packers leave beside a spacing. */
 export const usualMargins = (spacing) => [0, spacing / 2, spacing].filter(Number.isInteger);
@@ -49,7 +50,7 @@ function foldedGaps({ length, varied, edge, nextArt }, pitch) {
   });
 }
 
-/** Every layout of this axis that is worth scoring. The first is the whole axis as one cell. */
+/** Every layout of this axis that is worth scoring. */
 export async function listLayouts(survey, pace) {
   const { length } = survey;
   const layouts = new Map();
@@ -87,7 +88,7 @@ export async function listLayouts(survey, pace) {
   }
 
   for (const spacing of SPACINGS) {
-    for (const margin of new Set([...usualMargins(spacing), ...range(1, 2)])) {
+    for (const margin of new Set([...usualMargins(spacing), 1, 2])) {
       offerExactFits(margin, spacing, margin);
     }
     offerExactFits(0, spacing, spacing);

@@ -4,9 +4,10 @@ const FULL_STEP = 160;
 const FAINTEST_ALPHA = 4;
 // Tones of art start here, well apart from the background's 0.
 const DARKEST_TONE = 64;
+const TALLIES = ['ink', 'crossing', 'edge', 'seam', 'faint', 'varied'];
 
 /** Adds one scan line to the tallies, and returns each of its pixels as a tone. */
-function tallyLine(line, previous, backdrop, { ink, crossing, edge, seam, varied }) {
+function tallyLine(line, previous, backdrop, { ink, crossing, edge, seam, faint, varied }) {
   const length = line.length;
   const tones = new Uint8Array(length);
   const blank = backdrop ?? 0;
@@ -38,6 +39,7 @@ function tallyLine(line, previous, backdrop, { ink, crossing, edge, seam, varied
         abs(red - lastRed) + abs(green - lastGreen) + abs(blue - lastBlue) + abs(alpha - lastAlpha);
       const step = distance < FULL_STEP ? Math.sqrt(distance / FULL_STEP) : 1;
       edge[at] += step;
+      if (distance <= NOISE) faint[at] += step;
       if (isArt && afterArt) seam[at] += step;
       tone = isArt ? DARKEST_TONE + ((2 * red + 3 * green + blue) >> 3) : 0;
       last = word;
@@ -71,17 +73,17 @@ const grainOf = (edge) =>
  * - `crossing`: art runs on from the position before
  * - `edge`: the colour steps from the position before, weighted by how far
  * - `seam`: the part of `edge` that has art on both sides
+ * - `faint`: the part of `edge` that is no more than noise
  * - `varied`: the pixel differs from the line before, which it never does in a gap of any colour
  */
 export async function buildProfile(lines, backdrop, pace) {
   const length = lines[0].length;
-  const [ink, crossing, edge, seam, varied] = [0, 0, 0, 0, 0].map(() => new Float64Array(length));
-  const tallies = { ink, crossing, edge, seam, varied };
+  const tallies = Object.fromEntries(TALLIES.map((name) => [name, new Float64Array(length)]));
   const tones = [];
   for (const line of lines) {
     tones.push(tallyLine(line, tones[tones.length - 1], backdrop, tallies));
     await pace();
   }
-  edge[0] = 0;
-  return { length, tones, grain: grainOf(edge), ...tallies };
+  tallies.edge[0] = 0;
+  return { length, tones, grain: grainOf(tallies.edge), ...tallies };
 }

@@ -1,16 +1,15 @@
 import { MAX_FRAMES } from '../../constants/limits.js';
-import { best } from './numbers.js';
+import { isEdgeToEdge } from './layouts.js';
 import { createScorer, logChances } from './scorer.js';
 import { pairSignals } from './signals/pairs.js';
 
 const SHORTLIST = 10;
 const LEADERS = 3;
 const SUGGESTIONS = 3;
-const LOWEST_ODDS = -14;
 // How sure "this is one picture" must be before nothing is suggested.
 const ONE_PICTURE_CHANCE = 0.5;
 
-export const isOnePicture = (layouts) => layouts.every(({ count }) => count === 1);
+const isOnePicture = (layouts) => layouts.every(({ count }) => count === 1);
 
 async function withOdds(candidates, weights, pace) {
   const score = createScorer(weights);
@@ -19,7 +18,7 @@ async function withOdds(candidates, weights, pace) {
     if (scores.push(score(signals)) % 16 === 0) await pace();
   }
   return logChances(scores)
-    .map((odds, index) => ({ ...candidates[index], odds }))
+    .map((odds, index) => ({ odds, ...candidates[index] }))
     .sort((a, b) => b.odds - a.odds);
 }
 
@@ -31,14 +30,12 @@ function shortlist(ranked, otherRanked) {
     (count === 1
       ? size === leader.size || tail === leader.tail
       : size === leader.size && spacing === leader.spacing);
-  return ranked
-    .filter(
-      ({ layout, signals }, rank) =>
-        rank < SHORTLIST ||
-        (layout.count === 1 && signals.edgeToEdge) ||
-        leaders.some((leader) => matches(layout, leader)),
-    )
-    .map((candidate) => ({ ...candidate, odds: Math.max(candidate.odds, LOWEST_ODDS) }));
+  return ranked.filter(
+    ({ layout }, rank) =>
+      rank < SHORTLIST ||
+      (layout.count === 1 && isEdgeToEdge(layout)) ||
+      leaders.some((leader) => matches(layout, leader)),
+  );
 }
 
 /** Scores each axis alone, and pairs the likely layouts into grids with signals of their own. */
@@ -64,6 +61,10 @@ export async function rankGrids(axes, weights, pace) {
     .filter(({ layouts }) => isOnePicture(layouts))
     .reduce((chance, { odds }) => chance + Math.exp(odds), 0);
   if (onePictureChance > ONE_PICTURE_CHANCE) return [];
-  const grids = pairs.filter(({ layouts }) => !isOnePicture(layouts));
-  return best(grids, SUGGESTIONS, ({ odds }) => odds).map(({ layouts }) => layouts);
+
+  const grids = pairs.map(({ layouts }) => layouts).filter((layouts) => !isOnePicture(layouts));
+  // Pixels cannot tell a gap from a frame's own padding, so a likely grid without gaps gets a place.
+  const gapless = grids.slice(0, SHORTLIST).find((layouts) => layouts.every(isEdgeToEdge));
+  const order = new Set([...grids.slice(0, SUGGESTIONS - 1), gapless, ...grids]);
+  return [...order].filter(Boolean).slice(0, SUGGESTIONS);
 }

@@ -27,7 +27,7 @@ function artNeighbours({ ink, length }) {
 /** All that is known of one axis, arranged so that judging a cut or a cell takes a few look-ups. */
 export async function surveyAxis(lines, backdrop, pace) {
   const profile = await buildProfile(lines, backdrop, pace);
-  const { length, tones, ink, crossing, edge, seam, varied } = profile;
+  const { length, tones, ink, crossing, edge, seam, faint, varied } = profile;
   const { nextArt, artEnd } = artNeighbours(profile);
   const inked = ink.filter((count) => count > 0).length;
   const typical = (series) => share(sum(series), inked) + 1e-6;
@@ -41,25 +41,24 @@ export async function surveyAxis(lines, backdrop, pace) {
   const isPlain = (at) => ink[at] === 0 || (profile.grain === 1 && repeatsNeighbour(at));
   const totals = {
     ink: runningTotals(ink),
+    edge: runningTotals(edge),
     moment: runningTotals(ink.map((count, at) => count * (at + 0.5))),
     clutter: runningTotals(varied.map((count, at) => (isPlain(at) ? 0 : count))),
     islands: runningTotals(ink.map((count, at) => count > 0 && crossing[at] === 0)),
   };
   await pace();
-  const rhythmOf = (series) => createRhythm(series.subarray(nextArt[0], artEnd[length]));
-  const rhythms = { inkRhythm: rhythmOf(ink), edgeRhythm: rhythmOf(edge) };
+  const edgeRhythm = createRhythm(edge.subarray(nextArt[0], artEnd[length]));
   const details = await findDetails(tones, pace);
 
   return {
     ...profile,
-    ...rhythms,
+    edgeRhythm,
     nextArt,
     artEnd,
     usual,
     sharpness,
     totals,
-    density: usual.ink / tones.length,
-    openness: 1 - share(inked, artEnd[length] - nextArt[0]),
+    softness: share(sum(faint.subarray(1)), sum(edge)),
     roughLikeness: createLikeness(tones, details, ROUGH_PROBES),
     likeness: createLikeness(tones, details, FINE_PROBES),
   };

@@ -1,4 +1,4 @@
-import { usualMargins } from '../layouts.js';
+import { isEdgeToEdge, usualMargins } from '../layouts.js';
 
 const isPowerOfTwo = (value) => (value & (value - 1)) === 0;
 
@@ -15,18 +15,13 @@ export function habitSignals({ length, grain }, { margin, size, spacing, count, 
     tinySize: size < 8 * grain,
     powerOfTwoSize: isPowerOfTwo(size),
     sizeOfEights: size % 8 === 0,
-    sizeOfTens: size % 10 === 0,
-    evenSize: size % 2 === 0,
-    splitsArtPixels: size % grain !== 0 || margin % grain !== 0 || spacing % grain !== 0,
-    edgeToEdge: margin + spacing + tail === 0,
+    edgeToEdge: isEdgeToEdge({ margin, spacing, tail }),
     hasSpacing: spacing > 0,
     spacingWidth: Math.log1p(spacing),
     hasMargin: margin > 0,
     oddMargin: count > 1 && !usualMargins(spacing).includes(margin),
     equalMargins: isBalanced,
-    paddedCells: isPadded,
     hasLeftover,
-    leftoverWidth: hasLeftover ? Math.log1p(Math.abs(tail - margin)) : 0,
     paddedToPowerOfTwo: hasLeftover && isPowerOfTwo(length),
   };
 }
