@@ -9,15 +9,8 @@ import {
 } from '../../scripts/grids/picture.js';
 import { findBackground, findEmptyCells, holdsArt } from '../../src/slicing/content/index.js';
 import { gridCells, wholeSheetGrid } from '../../src/slicing/grid.js';
-import {
-  creatures,
-  drawSheet,
-  landscape,
-  MAGENTA,
-  throughOddBuffer,
-  tiles,
-  watchedSheet,
-} from '../suggest/drawnSheets.js';
+import { creatures, drawSheet, landscape, MAGENTA, tiles } from '../suggest/drawnSheets.js';
+import { throughOddBuffer, watchedSheet } from '../suggest/sheetReaders.js';
 
 const BY_ALPHA = { color: null };
 const TEAL = opaque(0x908000);

@@ -3,15 +3,8 @@ import { createPicture, enlarge, flatten, paint } from '../../scripts/grids/pict
 import { createRandom } from '../../scripts/grids/random.js';
 import { cellCount, cutsSameCells, measureGrid, resolveGrid } from '../../src/slicing/grid.js';
 import { suggestGrids } from '../../src/slicing/suggest/index.js';
-import {
-  creatures,
-  drawSheet,
-  landscape,
-  MAGENTA,
-  throughOddBuffer,
-  tiles,
-  watchedSheet,
-} from './drawnSheets.js';
+import { creatures, drawSheet, landscape, MAGENTA, tiles } from './drawnSheets.js';
+import { throughOddBuffer, watchedSheet } from './sheetReaders.js';
 
 const walk = drawSheet(creatures(32, 32, 32), 8);
 const firstFor = async (picture) => (await suggestGrids(picture))[0];

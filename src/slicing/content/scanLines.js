@@ -5,6 +5,9 @@ import { readWords } from './pixels.js';
 const PIXELS_PER_AXIS = 160_000;
 const MIN_LINES = 96;
 const MAX_LINES = 192;
+// On a huge sheet each line is long enough to meet dozens of frames.
+const HUGE_SHEET = 4096 * 4096;
+const HUGE_SHEET_LINES = 56;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Up to `count` rising indexes below `length`, uneven so that they never keep step with a grid. */
@@ -20,7 +23,8 @@ export function spreadIndexes(length, count) {
 async function linesAlong(sheet, axis, across, pace) {
   const length = sheet[axis.extent];
   const breadth = sheet[across.extent];
-  const count = clamp(Math.floor(PIXELS_PER_AXIS / length), MIN_LINES, MAX_LINES);
+  const fewest = length * breadth > HUGE_SHEET ? HUGE_SHEET_LINES : MIN_LINES;
+  const count = clamp(Math.floor(PIXELS_PER_AXIS / length), fewest, MAX_LINES);
   const lines = [];
   for (const at of new Set([...spreadIndexes(breadth, count), breadth - 1])) {
     const bounds = {

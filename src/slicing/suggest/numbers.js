@@ -29,7 +29,8 @@ export function runningTotals(values) {
 export function remembered(compute) {
   const known = new Map();
   return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key);
+    let result = known.get(key);
+    if (result === undefined) known.set(key, (result = compute(key)));
+    return result;
   };
 }

@@ -4,7 +4,7 @@ const FULL_STEP = 160;
 const FAINTEST_ALPHA = 4;
 // Tones of art start here, well apart from the background's 0.
 const DARKEST_TONE = 64;
-const TALLIES = ['ink', 'crossing', 'edge', 'seam', 'faint', 'varied'];
+const STEPS = Array.from({ length: FULL_STEP }, (_, distance) => Math.sqrt(distance / FULL_STEP));
 
 /** Adds one scan line to the tallies, and returns each of its pixels as a tone. */
 function tallyLine(line, previous, backdrop, { ink, crossing, edge, seam, faint, varied }) {
@@ -35,9 +35,13 @@ function tallyLine(line, previous, backdrop, { ink, crossing, edge, seam, faint,
         backdrop === null
           ? alpha >= FAINTEST_ALPHA
           : abs(red - blankRed) + abs(green - blankGreen) + abs(blue - blankBlue) > NOISE;
+      // Written out, since without a JIT a call costs more than the arithmetic.
       const distance =
-        abs(red - lastRed) + abs(green - lastGreen) + abs(blue - lastBlue) + abs(alpha - lastAlpha);
-      const step = distance < FULL_STEP ? Math.sqrt(distance / FULL_STEP) : 1;
+        (red > lastRed ? red - lastRed : lastRed - red) +
+        (green > lastGreen ? green - lastGreen : lastGreen - green) +
+        (blue > lastBlue ? blue - lastBlue : lastBlue - blue) +
+        (alpha > lastAlpha ? alpha - lastAlpha : lastAlpha - alpha);
+      const step = distance < FULL_STEP ? STEPS[distance] : 1;
       edge[at] += step;
       if (distance <= NOISE) faint[at] += step;
       if (isArt && afterArt) seam[at] += step;
@@ -78,12 +82,15 @@ const grainOf = (edge) =>
  */
 export async function buildProfile(lines, backdrop, pace) {
   const length = lines[0].length;
-  const tallies = Object.fromEntries(TALLIES.map((name) => [name, new Float64Array(length)]));
+  // Whole numbers count up faster in an integer array.
+  const [ink, crossing, varied] = Array.from({ length: 3 }, () => new Int32Array(length));
+  const [edge, seam, faint] = Array.from({ length: 3 }, () => new Float64Array(length));
+  const tallies = { ink, crossing, varied, edge, seam, faint };
   const tones = [];
   for (const line of lines) {
     tones.push(tallyLine(line, tones[tones.length - 1], backdrop, tallies));
     await pace();
   }
-  tallies.edge[0] = 0;
-  return { length, tones, grain: grainOf(tallies.edge), ...tallies };
+  edge[0] = 0;
+  return { length, tones, grain: grainOf(edge), ...tallies };
 }

@@ -42,7 +42,7 @@ export async function surveyAxis(lines, backdrop, pace) {
   const totals = {
     ink: runningTotals(ink),
     edge: runningTotals(edge),
-    moment: runningTotals(ink.map((count, at) => count * (at + 0.5))),
+    moment: runningTotals(Array.from(ink, (count, at) => count * (at + 0.5))),
     clutter: runningTotals(varied.map((count, at) => (isPlain(at) ? 0 : count))),
     islands: runningTotals(ink.map((count, at) => count > 0 && crossing[at] === 0)),
   };
