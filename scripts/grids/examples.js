@@ -19,7 +19,7 @@ export const sameLayout = (a, b) => layoutKey(a) === layoutKey(b);
 export const sameLayouts = (a, b) => a.every((layout, axis) => sameLayout(layout, b[axis]));
 
 /** An image's candidates beside its true layouts. Weights play no part yet. */
-export async function toExample({ name, kind, project, picture, truth }, origin) {
+async function toExample({ name, kind, project, picture, truth }, origin) {
   const tables = (await findCandidates(picture, unpaced)).map(toTable);
   return { name, kind, project, origin, truth, tables };
 }

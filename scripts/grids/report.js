@@ -1,8 +1,9 @@
+import { startTable } from '../support/report.js';
 import { sameLayouts } from './examples.js';
 
 export function printTable(title, heads, rows) {
-  const lines = [heads, heads.map(() => '---'), ...rows].map((cells) => `| ${cells.join(' | ')} |`);
-  console.log(`\n### ${title}\n\n${lines.join('\n')}`);
+  const addRow = startTable(title);
+  for (const row of rows) addRow(Object.fromEntries(heads.map((head, at) => [head, row[at]])));
 }
 
 export function rate(items, holds) {

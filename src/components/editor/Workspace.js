@@ -74,7 +74,7 @@ export default function Workspace() {
 
   const offer = flow.proposal ? (
     <GridOffer
-      grid={flow.proposal}
+      review={review}
       onApply={flow.apply}
       onAdjust={setDraft}
       onDismiss={flow.declineProposal}

@@ -14,7 +14,8 @@ function toGrid(sheet, layouts) {
     spec[axis.before] = margin;
     spec[axis.size] = size;
     spec[axis.spacing] = spacing;
-    spec[axis.after] = tail;
+    // A longer tail stays left over, where the Grid panel points out any art in it.
+    spec[axis.after] = tail <= Math.max(margin, spacing) ? tail : margin;
   });
   return resolveGrid(sheet, spec);
 }
