@@ -16,5 +16,7 @@ export default {
   transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+  // The default spares a core, which on two cores doubles the time.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

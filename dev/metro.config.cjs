@@ -5,5 +5,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
+config.maxWorkers = Math.max(2, config.maxWorkers);
 
 module.exports = config;

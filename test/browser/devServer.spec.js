@@ -6,7 +6,8 @@ import { watchForTrouble } from './support/watch.js';
 
 const COLD_BUNDLE_MS = 300_000;
 
-test('npm run dev serves an app that opens its database', async ({ page, context }) => {
+// It bundles the whole app a second time, so it has a command of its own: npm run check:dev.
+test('npm run dev opens the database @dev', async ({ page, context }) => {
   test.setTimeout(COLD_BUNDLE_MS);
   const spare = await serveBuild();
   spare.close();
