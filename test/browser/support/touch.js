@@ -1,4 +1,6 @@
 const STEPS = 12;
+// A finger that lifts while moving starts a fling, and Chromium swallows the tap that ends one.
+const REST_MS = 120;
 
 export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -21,6 +23,7 @@ export async function stroke(page, strokes, { steps = STEPS, beforeLift } = {}) 
   await send('touchStart', fingersAt(0));
   for (let step = 1; step <= steps; step++) await send('touchMove', fingersAt(step / steps));
   await beforeLift?.();
+  await page.waitForTimeout(REST_MS);
   await send('touchEnd', []);
   await session.detach();
 }
