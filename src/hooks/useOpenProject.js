@@ -14,19 +14,16 @@ const uiThreadDrained = () =>
 
 /** Keeps a project on the workbench while mounted. Returns a function that opens it afresh. */
 export function useOpenProject(projectId) {
-  const { autosave, workbenchStore, projectListStore } = useKerf();
+  const { workbenchStore } = useKerf();
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     const { open, close } = workbenchStore.getState();
-    const { refresh } = projectListStore.getState();
     open(projectId);
     return () => {
-      // The card's figures need not wait for its new cover.
-      autosave.saveNow().then(refresh);
-      close(uiThreadDrained()).then(refresh);
+      close(uiThreadDrained());
     };
-  }, [autosave, workbenchStore, projectListStore, projectId, attempt]);
+  }, [workbenchStore, projectId, attempt]);
 
   return useCallback(() => setAttempt((count) => count + 1), []);
 }

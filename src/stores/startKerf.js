@@ -19,7 +19,8 @@ export async function startKerf(platform, preferenceStore) {
   });
   const library = createLibrary({ repository, files, picker, crypto, imaging, autosave });
   const projectListStore = createProjectListStore({ library });
-  await projectListStore.getState().refresh();
+  const { refresh } = projectListStore.getState();
+  await refresh();
   // Files that an interrupted job left behind only take up space, so the next start may try again.
   library.sweep().catch(() => {});
 
@@ -33,6 +34,6 @@ export async function startKerf(platform, preferenceStore) {
     projectListStore,
     overlayCountStore: createStore(() => 0),
     questionStore: createQuestionStore(),
-    workbenchStore: createWorkbenchStore({ library, imaging, autosave }),
+    workbenchStore: createWorkbenchStore({ library, imaging, autosave, onCardChanged: refresh }),
   };
 }

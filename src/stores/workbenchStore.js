@@ -11,7 +11,7 @@ const CLOSED = { status: 'closed', project: null, editor: null, sheet: null, sur
  * The one open project, shared by the Editor, Preview and Export. `status` is 'closed', 'missing',
  * 'failed' or 'ready'. Opening and closing take turns, so two sheets are never in memory at once.
  */
-export function createWorkbenchStore({ library, imaging, autosave }) {
+export function createWorkbenchStore({ library, imaging, autosave, onCardChanged }) {
   const enqueue = createTaskQueue();
 
   async function load(id) {
@@ -48,10 +48,13 @@ export function createWorkbenchStore({ library, imaging, autosave }) {
         const opened = get();
         set(CLOSED);
         if (opened.status !== 'ready') return;
+        // The card's figures need not wait for its new cover.
+        const saved = autosave.saveNow().then(onCardChanged);
         // A card that keeps its old picture is no reason to trouble the user.
-        await Promise.allSettled([autosave.flush(), refreshCover(opened), canvasesGone]);
+        await Promise.allSettled([saved, refreshCover(opened), canvasesGone]);
         await opened.survey.stop();
         opened.sheet.dispose();
+        onCardChanged();
       }),
   }));
 }

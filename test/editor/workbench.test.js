@@ -20,7 +20,12 @@ async function setUp() {
     };
   }
   const library = { open: stored, setCover: jest.fn() };
-  const { getState } = createWorkbenchStore({ library, imaging: { openSheet }, autosave });
+  const { getState } = createWorkbenchStore({
+    library,
+    imaging: { openSheet },
+    autosave,
+    onCardChanged() {},
+  });
   return { workbench: getState, autosave, disk, events, library };
 }
 
