@@ -4,6 +4,7 @@ import {
   leftoverRegions,
   measureGrid,
   nearMisses,
+  plainLayout,
   resolveGrid,
 } from '../slicing/index.js';
 import { useWorkbench } from './useKerf.js';
@@ -15,7 +16,7 @@ function review(sheet, spec, suggestions) {
   const grid = resolveGrid(sheet, spec);
   return {
     grid,
-    layout: { grid, excluded: [], edited: {} },
+    layout: plainLayout(grid),
     leftoverX,
     leftoverY,
     fits: leftoverX + leftoverY === 0,

@@ -1,7 +1,7 @@
 import { clamp } from '../utils/clamp.js';
 import { AXES } from './axes.js';
 import { cellCount } from './grid.js';
-import { boundsAt, sameBounds } from './layout.js';
+import { boundsAt, plainLayout, sameBounds } from './layout.js';
 import { runFlags, runsWhere } from './runs.js';
 
 // An edit is { kind, before, after }: the part of the layout that it changes, old and new.
@@ -17,7 +17,7 @@ export function patchLayout(layout, side) {
 export const gridEdit = (layout, grid) => ({
   kind: 'grid',
   before: layout,
-  after: { grid, excluded: [], edited: {} },
+  after: plainLayout(grid),
 });
 
 const boundsEdit = (layout, index, bounds) => ({

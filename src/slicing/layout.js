@@ -16,6 +16,8 @@ export const sheetSize = (project) => ({
   height: project.sourceHeight,
 });
 
+export const plainLayout = (grid) => ({ grid, excluded: [], edited: {} });
+
 export const sameBounds = (a, b) => EDGES.every((edge) => a[edge] === b[edge]);
 
 export const boundsAt = (layout, index) => layout.edited[index] ?? cellBounds(layout.grid, index);

@@ -1,3 +1,8 @@
+/** React Native's AbortSignal has no such method of its own. */
+export function throwIfAborted(signal) {
+  if (signal?.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+}
+
 /**
  * Lets long work share the JavaScript thread. Await the returned function often: it gives way to
  * touches once `sliceMs` has been used up, and throws an AbortError once `signal` is aborted.
@@ -9,8 +14,7 @@ export function createPacer(signal, sliceMs) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStart = Date.now();
     }
-    // React Native's AbortSignal has no throwIfAborted.
-    if (signal?.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+    throwIfAborted(signal);
   };
 }
 

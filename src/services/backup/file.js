@@ -1,4 +1,5 @@
 import { MEGABYTE } from '../../constants/limits.js';
+import { foldedName, nameStamp } from '../../slicing/fileNames.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { fromDocument, invalidBackup, toDocument } from './document.js';
 
@@ -33,9 +34,8 @@ export async function readBackupFile(files, uri) {
 
 /** Named by the local time to the second, and numbered if the folder has that name already. */
 function freeName(createdAt, entries) {
-  const localTime = new Date(createdAt - new Date(createdAt).getTimezoneOffset() * 60_000);
-  const stamp = localTime.toISOString().slice(0, 19).replace('T', '-').replace(/:/g, '');
-  const taken = new Set(entries.map(({ name }) => name?.toLowerCase()));
+  const stamp = nameStamp(createdAt);
+  const taken = new Set(entries.map(({ name }) => name && foldedName(name)));
   let name = `kerf-backup-${stamp}.json`;
   for (let copy = 2; taken.has(name); copy += 1) name = `kerf-backup-${stamp}-${copy}.json`;
   return name;

@@ -1,5 +1,6 @@
 import { DEFAULT_PLAYBACK } from '../../constants/choices.js';
 import { wholeSheetGrid } from '../../slicing/grid.js';
+import { sheetSize } from '../../slicing/layout.js';
 import { createPacer, isCancellation } from '../../utils/pacer.js';
 import { nameFromFile } from '../../utils/projectName.js';
 import { coverName, wholeSheet } from './fileNames.js';
@@ -25,7 +26,7 @@ export function createImporting({ repository, files, picker, crypto, images, inc
         gridId: crypto.newId(),
         ...DEFAULT_PLAYBACK,
       };
-      const grid = wholeSheetGrid({ width: source.sourceWidth, height: source.sourceHeight });
+      const grid = wholeSheetGrid(sheetSize(source));
 
       await pace();
       await store.add(source.sourceUri, writeImage);
