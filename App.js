@@ -7,21 +7,21 @@ import UnderOverlays from './src/components/shell/UnderOverlays.js';
 import { KerfContext } from './src/context/KerfContext.js';
 import { useStartup } from './src/hooks/useStartup.js';
 import ScreenStack from './src/screens/ScreenStack.js';
-import TroubleScreen from './src/screens/TroubleScreen.js';
-import { createPreferenceStore } from './src/stores/preferenceStore.js';
+import FailureScreen from './src/screens/FailureScreen.js';
+import { createSettingsStore } from './src/stores/settingsStore.js';
 
 SplashScreen.preventAutoHideAsync();
 
 export default function App({ platform }) {
-  const [preferenceStore] = useState(createPreferenceStore);
-  const { settled, kerf, error, retry } = useStartup(platform, preferenceStore);
+  const [settingsStore] = useState(createSettingsStore);
+  const { settled, kerf, error, retry } = useStartup(platform, settingsStore);
 
   return (
-    <AppFrame preferenceStore={preferenceStore}>
-      {settled && error && <TroubleScreen kind="database" error={error} onRetry={retry} />}
+    <AppFrame settingsStore={settingsStore}>
+      {settled && error && <FailureScreen kind="database" error={error} onRetry={retry} />}
       {settled && kerf && (
         <KerfContext value={kerf}>
-          <CrashGuard fallback={(recover) => <TroubleScreen kind="crash" onRetry={recover} />}>
+          <CrashGuard fallback={(recover) => <FailureScreen kind="crash" onRetry={recover} />}>
             <UnderOverlays>
               <ScreenStack />
             </UnderOverlays>

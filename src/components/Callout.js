@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/look.js';
-import { usePalette } from '../hooks/useLook.js';
+import { RADIUS } from '../constants/tokens.js';
+import { usePalette } from '../hooks/useStyles.js';
 import AppText from './AppText.js';
-import Glyph from './Glyph.js';
+import Icon from './Icon.js';
 import PillChip from './PillChip.js';
 
 const MOODS = {
@@ -26,7 +26,7 @@ export default function Callout({ text, mood = 'neutral', action, style }) {
       aria-live="polite"
       style={[styles.callout, { backgroundColor: palette[fill] }, style]}
     >
-      <Glyph name={icon} tone={tone} />
+      <Icon name={icon} tone={tone} />
       <AppText kind="detail" {...wording} style={styles.text}>
         {text}
       </AppText>

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/look.js';
-import { useLook } from '../hooks/useLook.js';
+import { RADIUS } from '../constants/tokens.js';
+import { useStyles } from '../hooks/useStyles.js';
 
 export default function Card({ floating, style, ...props }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   return <View {...props} style={[styles.card, floating && styles.floating, style]} />;
 }
 

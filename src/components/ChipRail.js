@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { EDGE } from '../constants/look.js';
+import { EDGE } from '../constants/tokens.js';
 
 /** One row of chips that scrolls sideways, out to the screen's edges. */
 export default function ChipRail({ children }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { EDGE, RADIUS } from '../constants/look.js';
+import { EDGE, RADIUS } from '../constants/tokens.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
@@ -13,7 +13,11 @@ import WideButton from './WideButton.js';
  */
 export default function DialogCard({ title, actions = [], dismissLabel, onDismiss, children }) {
   const t = useTranslator();
-  const dismiss = { label: dismissLabel ?? t('common.cancel'), look: 'quiet', onPress: onDismiss };
+  const dismiss = {
+    label: dismissLabel ?? t('common.cancel'),
+    variant: 'quiet',
+    onPress: onDismiss,
+  };
   const buttons = onDismiss ? [...actions, dismiss] : actions;
 
   return (
@@ -49,8 +53,8 @@ export default function DialogCard({ title, actions = [], dismissLabel, onDismis
 
 const styles = StyleSheet.create({
   screen: { alignItems: 'center', padding: 8 },
-  holder: { width: '100%', maxWidth: 358, maxHeight: '100%', borderRadius: RADIUS.sheet },
-  card: { flexShrink: 1, borderRadius: RADIUS.sheet },
+  holder: { width: '100%', maxWidth: 358, maxHeight: '100%', borderRadius: RADIUS.panel },
+  card: { flexShrink: 1, borderRadius: RADIUS.panel },
   content: { gap: 12, paddingTop: 20, paddingBottom: EDGE },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
   pair: { flexDirection: 'row-reverse' },

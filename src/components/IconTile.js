@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../hooks/useLook.js';
-import Glyph from './Glyph.js';
+import { useStyles } from '../hooks/useStyles.js';
+import Icon from './Icon.js';
 
 export default function IconTile({ icon, size, tone = 'secondInk' }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius: 6 + size / 8 }]}>
-      <Glyph name={icon} size={Math.round(size * 0.45)} tone={tone} />
+      <Icon name={icon} size={Math.round(size * 0.45)} tone={tone} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../hooks/useLook.js';
+import { useStyles } from '../hooks/useStyles.js';
 
 const TILE = 48;
 const GAP = 6;
 
 export default function KerfMark() {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   return (
     <View aria-hidden style={styles.mark}>
       <View style={styles.tile} />

@@ -8,7 +8,7 @@ export default function NothingIncluded() {
   const goBack = useGoBack();
   return (
     <BlankSlate icon="eye-off-outline" title={t('preview.empty')} message={t('preview.emptyHint')}>
-      <WideButton look="quiet" label={t('common.toEditor')} onPress={goBack} />
+      <WideButton variant="quiet" label={t('common.toEditor')} onPress={goBack} />
     </BlankSlate>
   );
 }

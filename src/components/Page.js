@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READABLE_WIDTH } from '../constants/look.js';
-import { useLook } from '../hooks/useLook.js';
+import { READABLE_WIDTH } from '../constants/tokens.js';
+import { useStyles } from '../hooks/useStyles.js';
 
 /**
  * A screen's ground, clear of notches and system bars. It keeps a readable width unless `wide`.
  * With `toBottom` the content reaches the bottom edge, and keeps clear of the home bar itself.
  */
 export default function Page({ wide, toBottom, children }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const clear = {
     paddingTop: top,

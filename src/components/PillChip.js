@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/look.js';
-import { useLook } from '../hooks/useLook.js';
+import { RADIUS } from '../constants/tokens.js';
+import { useStyles } from '../hooks/useStyles.js';
 import AppText from './AppText.js';
-import Glyph from './Glyph.js';
+import Icon from './Icon.js';
 import Tappable from './Tappable.js';
 
 /** A button, or a checkbox if `checked` is given. */
 export default function PillChip({ label, icon, checked, ...props }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const tone = checked ? 'onHighlight' : 'ink';
   const state = checked !== undefined && { role: 'checkbox', 'aria-checked': checked };
   return (
     <Tappable {...state} {...props} style={styles.target}>
       <View style={[styles.chip, checked && styles.checked]}>
-        {icon && <Glyph name={checked ? icon : `${icon}-outline`} size={15} tone={tone} />}
+        {icon && <Icon name={checked ? icon : `${icon}-outline`} size={15} tone={tone} />}
         <AppText kind="control" tone={tone} style={styles.label}>
           {label}
         </AppText>
@@ -24,7 +24,7 @@ export default function PillChip({ label, icon, checked, ...props }) {
 
 const stylesFor = (palette) =>
   StyleSheet.create({
-    target: { alignItems: 'stretch', maxWidth: '100%', borderRadius: RADIUS.sheet },
+    target: { alignItems: 'stretch', maxWidth: '100%', borderRadius: RADIUS.panel },
     chip: {
       minHeight: 36,
       flexDirection: 'row',
@@ -32,7 +32,7 @@ const stylesFor = (palette) =>
       justifyContent: 'center',
       gap: 6,
       paddingHorizontal: 12,
-      borderRadius: RADIUS.sheet,
+      borderRadius: RADIUS.panel,
       borderWidth: 1,
       borderColor: palette.line,
       backgroundColor: palette.card,

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/look.js';
-import { useLook } from '../hooks/useLook.js';
+import { RADIUS } from '../constants/tokens.js';
+import { useStyles } from '../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Tappable from './Tappable.js';
 
 export default function PillToggle({ label, options, labelOf, value, onChange }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {

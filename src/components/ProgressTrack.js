@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../hooks/useLook.js';
+import { useStyles } from '../hooks/useStyles.js';
 
 export default function ProgressTrack({ label, share }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const percent = Math.round(share * 100);
   return (
     <View

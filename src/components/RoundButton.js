@@ -1,6 +1,6 @@
-import { RADIUS } from '../constants/look.js';
-import { usePalette } from '../hooks/useLook.js';
-import Glyph from './Glyph.js';
+import { RADIUS } from '../constants/tokens.js';
+import { usePalette } from '../hooks/useStyles.js';
+import Icon from './Icon.js';
 import Tappable from './Tappable.js';
 
 /** An icon button. With `fill` it is a disc of that palette colour. */
@@ -14,7 +14,7 @@ export default function RoundButton({ icon, label, fill, tone, size, iconSize, .
   };
   return (
     <Tappable {...props} aria-label={label} style={disc}>
-      <Glyph name={icon} size={iconSize} tone={tone} />
+      <Icon name={icon} size={iconSize} tone={tone} />
     </Tappable>
   );
 }

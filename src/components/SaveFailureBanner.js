@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { EDGE } from '../constants/look.js';
+import { EDGE } from '../constants/tokens.js';
 import { useJob } from '../hooks/useJob.js';
 import { useKerf, useSaveStatus, useTranslator } from '../hooks/useKerf.js';
 import { useNotices } from '../hooks/useNotices.js';

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useTranslator } from '../hooks/useKerf.js';
-import { usePalette } from '../hooks/useLook.js';
+import { usePalette } from '../hooks/useStyles.js';
 
 export default function Spinner(props) {
   const t = useTranslator();

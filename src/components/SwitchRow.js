@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/look.js';
-import { useLook } from '../hooks/useLook.js';
+import { RADIUS } from '../constants/tokens.js';
+import { useStyles } from '../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Tappable from './Tappable.js';
 
 /** A switch whose whole row is the target. */
 export default function SwitchRow({ label, value, onChange }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   return (
     <Tappable
       role="switch"

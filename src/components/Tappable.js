@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { TOUCH } from '../constants/look.js';
+import { TOUCH } from '../constants/tokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 
 /** The base of every control: large enough for a thumb, and it shows that it was pressed. */

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { RADIUS, TOUCH, TYPEFACES } from '../constants/look.js';
-import { useLook, usePalette } from '../hooks/useLook.js';
-import Glyph from './Glyph.js';
+import { RADIUS, TOUCH, TYPEFACES } from '../constants/tokens.js';
+import { useStyles, usePalette } from '../hooks/useStyles.js';
+import Icon from './Icon.js';
 
 export default function TextWell({ label, icon, mono, invalid, trailing, style, ...props }) {
   const palette = usePalette();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.well, focused && styles.focused, invalid && styles.invalid, style]}>
-      {icon && <Glyph name={icon} tone="muted" />}
+      {icon && <Icon name={icon} tone="muted" />}
       <TextInput
         aria-label={label}
         autoCapitalize="none"

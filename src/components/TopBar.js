@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { EDGE } from '../constants/look.js';
+import { EDGE } from '../constants/tokens.js';
 import { useGoBack } from '../hooks/useGoBack.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import AppText from './AppText.js';

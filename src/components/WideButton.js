@@ -1,23 +1,23 @@
 import { StyleSheet } from 'react-native';
-import { EDGE, RADIUS } from '../constants/look.js';
-import { usePalette } from '../hooks/useLook.js';
+import { EDGE, RADIUS } from '../constants/tokens.js';
+import { usePalette } from '../hooks/useStyles.js';
 import AppText from './AppText.js';
-import Glyph from './Glyph.js';
+import Icon from './Icon.js';
 import Tappable from './Tappable.js';
 
-const LOOKS = {
+const VARIANTS = {
   main: { fill: 'highlight', tone: 'onHighlight' },
   quiet: { fill: 'well', tone: 'ink' },
   danger: { fill: 'bad', tone: 'page' },
   link: { tone: 'onWash' },
 };
 
-export default function WideButton({ label, icon, look = 'main', style, ...props }) {
+export default function WideButton({ label, icon, variant = 'main', style, ...props }) {
   const palette = usePalette();
-  const { fill, tone } = LOOKS[look];
+  const { fill, tone } = VARIANTS[variant];
   return (
     <Tappable {...props} style={[styles.button, { backgroundColor: palette[fill] }, style]}>
-      {icon && <Glyph name={icon} tone={tone} />}
+      {icon && <Icon name={icon} tone={tone} />}
       <AppText kind="row" tone={tone} style={styles.label}>
         {label}
       </AppText>

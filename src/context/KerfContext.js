@@ -4,6 +4,6 @@ import { createContext } from 'react';
 export const KerfContext = createContext(null);
 
 /** The open project: { project, editor, sheet, survey }. */
-export const WorkbenchContext = createContext(null);
+export const OpenProjectContext = createContext(null);
 
 export const TranslatorContext = createContext(null);

@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { useStore } from 'zustand';
-import { KerfContext, TranslatorContext, WorkbenchContext } from '../context/KerfContext.js';
+import { KerfContext, TranslatorContext, OpenProjectContext } from '../context/KerfContext.js';
 
 export const useKerf = () => use(KerfContext);
 
@@ -10,8 +10,10 @@ export const useAsk = () => useStore(useKerf().questionStore, (state) => state.a
 
 export const useSaveStatus = () => useStore(useKerf().saveStore, (state) => state.status);
 
-export const useWorkbench = () => use(WorkbenchContext);
+export const useOpenProject = () => use(OpenProjectContext);
 
-export const useEditor = (selector) => useStore(useWorkbench().editor, selector);
+export const useEditor = (selector) => useStore(useOpenProject().editor, selector);
 
 export const useEditorActions = () => useEditor((state) => state.actions);
+
+export const useProject = () => useEditor((state) => state.project);

@@ -18,7 +18,7 @@ const FONT_FILES = {
 };
 
 /** Holds the splash until the fonts and the database are in, or have failed. */
-export function useStartup(platform, preferenceStore) {
+export function useStartup(platform, settingsStore) {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [{ kerf, error }, setOutcome] = useState({});
   const opening = !kerf && !error;
@@ -26,11 +26,11 @@ export function useStartup(platform, preferenceStore) {
 
   useEffect(() => {
     if (!opening) return;
-    startKerf(platform, preferenceStore).then(
+    startKerf(platform, settingsStore).then(
       (started) => setOutcome({ kerf: started }),
       (failure) => setOutcome({ error: failure }),
     );
-  }, [opening, platform, preferenceStore]);
+  }, [opening, platform, settingsStore]);
 
   useEffect(() => {
     if (settled) SplashScreen.hide();

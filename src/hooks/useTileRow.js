@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TOUCH } from '../constants/look.js';
+import { TOUCH } from '../constants/tokens.js';
 
 const GAP = 6;
 

@@ -1,23 +1,23 @@
 import EditorHeader from '../components/editor/EditorHeader.js';
 import UnopenedProject from '../components/editor/UnopenedProject.js';
-import WorkbenchGate from '../components/editor/WorkbenchGate.js';
+import OpenProjectGate from '../components/editor/OpenProjectGate.js';
 import Workspace from '../components/editor/Workspace.js';
 import Page from '../components/Page.js';
-import { useOpenProject } from '../hooks/useOpenProject.js';
+import { useKeepOpen } from '../components/editor/useKeepOpen.js';
 
 export default function EditorScreen({ route }) {
   const { id, name } = route.params;
-  const reopen = useOpenProject(id);
-  const unopened = (workbench) => (
-    <UnopenedProject workbench={workbench} name={name} onReopen={reopen} />
+  const reopen = useKeepOpen(id);
+  const unopened = (openProject) => (
+    <UnopenedProject openProject={openProject} name={name} onReopen={reopen} />
   );
 
   return (
     <Page wide toBottom>
-      <WorkbenchGate otherwise={unopened}>
+      <OpenProjectGate otherwise={unopened}>
         <EditorHeader />
         <Workspace />
-      </WorkbenchGate>
+      </OpenProjectGate>
     </Page>
   );
 }

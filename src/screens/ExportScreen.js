@@ -3,14 +3,14 @@ import ExportForm from '../components/export/ExportForm.js';
 import ExportOutcome from '../components/export/ExportOutcome.js';
 import Page from '../components/Page.js';
 import TopBar from '../components/TopBar.js';
-import { useExportJob } from '../hooks/useExportJob.js';
+import { useExportJob } from '../components/export/useExportJob.js';
 import { useGoBack } from '../hooks/useGoBack.js';
-import { useTranslator, useWorkbench } from '../hooks/useKerf.js';
+import { useTranslator, useProject } from '../hooks/useKerf.js';
 
 export default function ExportScreen() {
   const t = useTranslator();
   const goBack = useGoBack();
-  const { project } = useWorkbench();
+  const project = useProject();
   const [stem, setStem] = useState(project.name);
   const exporting = useExportJob();
 

@@ -8,8 +8,8 @@ import RoundButton from '../components/RoundButton.js';
 import TopBar from '../components/TopBar.js';
 import WideButton from '../components/WideButton.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
-import { useSheetImport } from '../hooks/useSheetImport.js';
-import TroubleScreen from './TroubleScreen.js';
+import { useSheetImport } from '../components/projects/useSheetImport.js';
+import FailureScreen from './FailureScreen.js';
 
 export default function ProjectListScreen({ navigation }) {
   const t = useTranslator();
@@ -17,7 +17,7 @@ export default function ProjectListScreen({ navigation }) {
   const open = ({ id, name }) => navigation.navigate('Editor', { id, name });
   const importing = useSheetImport({ onImported: open });
 
-  if (error) return <TroubleScreen kind="database" error={error} onRetry={refresh} />;
+  if (error) return <FailureScreen kind="database" error={error} onRetry={refresh} />;
   return (
     <Page>
       <TopBar large title={t('projects.title')}>
@@ -36,7 +36,7 @@ export default function ProjectListScreen({ navigation }) {
       ) : (
         <BlankSlate title={t('projects.empty')} message={t('projects.emptyHint')}>
           <WideButton icon="image-outline" label={t('import.action')} onPress={importing.pick} />
-          <WideButton look="link" label={t('import.sample')} onPress={importing.trySample} />
+          <WideButton variant="link" label={t('import.sample')} onPress={importing.trySample} />
         </BlankSlate>
       )}
       {importing.progress !== null && (

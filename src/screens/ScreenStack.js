@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import WorkbenchGate from '../components/editor/WorkbenchGate.js';
-import { useLook } from '../hooks/useLook.js';
+import OpenProjectGate from '../components/editor/OpenProjectGate.js';
+import { useStyles } from '../hooks/useStyles.js';
 import EditorScreen from './EditorScreen.js';
 import ExportScreen from './ExportScreen.js';
-import PreferencesScreen from './PreferencesScreen.js';
+import AppSettingsScreen from './AppSettingsScreen.js';
 import PreviewScreen from './PreviewScreen.js';
 import ProjectListScreen from './ProjectListScreen.js';
 
@@ -13,11 +13,11 @@ const { Navigator, Screen } = createNativeStackNavigator();
 // A back swipe would fight with panning the canvas.
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
-const withOpenProject = ({ children }) => <WorkbenchGate>{children}</WorkbenchGate>;
+const withOpenProject = ({ children }) => <OpenProjectGate>{children}</OpenProjectGate>;
 
 export default function ScreenStack() {
   return (
-    <NavigationContainer theme={useLook(navigationThemeFor)} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={useStyles(navigationThemeFor)} documentTitle={{ enabled: false }}>
       <Navigator screenOptions={{ headerShown: false }}>
         <Screen name="Projects" component={ProjectListScreen} />
         <Screen name="Editor" component={EditorScreen} options={NO_BACK_SWIPE} />
@@ -28,7 +28,7 @@ export default function ScreenStack() {
           options={NO_BACK_SWIPE}
         />
         <Screen name="Export" component={ExportScreen} layout={withOpenProject} />
-        <Screen name="Settings" component={PreferencesScreen} />
+        <Screen name="Settings" component={AppSettingsScreen} />
       </Navigator>
     </NavigationContainer>
   );

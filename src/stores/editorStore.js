@@ -71,7 +71,7 @@ export function createEditorStore({ snapshot, autosave, now = Date.now }) {
         const fps = clamp(Math.round(wanted), MIN_FPS, MAX_FPS);
         if (fps !== get().project.fps) commit({}, { fps });
       },
-      setBackground: (previewBg) => commit({}, { previewBg }),
+      setFields: (fields) => commit({}, fields),
     };
 
     return { ...snapshot, selected: null, actions };

@@ -4,13 +4,13 @@ import { createExporter } from '../services/export/index.js';
 import { createLibrary } from '../services/library/index.js';
 import { createProjectListStore } from './projectListStore.js';
 import { createQuestionStore } from './questionStore.js';
-import { createWorkbenchStore } from './workbenchStore.js';
+import { createOpenProjectStore } from './openProjectStore.js';
 
 /** Opens the database, and builds the jobs and stores on what the platform hands in. */
-export async function startKerf(platform, preferenceStore) {
+export async function startKerf(platform, settingsStore) {
   const { openRepository, files, picker, crypto, imaging } = platform;
   const repository = await openRepository();
-  await preferenceStore.getState().connect(repository);
+  await settingsStore.getState().connect(repository);
 
   const saveStore = createStore(() => ({ status: 'saved' }));
   const autosave = createAutosave({
@@ -30,10 +30,15 @@ export async function startKerf(platform, preferenceStore) {
     autosave,
     exporter: createExporter({ files, cropper: imaging.cropper }),
     saveStore,
-    preferenceStore,
+    settingsStore,
     projectListStore,
     overlayCountStore: createStore(() => 0),
     questionStore: createQuestionStore(),
-    workbenchStore: createWorkbenchStore({ library, imaging, autosave, onCardChanged: refresh }),
+    openProjectStore: createOpenProjectStore({
+      library,
+      imaging,
+      autosave,
+      onCardChanged: refresh,
+    }),
   };
 }

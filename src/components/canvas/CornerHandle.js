@@ -2,9 +2,9 @@ import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { TOUCH } from '../../constants/look.js';
+import { TOUCH } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useStyles } from '../../hooks/useStyles.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 
 const KNOB = 18;
@@ -18,7 +18,7 @@ const CORNERS = {
 /** Drags one corner of `bounds`, and reports its two edges in whole pixels. */
 export default function CornerHandle({ corner, view, bounds, onDrag, onSettle }) {
   const t = useTranslator();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const { edgeX, edgeY, knobAt } = CORNERS[corner];
   const x = bounds[edgeX];
   const y = bounds[edgeY];

@@ -1,8 +1,8 @@
 import { ClipOp } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
-import { RADIUS } from '../../constants/look.js';
-import { useWorkbench } from '../../hooks/useKerf.js';
-import { usePalette } from '../../hooks/useLook.js';
+import { RADIUS } from '../../constants/tokens.js';
+import { useOpenProject } from '../../hooks/useKerf.js';
+import { usePalette } from '../../hooks/useStyles.js';
 import { placeInBox } from '../../slicing/index.js';
 import { toScreen } from '../../utils/viewport.js';
 import { drawChecker, drawPixels, recordPicture } from './drawing.js';
@@ -12,7 +12,7 @@ const INSET = 3;
 
 /** Draws `frames` in a row of square tiles, all on one canvas and at the scale of `box`. */
 export default function FrameTiles({ frames, box, size, gap }) {
-  const { image } = useWorkbench().sheet;
+  const { image } = useOpenProject().sheet;
   const { checker } = usePalette();
 
   const picture = useMemo(() => {

@@ -2,8 +2,8 @@ import { RobotoMono_500Medium } from '@expo-google-fonts/roboto-mono/500Medium';
 import { useFont } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { useWorkbench } from '../../hooks/useKerf.js';
-import { usePalette } from '../../hooks/useLook.js';
+import { useOpenProject } from '../../hooks/useKerf.js';
+import { usePalette } from '../../hooks/useStyles.js';
 import { boundsAt, runsHold } from '../../slicing/index.js';
 import { toScreen } from '../../utils/viewport.js';
 import { drawChecker, drawPixels, recordPicture } from './drawing.js';
@@ -31,7 +31,7 @@ function overlayOf({ grid, excluded, edited }) {
 
 /** The sheet under a `layout`, which is null while a `draft` is invalid. */
 export default function SheetCanvas({ viewport, layout, selected, draft, cutsArt }) {
-  const { sheet } = useWorkbench();
+  const { sheet } = useOpenProject();
   const { image, width, height } = sheet;
   const overview = sheet.overview();
   const { view, area } = viewport;

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { RADIUS } from '../../constants/look.js';
+import { RADIUS } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import AppText from '../AppText.js';
-import Glyph from '../Glyph.js';
+import Icon from '../Icon.js';
 import RoundButton from '../RoundButton.js';
 import Tappable from '../Tappable.js';
 
@@ -41,7 +41,7 @@ export default function ZoomChip({ viewport }) {
         style={styles.part}
         onPress={() => setOpen(!open)}
       >
-        <Glyph name="scan-outline" size={15} />
+        <Icon name="scan-outline" size={15} />
         <AppText kind="code">{`${percent}%`}</AppText>
       </Tappable>
     </>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useEditor, useSaveStatus, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { useEditor, useSaveStatus, useTranslator, useProject } from '../../hooks/useKerf.js';
 import { cellCount, includedCount } from '../../slicing/index.js';
 import AppText from '../AppText.js';
-import Glyph from '../Glyph.js';
+import Icon from '../Icon.js';
 import TopBar from '../TopBar.js';
 
 const SAVE_ICONS = {
@@ -16,7 +16,7 @@ function SaveStatus() {
   const status = useSaveStatus();
   return (
     <View style={styles.status}>
-      <Glyph {...SAVE_ICONS[status]} size={16} />
+      <Icon {...SAVE_ICONS[status]} size={16} />
       <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.3}>
         {t(`save.${status}`)}
       </AppText>
@@ -26,7 +26,7 @@ function SaveStatus() {
 
 export default function EditorHeader() {
   const t = useTranslator();
-  const { project } = useWorkbench();
+  const project = useProject();
   const included = useEditor((state) => includedCount(state.layout));
   const count = useEditor((state) => cellCount(state.layout.grid));
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook } from '../../hooks/useLook.js';
+import { useStyles } from '../../hooks/useStyles.js';
 import { useScreenShape } from '../../hooks/useScreenShape.js';
 
 const PANEL_SHARE = 0.68;
@@ -13,7 +13,7 @@ const LOW_STAGE = 420;
  * `offer` and `toolbar`. The `canvas` lies under them all, so its surface is never resized.
  */
 export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const beside = useScreenShape().wide;
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../constants/look.js';
+import { RADIUS } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
-import Glyph from '../Glyph.js';
+import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 import HistoryButtons from './HistoryButtons.js';
 
 /** With `calm`, another yellow action is in view, and Export leaves the colour to it. */
 export default function ToolPill({ calm, onGrid, onFrame }) {
   const t = useTranslator();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const navigation = useNavigation();
 
   const tools = [
@@ -30,7 +30,7 @@ export default function ToolPill({ calm, onGrid, onFrame }) {
         const tone = main ? 'onHighlight' : 'ink';
         return (
           <Tappable key={name} style={[styles.tool, main && styles.main]} onPress={onPress}>
-            <Glyph name={icon} size={22} tone={tone} />
+            <Icon name={icon} size={22} tone={tone} />
             <AppText kind="caption" tone={tone} maxFontSizeMultiplier={1.1}>
               {t(`tools.${name}`)}
             </AppText>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useRelink } from '../../hooks/useRelink.js';
+import { useRelink } from '../projects/useRelink.js';
 import { describeFailure } from '../../i18n/translator.js';
 import BlankSlate from '../BlankSlate.js';
 import Spinner from '../Spinner.js';
@@ -8,10 +8,10 @@ import TopBar from '../TopBar.js';
 import WideButton from '../WideButton.js';
 
 /** The Editor while its project is loading, lacks its image or failed to open. */
-export default function UnopenedProject({ workbench, name, onReopen }) {
+export default function UnopenedProject({ openProject, name, onReopen }) {
   const t = useTranslator();
   const { relink, busy } = useRelink();
-  const { status, project, error } = workbench;
+  const { status, project, error } = openProject;
 
   return (
     <>

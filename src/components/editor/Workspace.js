@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton.js';
-import { useGridFlow } from '../../hooks/useGridFlow.js';
-import { useGridReview } from '../../hooks/useGridReview.js';
-import { useEditorActions, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
-import { useViewport } from '../../hooks/useViewport.js';
+import { useBackButton } from './useBackButton.js';
+import { useGridFlow } from '../grid/useGridFlow.js';
+import { useGridReview } from '../grid/useGridReview.js';
+import { useEditorActions, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
+import { useViewport } from '../canvas/useViewport.js';
 import { boundsAt, dragFirstCell, firstCell, pickFrame } from '../../slicing/index.js';
 import CornerHandles from '../canvas/CornerHandles.js';
 import TouchArea from '../canvas/TouchArea.js';
@@ -12,8 +12,8 @@ import FramePanel from '../frame/FramePanel.js';
 import FrameHandles from '../frame/FrameHandles.js';
 import GridPanel from '../grid/GridPanel.js';
 import EditorCanvas from './EditorCanvas.js';
-import EmptiesOffer from './EmptiesOffer.js';
-import GridOffer from './GridOffer.js';
+import EmptiesOffer from '../grid/EmptiesOffer.js';
+import GridOffer from '../grid/GridOffer.js';
 import HistoryButtons from './HistoryButtons.js';
 import StageLayout from './StageLayout.js';
 import ToolPill from './ToolPill.js';
@@ -21,7 +21,7 @@ import ToolPill from './ToolPill.js';
 /** The Editor under its header. The Grid panel is open for as long as there is a draft. */
 export default function Workspace() {
   const t = useTranslator();
-  const { editor, sheet } = useWorkbench();
+  const { editor, sheet } = useOpenProject();
   const { select, endGesture } = useEditorActions();
   const [draft, setDraft] = useState(null);
   const [framePanelOpen, setFramePanelOpen] = useState(false);

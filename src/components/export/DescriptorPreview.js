@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/look.js';
+import { RADIUS } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../AppText.js';
 
 const INDENT = 14;
@@ -17,7 +17,7 @@ const inline = (object) => `{\u00a0${fields(object)}\u00a0}`;
 /** sprites.json with its first frame only. */
 export default function DescriptorPreview({ descriptor: { version, image, fps, frames } }) {
   const t = useTranslator();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const more = frames.length - 1;
   const lines = [
     [0, '{'],

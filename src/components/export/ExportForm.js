@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { EDGE } from '../../constants/look.js';
+import { EDGE } from '../../constants/tokens.js';
 import { useEditor, useTranslator } from '../../hooks/useKerf.js';
 import { useIncludedFrames } from '../../hooks/useFrames.js';
 import { planExport } from '../../slicing/index.js';

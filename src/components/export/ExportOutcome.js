@@ -16,7 +16,7 @@ export default function ExportOutcome({ job, onAgain, onLeave }) {
         message={t(folderName ? 'export.doneIn' : 'export.doneInChosen', { folderName })}
       >
         <WideButton label={t('common.toEditor')} onPress={onLeave} />
-        <WideButton look="link" label={t('export.again')} onPress={onAgain} />
+        <WideButton variant="link" label={t('export.again')} onPress={onAgain} />
       </BlankSlate>
     );
   }
@@ -30,7 +30,7 @@ export default function ExportOutcome({ job, onAgain, onLeave }) {
       message={error ? `${describeFailure(t, error)}\n\n${written}` : written}
     >
       <WideButton label={t('export.again')} onPress={onAgain} />
-      <WideButton look="link" label={t('common.toEditor')} onPress={onLeave} />
+      <WideButton variant="link" label={t('common.toEditor')} onPress={onLeave} />
     </BlankSlate>
   );
 }

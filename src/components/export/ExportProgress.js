@@ -15,7 +15,7 @@ export default function ExportProgress({ job: { done, total }, onCancel }) {
     <Card floating style={styles.card}>
       <AppText kind="row">{label}</AppText>
       <ProgressTrack label={label} share={done / total} />
-      <WideButton look="quiet" label={t('common.cancel')} onPress={onCancel} />
+      <WideButton variant="quiet" label={t('common.cancel')} onPress={onCancel} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJob } from '../../hooks/useJob.js';
-import { useEditorActions, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { useEditorActions, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
 import { useNotices } from '../../hooks/useNotices.js';
 import { INCLUSION_RULES, includedFrames } from '../../slicing/index.js';
 import PillChip from '../PillChip.js';
@@ -11,7 +11,7 @@ import RangeDialog from './RangeDialog.js';
 export default memo(function BatchChips() {
   const t = useTranslator();
   const notices = useNotices();
-  const { editor, survey } = useWorkbench();
+  const { editor, art } = useOpenProject();
   const { includeByRule } = useEditorActions();
   const { run, busy } = useJob();
   const [askingRange, setAskingRange] = useState(false);
@@ -23,7 +23,7 @@ export default memo(function BatchChips() {
 
   async function excludeEmpty() {
     const { layout } = editor.getState();
-    const { indexes } = await survey.emptyFrames(includedFrames(layout));
+    const { indexes } = await art.emptyFrames(includedFrames(layout));
     // The indexes mean other cells if the grid changed during the search.
     if (editor.getState().layout.grid !== layout.grid) return;
     if (indexes.length === 0) notices.info('empties.none');

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useEditorActions, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { useEditorActions, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
 import { useSelectedFrame } from '../../hooks/useFrames.js';
 import { AXES, boundsAt, cellCount, edgeLimits } from '../../slicing/index.js';
 import AppText from '../AppText.js';
 import RoundButton from '../RoundButton.js';
-import SheetPanel from '../SheetPanel.js';
+import BottomPanel from '../BottomPanel.js';
 import NumberStepper from '../stepper/NumberStepper.js';
 import SwitchRow from '../SwitchRow.js';
 import WideButton from '../WideButton.js';
@@ -17,7 +17,7 @@ const NEIGHBOURS = [
 
 export default function FramePanel({ onReveal, ...sheetProps }) {
   const t = useTranslator();
-  const { editor, sheet } = useWorkbench();
+  const { editor, sheet } = useOpenProject();
   const { select, moveEdges, endGesture, setIncluded, resetFrame } = useEditorActions();
   const frame = useSelectedFrame();
   const { index } = frame;
@@ -32,7 +32,7 @@ export default function FramePanel({ onReveal, ...sheetProps }) {
   }
 
   return (
-    <SheetPanel
+    <BottomPanel
       {...sheetProps}
       title={t('frame.title', { index })}
       accessory={NEIGHBOURS.map(({ step, icon, name }) => (
@@ -77,13 +77,13 @@ export default function FramePanel({ onReveal, ...sheetProps }) {
       />
       <BatchChips />
       <WideButton
-        look="quiet"
+        variant="quiet"
         icon="refresh"
         label={t('frame.reset')}
         disabled={!frame.edited}
         onPress={() => resetFrame(index)}
       />
-    </SheetPanel>
+    </BottomPanel>
   );
 }
 

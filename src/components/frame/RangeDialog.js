@@ -7,15 +7,15 @@ import DialogCard from '../DialogCard.js';
 import NumberStepper from '../stepper/NumberStepper.js';
 
 const CHOICES = [
-  { name: 'only', look: 'main', rule: INCLUSION_RULES.onlyRange },
+  { name: 'only', variant: 'main', rule: INCLUSION_RULES.onlyRange },
   {
     name: 'add',
-    look: 'quiet',
+    variant: 'quiet',
     rule: (first, last) => INCLUSION_RULES.setRange(first, last, true),
   },
   {
     name: 'remove',
-    look: 'quiet',
+    variant: 'quiet',
     rule: (first, last) => INCLUSION_RULES.setRange(first, last, false),
   },
 ];
@@ -32,9 +32,9 @@ export default function RangeDialog({ editor, onClose }) {
   const last = Math.max(ends.from, ends.to);
   const valid = last <= max;
 
-  const buttons = CHOICES.map(({ name, look, rule }) => ({
-    look,
-    sharesRow: look === 'quiet',
+  const buttons = CHOICES.map(({ name, variant, rule }) => ({
+    variant,
+    sharesRow: variant === 'quiet',
     label: t(`range.${name}`),
     disabled: !valid,
     onPress() {

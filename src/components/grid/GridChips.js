@@ -1,5 +1,5 @@
-import { useTranslator, useWorkbench } from '../../hooks/useKerf.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
+import { useTranslator, useOpenProject } from '../../hooks/useKerf.js';
+import { useAppSettings } from '../../hooks/useAppSettings.js';
 import { cutsSameCells, measureGrid, resolveGrid } from '../../slicing/index.js';
 import ChipRail from '../ChipRail.js';
 import PillChip from '../PillChip.js';
@@ -9,8 +9,8 @@ const ICONS = { suggested: 'sparkles', lastUsed: 'time' };
 
 export default function GridChips({ suggestions = [], current, onPick }) {
   const t = useTranslator();
-  const { sheet } = useWorkbench();
-  const [{ lastGrid }] = usePreferences();
+  const { sheet } = useOpenProject();
+  const [{ lastGrid }] = useAppSettings();
 
   const chips = suggestions.map((grid) => ({ source: 'suggested', grid }));
   if (lastGrid && !measureGrid(sheet, lastGrid).problem) {

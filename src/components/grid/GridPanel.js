@@ -1,8 +1,8 @@
 import { GRID_MODES } from '../../constants/choices.js';
-import { useTranslator, useWorkbench } from '../../hooks/useKerf.js';
+import { useTranslator, useOpenProject } from '../../hooks/useKerf.js';
 import { switchMode } from '../../slicing/index.js';
 import PillToggle from '../PillToggle.js';
-import SheetPanel from '../SheetPanel.js';
+import BottomPanel from '../BottomPanel.js';
 import GridChips from './GridChips.js';
 import GridFields from './GridFields.js';
 import GridFooter from './GridFooter.js';
@@ -10,9 +10,9 @@ import GridVerdict from './GridVerdict.js';
 
 export default function GridPanel({ spec, review, suggestions, onChange, onApply, ...sheetProps }) {
   const t = useTranslator();
-  const { sheet } = useWorkbench();
+  const { sheet } = useOpenProject();
   return (
-    <SheetPanel
+    <BottomPanel
       {...sheetProps}
       title={t('tools.grid')}
       accessory={
@@ -29,6 +29,6 @@ export default function GridPanel({ spec, review, suggestions, onChange, onApply
     >
       <GridChips suggestions={suggestions} current={review.grid} onPick={onChange} />
       <GridFields spec={spec} faulty={review.problem?.field} onChange={onChange} />
-    </SheetPanel>
+    </BottomPanel>
   );
 }

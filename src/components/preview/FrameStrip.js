@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { RADIUS } from '../../constants/look.js';
+import { RADIUS } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useStyles } from '../../hooks/useStyles.js';
 import { useTileRow } from '../../hooks/useTileRow.js';
 import FrameTiles from '../canvas/FrameTiles.js';
 import Tappable from '../Tappable.js';
 
 function Marker({ playhead, slots, size, gap }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const left = (useStore(playhead) % slots) * (size + gap);
   return <View style={[styles.marker, { left, width: size, height: size }]} />;
 }
@@ -17,7 +17,7 @@ function Marker({ playhead, slots, size, gap }) {
 /** The frames around the playhead, a row at a time. */
 export default function FrameStrip({ frames, box, playhead, onPick }) {
   const t = useTranslator();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const { onLayout, ...row } = useTileRow();
   const { slots, size, gap } = row;
   const first = useStore(playhead, (position) => position - (position % slots));

@@ -2,9 +2,9 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { PREVIEW_BACKGROUNDS } from '../../constants/choices.js';
 import { MAX_FPS, MIN_FPS } from '../../constants/limits.js';
-import { TOUCH } from '../../constants/look.js';
+import { TOUCH } from '../../constants/tokens.js';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
-import { usePalette } from '../../hooks/useLook.js';
+import { usePalette } from '../../hooks/useStyles.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import PillToggle from '../PillToggle.js';
@@ -14,7 +14,7 @@ export default function PlaybackCard() {
   const t = useTranslator();
   const palette = usePalette();
   const { fps, previewBg } = useEditor((state) => state.project);
-  const { setFps, setBackground } = useEditorActions();
+  const { setFps, setFields } = useEditorActions();
 
   // A thumb cannot land on one step in sixty.
   const nudge = (icon, name, by, limit) => (
@@ -55,7 +55,7 @@ export default function PlaybackCard() {
         options={PREVIEW_BACKGROUNDS}
         labelOf={(ground) => t(`preview.backgrounds.${ground}`)}
         value={previewBg}
-        onChange={setBackground}
+        onChange={(chosen) => setFields({ previewBg: chosen })}
       />
     </Card>
   );

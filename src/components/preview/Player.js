@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { EDGE } from '../../constants/look.js';
+import { EDGE } from '../../constants/tokens.js';
 import { useEditor } from '../../hooks/useKerf.js';
-import { usePlayback } from '../../hooks/usePlayback.js';
+import { usePlayback } from './usePlayback.js';
 import { commonBox } from '../../slicing/index.js';
 import FrameStrip from './FrameStrip.js';
 import PlaybackCard from './PlaybackCard.js';

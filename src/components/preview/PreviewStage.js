@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { RADIUS } from '../../constants/look.js';
-import { useEditor, useTranslator, useWorkbench } from '../../hooks/useKerf.js';
-import { useLook, usePalette } from '../../hooks/useLook.js';
-import { useViewport } from '../../hooks/useViewport.js';
+import { RADIUS } from '../../constants/tokens.js';
+import { useEditor, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
+import { useStyles, usePalette } from '../../hooks/useStyles.js';
+import { useViewport } from '../canvas/useViewport.js';
 import { placeInBox } from '../../slicing/index.js';
 import { toScreen } from '../../utils/viewport.js';
 import { drawChecker, drawPixels, recordPicture } from '../canvas/drawing.js';
@@ -16,9 +16,9 @@ const PLAIN_GROUNDS = { black: ['#000000', '#000000'], white: ['#FFFFFF', '#FFFF
 
 export default function PreviewStage({ frames, box, playhead }) {
   const t = useTranslator();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const { checker } = usePalette();
-  const { image } = useWorkbench().sheet;
+  const { image } = useOpenProject().sheet;
   const ground = PLAIN_GROUNDS[useEditor((state) => state.project.previewBg)] ?? checker;
   const viewport = useViewport(box);
   const { view, area } = viewport;
@@ -54,7 +54,7 @@ const stylesFor = (palette) =>
       flex: 1,
       minHeight: 160,
       overflow: 'hidden',
-      borderRadius: RADIUS.sheet,
+      borderRadius: RADIUS.panel,
       borderWidth: 1,
       borderColor: palette.line,
     },

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { EDGE, RADIUS } from '../../constants/look.js';
+import { EDGE, RADIUS } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useStyles } from '../../hooks/useStyles.js';
 import RoundButton from '../RoundButton.js';
 
 export default function AddButton({ onPress }) {
   const t = useTranslator();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   return (
     <View style={styles.corner}>
       <RoundButton

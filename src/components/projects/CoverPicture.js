@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import checkerSquares from '../../../assets/checker.png';
-import { RADIUS } from '../../constants/look.js';
+import { RADIUS } from '../../constants/tokens.js';
 import { useKerf } from '../../hooks/useKerf.js';
-import { useLook, usePalette } from '../../hooks/useLook.js';
+import { useStyles, usePalette } from '../../hooks/useStyles.js';
 import { useResolved } from '../../hooks/useResolved.js';
 
 export const COVER_SIZE = 72;
 
 export default function CoverPicture({ fileName }) {
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const { checker } = usePalette();
   const { files } = useKerf();
   const uri = useResolved(useCallback(() => fileName && files.uriOf(fileName), [files, fileName]));

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DEFAULT_SETTINGS, SORT_ORDERS } from '../../constants/choices.js';
-import { EDGE } from '../../constants/look.js';
+import { EDGE } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
+import { useAppSettings } from '../../hooks/useAppSettings.js';
 import ChipRail from '../ChipRail.js';
-import MenuSheet from '../MenuSheet.js';
+import MenuPanel from '../MenuPanel.js';
 import PillChip from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
 import TextWell from '../TextWell.js';
@@ -19,7 +19,7 @@ const SORT_ICONS = {
 
 export default function ListControls({ search, onSearch }) {
   const t = useTranslator();
-  const [{ lastSort, lastFilter }, update] = usePreferences();
+  const [{ lastSort, lastFilter }, update] = useAppSettings();
   const [sorting, setSorting] = useState(false);
 
   const sortItems = SORT_ORDERS.map((order) => {
@@ -81,7 +81,7 @@ export default function ListControls({ search, onSearch }) {
         ))}
       </ChipRail>
       {sorting && (
-        <MenuSheet title={t('sort.title')} items={sortItems} onClose={() => setSorting(false)} />
+        <MenuPanel title={t('sort.title')} items={sortItems} onClose={() => setSorting(false)} />
       )}
     </View>
   );

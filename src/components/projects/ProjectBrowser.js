@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { DEFAULT_SETTINGS } from '../../constants/choices.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
+import { useAppSettings } from '../../hooks/useAppSettings.js';
 import { arrangeProjects } from '../../utils/arrangeProjects.js';
 import BlankSlate from '../BlankSlate.js';
 import WideButton from '../WideButton.js';
@@ -10,7 +10,7 @@ import ProjectCards from './ProjectCards.js';
 
 export default function ProjectBrowser({ projects, onOpen }) {
   const t = useTranslator();
-  const [{ lastSort: sort, lastFilter: filter }, update] = usePreferences();
+  const [{ lastSort: sort, lastFilter: filter }, update] = useAppSettings();
   const [search, setSearch] = useState('');
   const shown = useMemo(
     () => arrangeProjects(projects, { search, sort, filter, locale: t.locale }),
@@ -37,7 +37,7 @@ export default function ProjectBrowser({ projects, onOpen }) {
           title={t('projects.noMatch')}
           message={t('projects.noMatchHint')}
         >
-          <WideButton look="quiet" label={t('filters.clear')} onPress={clearFilters} />
+          <WideButton variant="quiet" label={t('filters.clear')} onPress={clearFilters} />
         </BlankSlate>
       )}
     </>

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
-import { EDGE } from '../../constants/look.js';
+import { EDGE } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useMinuteClock } from '../../hooks/useMinuteClock.js';
-import { useProjectActions } from '../../hooks/useProjectActions.js';
-import { useRelink } from '../../hooks/useRelink.js';
+import { useMinuteClock } from './useMinuteClock.js';
+import { useProjectActions } from './useProjectActions.js';
+import { useRelink } from './useRelink.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import Callout from '../Callout.js';
 import ProjectMenu from './ProjectMenu.js';
 import RenameDialog from './RenameDialog.js';
-import SheetCard from './SheetCard.js';
+import ProjectCard from './ProjectCard.js';
 
 const ROOM_FOR_ADD_BUTTON = 96;
 
@@ -50,7 +50,7 @@ export default function ProjectCards({ projects, missingImages, onOpen }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.cards}
         ListHeaderComponent={relinkBanner || null}
-        renderItem={({ item }) => <SheetCard project={item} now={now} onAction={onAction} />}
+        renderItem={({ item }) => <ProjectCard project={item} now={now} onAction={onAction} />}
         windowSize={5}
       />
       {inMenu && (

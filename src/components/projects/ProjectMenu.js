@@ -1,5 +1,5 @@
 import { useTranslator } from '../../hooks/useKerf.js';
-import MenuSheet from '../MenuSheet.js';
+import MenuPanel from '../MenuPanel.js';
 
 /** `onAction(name, project)` hears 'rename', 'duplicate', 'favorite' or 'delete'. */
 export default function ProjectMenu({ project, onAction, onClose }) {
@@ -9,10 +9,10 @@ export default function ProjectMenu({ project, onAction, onClose }) {
     { name: 'duplicate', icon: 'copy-outline' },
     { name: 'favorite', icon: 'star-outline', wording: project.favorite ? 'unstar' : 'star' },
     { name: 'delete', icon: 'trash-outline', tone: 'bad' },
-  ].map(({ name, wording = name, ...look }) => ({
-    ...look,
+  ].map(({ name, wording = name, ...item }) => ({
+    ...item,
     label: t(`projects.${wording}`),
     onPress: () => onAction(name, project),
   }));
-  return <MenuSheet title={project.name} items={items} onClose={onClose} />;
+  return <MenuPanel title={project.name} items={items} onClose={onClose} />;
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/look.js';
+import { RADIUS } from '../../constants/tokens.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
-import Glyph from '../Glyph.js';
+import Icon from '../Icon.js';
 import IconTile from '../IconTile.js';
 import Tappable from '../Tappable.js';
 
@@ -19,7 +19,7 @@ export default function InfoCard({ icon, title, detail, ...pressProps }) {
             {detail}
           </AppText>
         </View>
-        {pressProps.onPress && <Glyph name="chevron-forward" size={18} tone="muted" />}
+        {pressProps.onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
       </Row>
     </Card>
   );

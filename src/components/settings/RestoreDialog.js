@@ -9,8 +9,8 @@ import PillToggle from '../PillToggle.js';
 import Spinner from '../Spinner.js';
 
 const MODES = {
-  merge: { mood: 'neutral', look: 'main' },
-  replace: { mood: 'bad', look: 'danger' },
+  merge: { mood: 'neutral', variant: 'main' },
+  replace: { mood: 'bad', variant: 'danger' },
 };
 
 function describeEffect(t, mode, { projects, images }) {
@@ -27,7 +27,7 @@ function describeEffect(t, mode, { projects, images }) {
 export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
   const t = useTranslator();
   const [mode, setMode] = useState('merge');
-  const { mood, look } = MODES[mode];
+  const { mood, variant } = MODES[mode];
 
   const number = (value) => value.toLocaleString(t.locale);
   const facts = {
@@ -36,7 +36,7 @@ export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
     frames: number(summary.frames),
     missingImages: number(summary.missingImages),
   };
-  const confirm = { label: t(`restore.confirm.${mode}`), look, disabled: busy };
+  const confirm = { label: t(`restore.confirm.${mode}`), variant, disabled: busy };
 
   return (
     <DialogCard

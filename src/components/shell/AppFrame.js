@@ -13,9 +13,9 @@ import { createTranslator, resolveLanguage } from '../../i18n/translator.js';
 import NoticeHost from './NoticeHost.js';
 
 /** Gives everything inside it the theme, the language and room above the keyboard. */
-export default function AppFrame({ preferenceStore, children }) {
-  const themeChoice = useStore(preferenceStore, (state) => state.settings.theme);
-  const languageChoice = useStore(preferenceStore, (state) => state.settings.language);
+export default function AppFrame({ settingsStore, children }) {
+  const themeChoice = useStore(settingsStore, (state) => state.settings.theme);
+  const languageChoice = useStore(settingsStore, (state) => state.settings.language);
 
   const systemScheme = useColorScheme();
   const theme = PAPER_THEMES[themeChoice] ?? PAPER_THEMES[systemScheme] ?? PAPER_THEMES.light;

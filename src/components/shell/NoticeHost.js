@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { EDGE } from '../../constants/look.js';
+import { EDGE } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
-import Glyph from '../Glyph.js';
+import Icon from '../Icon.js';
 import RoundButton from '../RoundButton.js';
 
 // Notices hang under the header, so that they never cover Back.
@@ -17,7 +17,7 @@ function Notice({ icon, tone, props, isVisible, hide }) {
   return (
     <View style={styles.frame}>
       <Card floating role="alert" aria-live="polite" style={styles.notice}>
-        <Glyph name={icon} tone={tone} />
+        <Icon name={icon} tone={tone} />
         <AppText style={styles.text}>{props.word(t)}</AppText>
         <RoundButton
           icon="close"

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 // Android's own text field would cancel the scrub as soon as it is touched.
 import { GestureDetector, TextInput } from 'react-native-gesture-handler';
-import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/look.js';
+import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useLook, usePalette } from '../../hooks/useLook.js';
-import { useScrub } from '../../hooks/useScrub.js';
-import { useTypedNumber } from '../../hooks/useTypedNumber.js';
+import { useStyles, usePalette } from '../../hooks/useStyles.js';
+import { useScrub } from './useScrub.js';
+import { useTypedNumber } from './useTypedNumber.js';
 import { clamp } from '../../utils/clamp.js';
 import AppText from '../AppText.js';
-import Glyph from '../Glyph.js';
+import Icon from '../Icon.js';
 import StepButton from './StepButton.js';
 
 const MAX_TEXT_SCALE = 1.3;
@@ -21,7 +21,7 @@ const MAX_TEXT_SCALE = 1.3;
 export default function NumberStepper({ label, value, min, max, invalid, onChange, onSettle }) {
   const t = useTranslator();
   const palette = usePalette();
-  const styles = useLook(stylesFor);
+  const styles = useStyles(stylesFor);
   const [focused, setFocused] = useState(false);
   const current = Number.isNaN(value) ? min : value;
   const settle = () => onSettle?.();
@@ -49,7 +49,7 @@ export default function NumberStepper({ label, value, min, max, invalid, onChang
         style={[styles.well, (focused || scrubbing) && styles.active, invalid && styles.invalid]}
       >
         <View aria-hidden style={styles.label}>
-          {invalid && <Glyph name="alert-circle" size={13} tone="bad" />}
+          {invalid && <Icon name="alert-circle" size={13} tone="bad" />}
           <AppText
             kind="caption"
             tone={invalid ? 'bad' : 'muted'}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../constants/look.js';
-import Glyph from '../Glyph.js';
+import { RADIUS } from '../../constants/tokens.js';
+import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 
 const HOLD_MS = 350;
@@ -42,7 +42,7 @@ export default function StepButton({ icon, label, onStep, onSettle }) {
       onLongPress={hold}
       onPressOut={release}
     >
-      <Glyph name={icon} size={18} />
+      <Icon name={icon} size={18} />
     </Tappable>
   );
 }

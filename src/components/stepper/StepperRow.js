@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { TOUCH } from '../../constants/look.js';
+import { TOUCH } from '../../constants/tokens.js';
 
 /** Two steppers and a button are seven targets, so on the narrowest phones they take the gutters. */
 export default function StepperRow({ children: [first, second], between }) {

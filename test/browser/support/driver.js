@@ -132,7 +132,7 @@ export class KerfDriver {
   /** From the Editor, exports to the chosen folder and returns that folder's files. */
   async exportFrames() {
     await this.tap('Export');
-    await this.tap('Choose folder and export');
+    await this.tap(/^(Choose folder and export|Export to .+)$/);
     await this.text(/^Exported [\d,]+ frames?$/).waitFor({ timeout: 0 });
     return readFolder(this.page);
   }

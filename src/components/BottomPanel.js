@@ -1,0 +1,99 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EDGE, RADIUS } from '../constants/tokens.js';
+import { useTranslator } from '../hooks/useKerf.js';
+import { useStyles } from '../hooks/useStyles.js';
+import { useStableCallback } from '../hooks/useStableCallback.js';
+import AppText from './AppText.js';
+import FormScroller from './FormScroller.js';
+import RoundButton from './RoundButton.js';
+
+const SWIPE_TO_CLOSE = 48;
+
+/**
+ * The bottom sheet: a title with an `accessory`, a `notice`, a body that scrolls and a `footer`.
+ * The notice grows upwards, so the body holds still under a finger.
+ * `beside` stands the sheet next to the canvas. When `cramped`, all of it scrolls.
+ */
+export default function BottomPanel(props) {
+  const { title, accessory, notice, footer, beside, cramped, onClose, children } = props;
+  const t = useTranslator();
+  const styles = useStyles(stylesFor);
+  const { bottom } = useSafeAreaInsets();
+
+  const release = useStableCallback((event) => event.translationY > SWIPE_TO_CLOSE && onClose());
+  const swipes = !beside && !cramped;
+  const swipe = useMemo(
+    () => Gesture.Pan().runOnJS(true).enabled(swipes).activeOffsetY(12).onEnd(release),
+    [swipes, release],
+  );
+
+  const head = (
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} style={!cramped && styles.inset}>
+        <View style={[styles.handle, beside && styles.noHandle]} />
+        <View style={styles.head}>
+          <RoundButton icon="close" fill="well" label={t('common.close')} onPress={onClose} />
+          <AppText
+            role="heading"
+            aria-level={2}
+            kind="header"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {accessory}
+        </View>
+        {notice && <View style={styles.notice}>{notice}</View>}
+      </View>
+    </GestureDetector>
+  );
+  const foot = footer && <View style={[styles.foot, !cramped && styles.inset]}>{footer}</View>;
+
+  return (
+    <View
+      role="region"
+      aria-label={title}
+      style={[styles.panel, beside && styles.beside, { paddingBottom: Math.max(bottom, 12) }]}
+    >
+      {!cramped && head}
+      <FormScroller contentStyle={styles.body}>
+        {cramped && head}
+        {children}
+        {cramped && foot}
+      </FormScroller>
+      {!cramped && foot}
+    </View>
+  );
+}
+
+const stylesFor = (palette) =>
+  StyleSheet.create({
+    panel: {
+      flexShrink: 1,
+      borderTopLeftRadius: RADIUS.panel,
+      borderTopRightRadius: RADIUS.panel,
+      backgroundColor: palette.card,
+      boxShadow: palette.floatingShadow,
+    },
+    beside: { flex: 1, borderTopRightRadius: 0 },
+    inset: { paddingHorizontal: EDGE },
+    handle: {
+      alignSelf: 'center',
+      width: 40,
+      height: 4,
+      marginTop: 6,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.line,
+    },
+    noHandle: { opacity: 0 },
+    head: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
+    title: { flex: 1 },
+    notice: { paddingVertical: 4 },
+    body: { gap: 6, paddingTop: 2 },
+    foot: { paddingTop: 8 },
+  });

@@ -1,7 +1,0 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { usePalette } from '../hooks/useLook.js';
-
-export default function Glyph({ name, size = 20, tone = 'ink' }) {
-  const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} />;
-}

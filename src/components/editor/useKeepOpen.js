@@ -1,0 +1,29 @@
+import { useCallback, useEffect, useState } from 'react';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { useKerf } from '../../hooks/useKerf.js';
+
+/** Resolves after the UI thread has worked off its queue, which ends with the canvases' teardown. */
+const uiThreadDrained = () =>
+  new Promise((resolve) => {
+    const drained = () => resolve();
+    scheduleOnUI(() => {
+      'worklet';
+      scheduleOnRN(drained);
+    });
+  });
+
+/** Keeps a project open while mounted. Returns a function that opens it afresh. */
+export function useKeepOpen(projectId) {
+  const { openProjectStore } = useKerf();
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    const { open, close } = openProjectStore.getState();
+    open(projectId);
+    return () => {
+      close(uiThreadDrained());
+    };
+  }, [openProjectStore, projectId, attempt]);
+
+  return useCallback(() => setAttempt((count) => count + 1), []);
+}

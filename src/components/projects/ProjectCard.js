@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/tokens.js';
+import { useTranslator } from '../../hooks/useKerf.js';
+import { describeAge } from '../../i18n/time.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import IconTile from '../IconTile.js';
+import PillChip from '../PillChip.js';
+import RoundButton from '../RoundButton.js';
+import Tappable from '../Tappable.js';
+import CoverPicture, { COVER_SIZE } from './CoverPicture.js';
+
+/** `onAction(name, project)` hears 'open', 'favorite', 'menu' or 'relink'. */
+export default memo(function ProjectCard({ project, now, onAction }) {
+  const t = useTranslator();
+  const { name, favorite, imageMissing, includedCount: included, frameCount: count } = project;
+
+  return (
+    <Card role="group" aria-label={name}>
+      <View style={styles.row}>
+        <Tappable style={styles.opener} onPress={() => onAction('open', project)}>
+          {imageMissing ? (
+            <IconTile icon="image-outline" tone="muted" size={COVER_SIZE} />
+          ) : (
+            <CoverPicture fileName={project.thumbnailUri} />
+          )}
+          <View style={styles.facts}>
+            <AppText kind="row" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText kind="detail" tone="secondInk">
+              {t('projects.facts', { ...project, included, count })}
+            </AppText>
+            <AppText kind="detail" tone="muted">
+              {t('projects.edited', { when: describeAge(t, project.updatedAt, now) })}
+            </AppText>
+          </View>
+        </Tappable>
+        <View style={styles.buttons}>
+          <RoundButton
+            role="checkbox"
+            aria-checked={favorite}
+            icon={favorite ? 'star' : 'star-outline'}
+            tone={favorite ? 'star' : 'muted'}
+            label={t('projects.favorite')}
+            onPress={() => onAction('favorite', project)}
+          />
+          <RoundButton
+            icon="ellipsis-horizontal"
+            tone="muted"
+            label={t('projects.more')}
+            onPress={() => onAction('menu', project)}
+          />
+        </View>
+      </View>
+      {imageMissing && (
+        <View style={[styles.row, styles.missing]}>
+          <View style={styles.facts}>
+            <AppText kind="control" tone="bad">
+              {t('relink.missing')}
+            </AppText>
+            <AppText kind="code" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+              {project.sourceName}
+            </AppText>
+          </View>
+          <PillChip
+            icon="link"
+            label={t('relink.action')}
+            onPress={() => onAction('relink', project)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: 12,
+    padding: 12,
+    paddingRight: 0,
+    borderRadius: RADIUS.card,
+  },
+  facts: { flex: 1, gap: 2 },
+  buttons: { paddingRight: 2 },
+  missing: { gap: 8, paddingHorizontal: 12, paddingBottom: 8, marginTop: -4 },
+});

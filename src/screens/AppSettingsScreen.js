@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { version } from '../../package.json';
+import FormScroller from '../components/FormScroller.js';
+import Page from '../components/Page.js';
+import PageSection from '../components/PageSection.js';
+import PillToggle from '../components/PillToggle.js';
+import InfoCard from '../components/settings/InfoCard.js';
+import RestoreDialog from '../components/settings/RestoreDialog.js';
+import Spinner from '../components/Spinner.js';
+import TopBar from '../components/TopBar.js';
+import { LANGUAGE_CHOICES, THEME_CHOICES } from '../constants/choices.js';
+import { useBackup } from '../components/settings/useBackup.js';
+import { useGoBack } from '../hooks/useGoBack.js';
+import { useTranslator } from '../hooks/useKerf.js';
+import { useAppSettings } from '../hooks/useAppSettings.js';
+
+const CHOICES = { theme: THEME_CHOICES, language: LANGUAGE_CHOICES };
+
+export default function AppSettingsScreen() {
+  const t = useTranslator();
+  const [settings, update] = useAppSettings();
+  const backup = useBackup({ onRestored: useGoBack() });
+
+  const job = (name, icon, onPress) => (
+    <InfoCard
+      icon={icon}
+      title={t(`${name}.action`)}
+      detail={t(`${name}.detail`)}
+      disabled={backup.busy}
+      onPress={onPress}
+    />
+  );
+
+  return (
+    <Page>
+      <TopBar title={t('settings.title')}>{backup.busy && <Spinner />}</TopBar>
+      <FormScroller fill contentStyle={styles.sections}>
+        {Object.entries(CHOICES).map(([name, options]) => (
+          <PageSection key={name} title={t(`settings.${name}.title`)}>
+            <PillToggle
+              label={t(`settings.${name}.title`)}
+              options={options}
+              labelOf={(option) => t(`settings.${name}.${option}`)}
+              value={settings[name]}
+              onChange={(option) => update({ [name]: option })}
+            />
+          </PageSection>
+        ))}
+        <PageSection title={t('backup.title')}>
+          {job('backup', 'archive-outline', backup.save)}
+          {job('restore', 'refresh', backup.pick)}
+        </PageSection>
+        <PageSection title={t('settings.about')}>
+          <InfoCard
+            icon="shield-checkmark-outline"
+            title={t('settings.version', { version })}
+            detail={t('settings.privacy')}
+          />
+        </PageSection>
+      </FormScroller>
+      {backup.picked && (
+        <RestoreDialog
+          summary={backup.picked.summary}
+          busy={backup.busy}
+          onRestore={backup.restore}
+          onClose={backup.discard}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ sections: { gap: 20, paddingTop: 12, paddingBottom: 24 } });
