@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { createStore } from 'zustand';
+import { isCancellation } from './pacer.js';
+import { Refusal } from './Refusal.js';
+
+/** A private file and not a table, since the database may be what failed. */
+export const ERROR_LOG_FILE = 'errors.json';
+
+const MAX_ENTRIES = 20;
+const MAX_DETAILS_LENGTH = 2000;
+const MAX_CAUSES = 3;
+const STACK_LINES = 5;
+
+const storedEntries = z.array(
+  z.object({ time: z.number(), where: z.string(), details: z.string(), count: z.number() }),
+);
+
+/** The entries, newest first. An error that comes again is counted, and pushes out no other. */
+export const errorLogStore = createStore(() => ({ entries: [] }));
+
+function addEntries(newestFirst) {
+  const entries = [];
+  for (const entry of newestFirst) {
+    const twin = entries.find((e) => e.where === entry.where && e.details === entry.details);
+    if (twin) twin.count += entry.count;
+    else entries.push({ ...entry });
+  }
+  errorLogStore.setState({ entries: entries.slice(0, MAX_ENTRIES) });
+}
+
+function describe(error) {
+  if (typeof error !== 'object' || error === null) return String(error);
+  const { name = 'Error', code, message, stack = '' } = error;
+  const calls = String(stack).match(/^\s+at .*/gm) ?? [];
+  const heading = [...new Set([name, code, message])].filter((part) => typeof part === 'string');
+  return [heading.join(': '), ...calls.slice(0, STACK_LINES)].join('\n');
+}
+
+/** What a developer needs to know of whatever was thrown, and of its causes. */
+export function detailsOf(error) {
+  const chain = [error];
+  while (chain.at(-1)?.cause && chain.length <= MAX_CAUSES) chain.push(chain.at(-1).cause);
+  return chain.map(describe).join('\nCaused by ').slice(0, MAX_DETAILS_LENGTH);
+}
+
+/** A cancellation is no failure, and a refusal that no error caused says all there is to say. */
+export const isUnexpected = (error) =>
+  !isCancellation(error) && !(error instanceof Refusal && !error.cause);
+
+/** Keeps an unexpected error. `where` is a short English phrase, such as 'saving a project'. */
+export function recordError(error, where) {
+  if (!isUnexpected(error)) return;
+  const entry = { time: Date.now(), where, details: detailsOf(error), count: 1 };
+  addEntries([entry, ...errorLogStore.getState().entries]);
+}
+
+export const clearErrorLog = () => errorLogStore.setState({ entries: [] });
+
+/** Brings in the entries of earlier runs and stores each change. Resolves to what stops that. */
+export async function keepErrorLog(files) {
+  // A log that cannot be written stays in memory: recording that would only write again.
+  const save = ({ entries }) =>
+    files.write(ERROR_LOG_FILE, new TextEncoder().encode(JSON.stringify(entries))).catch(() => {});
+
+  let earlier = [];
+  try {
+    if ((await files.list()).includes(ERROR_LOG_FILE)) {
+      const text = new TextDecoder().decode(await files.read(ERROR_LOG_FILE));
+      earlier = storedEntries.parse(JSON.parse(text));
+    }
+  } catch (error) {
+    recordError(error, 'reading the error log');
+  }
+
+  const unsaved = errorLogStore.getState().entries;
+  addEntries([...unsaved, ...earlier]);
+  if (unsaved.length > 0) save(errorLogStore.getState());
+  return errorLogStore.subscribe(save);
+}
