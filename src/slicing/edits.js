@@ -1,24 +1,38 @@
 import { clamp } from '../utils/clamp.js';
 import { AXES } from './axes.js';
 import { cellCount } from './grid.js';
-import { boundsAt, plainLayout, sameBounds } from './layout.js';
+import { boundsAt, layoutAfter, sameBounds } from './layout.js';
 import { runFlags, runsWhere } from './runs.js';
 
 // An edit is { kind, before, after }: the part of the layout that it changes, old and new.
 
 /** Puts one side of an edit into a layout. Doing, undoing and redoing all come through here. */
 export function patchLayout(layout, side) {
+  if ('place' in side) {
+    const changed = (animation, place) =>
+      place === side.place ? { ...animation, ...side.fields } : animation;
+    return { ...layout, animations: layout.animations.map(changed) };
+  }
   if (!('index' in side)) return { ...layout, ...side };
   const edited = { ...layout.edited, [side.index]: side.bounds };
   if (!side.bounds) delete edited[side.index];
   return { ...layout, edited };
 }
 
-export const gridEdit = (layout, grid) => ({
+export const gridEdit = (layout, next) => ({
   kind: 'grid',
   before: layout,
-  after: plainLayout(grid),
+  after: layoutAfter(layout, next),
 });
+
+export function animationEdit(layout, place, fields) {
+  const old = Object.keys(fields).map((field) => [field, layout.animations[place][field]]);
+  return {
+    kind: 'batch',
+    before: { place, fields: Object.fromEntries(old) },
+    after: { place, fields },
+  };
+}
 
 const boundsEdit = (layout, index, bounds) => ({
   kind: 'bounds',

@@ -1,12 +1,13 @@
 import { AXES } from './axes.js';
 import { cellBounds, cellCount } from './grid.js';
-import { runFlags, runsHold, runsSize, runsWhere } from './runs.js';
+import { joinRuns, runFlags, runsHold, runsSize, runsWhere } from './runs.js';
 
 /*
  * A layout is a project's frames as a grid with its exceptions:
- *   grid      a resolved grid
- *   excluded  runs of the indexes left out of the export
- *   edited    bounds set by hand, by index
+ *   grid        a resolved grid
+ *   excluded    runs of the indexes left out of the export
+ *   edited      bounds that replace the cell's, by index
+ *   animations  named groups of frames
  */
 
 export const EDGES = ['left', 'top', 'right', 'bottom'];
@@ -16,13 +17,13 @@ export const sheetSize = (project) => ({
   height: project.sourceHeight,
 });
 
-export const plainLayout = (grid) => ({ grid, excluded: [], edited: {} });
+export const plainLayout = (grid) => ({ grid, excluded: [], edited: {}, animations: [] });
 
 export const sameBounds = (a, b) => EDGES.every((edge) => a[edge] === b[edge]);
 
 export const boundsAt = (layout, index) => layout.edited[index] ?? cellBounds(layout.grid, index);
 
-function describeFrame(layout, index, excluded) {
+export function describeFrame(layout, index, excluded) {
   const { left, top, right, bottom } = boundsAt(layout, index);
   return { index, left, top, right, bottom, included: !excluded, edited: index in layout.edited };
 }
@@ -39,6 +40,26 @@ export const includedFrames = (layout) => listFrames(layout).filter((frame) => f
 
 export const includedCount = (layout) => cellCount(layout.grid) - runsSize(layout.excluded);
 
+const sameShape = (a, b) => a.rows === b.rows && a.cols === b.cols;
+
+/** With the same rows and columns, an index means the same frame, so what names one is kept. */
+export function layoutAfter(layout, { grid, excluded = [], edited = {} }) {
+  const kept = sameShape(layout.grid, grid) ? layout : plainLayout(grid);
+  return { grid, excluded: joinRuns(kept.excluded, excluded), edited, animations: kept.animations };
+}
+
+/** How many edited bounds, exclusions and animations a new grid would discard. */
+export function lossesOf(layout, next) {
+  const keeps = sameShape(layout.grid, next.grid);
+  const after = layoutAfter(layout, next);
+  const lost = ([index, bounds]) => !keeps || !sameBounds(bounds, boundsAt(after, Number(index)));
+  return {
+    edited: Object.entries(layout.edited).filter(lost).length,
+    excluded: keeps ? 0 : runsSize(layout.excluded),
+    animations: keeps ? 0 : layout.animations.length,
+  };
+}
+
 /** What a new grid would discard. */
 export const countExceptions = (layout) => ({
   edited: Object.keys(layout.edited).length,
@@ -53,7 +74,8 @@ export function layoutOf(grid, frames) {
       edited[index] = { left, top, right, bottom };
     }
   }
-  return { grid, excluded: runsWhere(frames.length, (index) => !frames[index].included), edited };
+  const excluded = runsWhere(frames.length, (index) => !frames[index].included);
+  return { ...plainLayout(grid), excluded, edited };
 }
 
 /** The frames of `next` that differ from those of `previous`. */

@@ -1,11 +1,14 @@
 import { createStore } from 'zustand';
 import { MAX_FPS, MIN_FPS } from '../constants/limits.js';
+import { nameFor } from '../slicing/animations.js';
 import {
+  animationEdit,
   batchEdit,
   cellCount,
   edgesEdit,
   gridEdit,
   includeEdit,
+  INCLUSION_RULES,
   recordEdit,
   redoEdit,
   resetEdit,
@@ -13,6 +16,8 @@ import {
   undoEdit,
 } from '../slicing/index.js';
 import { clamp } from '../utils/clamp.js';
+
+const allowedFps = (fps) => clamp(Math.round(fps), MIN_FPS, MAX_FPS);
 
 /** The state of one open project. Every change to it is handed to the save queue. */
 export function createEditorStore({ snapshot, autosave, now = Date.now }) {
@@ -50,8 +55,9 @@ export function createEditorStore({ snapshot, autosave, now = Date.now }) {
 
     const actions = {
       select: (selected) => set({ selected }),
-      applyGrid(grid) {
-        edit((layout) => gridEdit(layout, grid));
+      applyGrid: (grid) => actions.applyLayout({ grid }),
+      applyLayout(next) {
+        edit((layout) => gridEdit(layout, next));
         set({ selected: null });
       },
       moveEdges: (index, edges) =>
@@ -65,10 +71,18 @@ export function createEditorStore({ snapshot, autosave, now = Date.now }) {
       resetFrame: (index) => edit((layout) => resetEdit(layout, index)),
       setIncluded: (index, include) => edit((layout) => includeEdit(layout, index, include)),
       includeByRule: (rule) => edit((layout) => batchEdit(layout, rule)),
+      exclude: (indexes) => actions.includeByRule(INCLUSION_RULES.without(indexes)),
+      /** Changes of speed are one step until `endGesture`, as a slider needs. */
+      changeAnimation(place, wanted) {
+        const fields = { ...wanted };
+        if ('fps' in wanted) fields.fps = allowedFps(wanted.fps);
+        if ('name' in wanted) fields.name = nameFor(get().layout.animations, place, wanted.name);
+        edit((layout) => animationEdit(layout, place, fields), 'fps' in wanted && `fps ${place}`);
+      },
       undo: () => travel(undoEdit),
       redo: () => travel(redoEdit),
       setFps(wanted) {
-        const fps = clamp(Math.round(wanted), MIN_FPS, MAX_FPS);
+        const fps = allowedFps(wanted);
         if (fps !== get().project.fps) commit({}, { fps });
       },
       setFields: (fields) => commit({}, fields),

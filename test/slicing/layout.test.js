@@ -8,6 +8,7 @@ const stretched = {
   grid,
   excluded: [[1, 2]],
   edited: { 5: { left: 0, top: 0, right: 30, bottom: 9 } },
+  animations: [],
 };
 
 test.each([
