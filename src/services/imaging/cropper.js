@@ -1,7 +1,8 @@
 import { cutPng, cutRgba } from '../../png/index.js';
+import { unlessAborted } from '../../utils/pacer.js';
 import { planBands } from './bands.js';
 import { identify } from './identify.js';
-import { unlessAborted } from './unlessAborted.js';
+
 import { decodeLossless } from './webp/index.js';
 
 /**

@@ -1,11 +1,11 @@
 import { MAX_SHEET_SIDE } from '../../constants/limits.js';
 import { checkPng } from '../../png/index.js';
-import { isCancellation } from '../../utils/pacer.js';
+import { isCancellation, unlessAborted } from '../../utils/pacer.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { isComplete } from './complete.js';
 import { identify } from './identify.js';
 import { drawnSize, isDrawnAsIs } from './sheet.js';
-import { unlessAborted } from './unlessAborted.js';
+
 import { checkLossless } from './webp/index.js';
 
 function checkSize({ width, height }) {
