@@ -19,23 +19,36 @@ export function readFakeImage(bytes) {
 /** A thumbnail is the sheet's `art` and the bounds. `sheets` lists every sheet that was decoded. */
 export function createFakeImaging({ files }) {
   const sheets = [];
+
+  function decode(bytes) {
+    const sheet = { ...readFakeImage(bytes), disposed: false };
+    sheet.dispose = () => (sheet.disposed = true);
+    sheets.push(sheet);
+    return sheet;
+  }
+
   return {
     sheets,
     async inspect(bytes, { signal, onProgress } = {}) {
-      const { extension, width, height, animated } = readFakeImage(bytes);
+      const { extension, width, height, animated, maybeCutShort = false } = readFakeImage(bytes);
       if (Math.max(width, height) > MAX_SHEET_SIDE) {
         throw new Refusal('imageTooLarge', { width, height, limit: MAX_SHEET_SIDE });
       }
       onProgress?.(0.5);
       await createPacer(signal, Infinity)();
-      return { extension, width, height, animated };
+      let sheet;
+      return {
+        extension,
+        width,
+        height,
+        animated,
+        maybeCutShort,
+        get sheet() {
+          return (sheet ??= decode(bytes));
+        },
+      };
     },
-    async openSheet(sourceUri) {
-      const sheet = { ...readFakeImage(await files.read(sourceUri)), disposed: false };
-      sheet.dispose = () => (sheet.disposed = true);
-      sheets.push(sheet);
-      return sheet;
-    },
+    openSheet: async (sourceUri) => decode(await files.read(sourceUri)),
     thumbnail: ({ art }, bounds) => toBytes({ art, ...bounds }),
   };
 }

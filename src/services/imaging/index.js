@@ -4,7 +4,7 @@ import { createCropper } from './cropper.js';
 import { createInspector } from './inspect.js';
 import { createManipulator } from './manipulator.js';
 import { createSheetOpener } from './sheet.js';
-import { thumbnail } from './thumbnail.js';
+import { imageOf, thumbnail } from './pictures.js';
 
 /**
  * All that reads or writes image bytes.
@@ -19,6 +19,7 @@ export function createImaging({ files }) {
   return {
     inspect: createInspector({ manipulator }),
     openSheet: createSheetOpener({ files, manipulator }),
+    imageOf,
     thumbnail,
     cropper: createCropper({ files, manipulator, compress: createSkiaCompressor(skia) }),
   };

@@ -3,7 +3,7 @@ import { barePng, parsePng } from '../../png/index.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { disposing } from './disposing.js';
 import { identify } from './identify.js';
-import { resample, scaled } from './resample.js';
+import { resample, scaled } from './pictures.js';
 import { withoutExif } from './webp/container.js';
 
 const OVERVIEW_PIXELS = 2048 * 2048;
