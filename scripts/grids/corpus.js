@@ -1,17 +1,9 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { PNG } from 'pngjs';
 import { AXES } from '../../src/slicing/axes.js';
-import { gridCells } from '../../src/slicing/grid.js';
-import { fromBytes } from './picture.js';
-import { decode } from './skia.js';
+import { gridCells, resolveGrid } from '../../src/slicing/grid.js';
+import { isCollected, readPicture, storedFile } from './store.js';
 
-export function readPicture(file) {
-  const bytes = readFileSync(file);
-  if (!file.endsWith('.png')) return decode(bytes);
-  const { width, height, data } = PNG.sync.read(bytes);
-  return fromBytes(width, height, data);
-}
+const GRID_COLUMNS = AXES.flatMap((axis) => [axis.size, axis.before, axis.after, axis.spacing]);
 
 export const layoutsOf = (grid) =>
   AXES.map((axis) => ({
@@ -21,16 +13,30 @@ export const layoutsOf = (grid) =>
     count: grid[axis.count],
   }));
 
-/** The sheets that a folder's sheets.json lists, each with the grid that its project declares. */
-export function readSheets(folder) {
-  const entries = JSON.parse(readFileSync(path.join(folder, 'sheets.json'), 'utf8'));
-  return entries.map((entry) => ({
-    name: entry.file,
-    kind: entry.kind,
-    project: entry.source.repo,
-    emptyCells: entry.emptyCells,
-    picture: readPicture(path.join(folder, entry.file)),
-    cells: gridCells(entry, { ...entry, mode: 'size' }),
-    truth: layoutsOf(entry),
-  }));
+/** Each row of sheets.tsv, with the grid that its project declares as `spec`. */
+export function listSheets() {
+  const [headings, ...rows] = readFileSync(new URL('sheets.tsv', import.meta.url), 'utf8')
+    .trimEnd()
+    .split('\n')
+    .map((line) => line.split('\t'));
+  return rows.map((values) => {
+    const row = Object.fromEntries(headings.map((heading, at) => [heading, values[at]]));
+    const { set, repo, path, blob, kind } = row;
+    const numbers = Object.fromEntries(GRID_COLUMNS.map((field) => [field, Number(row[field])]));
+    const spec = { mode: 'size', ...numbers };
+    return { name: `${repo}/${path}`, set, repo, blob, kind, visible: row.visible !== 'no', spec };
+  });
 }
+
+/** A listed sheet with its `picture`, its true `grid` and that grid's `cells`. */
+export function openSheet(entry) {
+  const picture = readPicture(storedFile(entry.blob));
+  const grid = resolveGrid(picture, entry.spec);
+  return { ...entry, picture, grid, cells: gridCells(picture, grid) };
+}
+
+/** The collected sheets of some sets, decoded. */
+export const readSheets = (sets = ['reference', 'declared']) =>
+  listSheets()
+    .filter((entry) => sets.includes(entry.set) && isCollected(entry))
+    .map(openSheet);

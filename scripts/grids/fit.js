@@ -1,5 +1,5 @@
 // Fits the suggestions' weights to a folder of sheets, and writes them into the app.
-import { readSheets } from './corpus.js';
+import { layoutsOf, readSheets } from './corpus.js';
 import { buildExamples } from './examples.js';
 import { fitWeights } from './fitWeights.js';
 import { writeWeights } from './writeWeights.js';
@@ -10,6 +10,8 @@ if (!folder) {
   process.exit(1);
 }
 
-const examples = await buildExamples(readSheets(folder));
+const examples = await buildExamples(
+  readSheets().map((sheet) => ({ ...sheet, project: sheet.repo, truth: layoutsOf(sheet.grid) })),
+);
 writeWeights(await fitWeights(examples));
 console.log(`Fitted the weights to ${examples.length} images.`);

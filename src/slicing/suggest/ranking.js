@@ -5,9 +5,6 @@ import { pairSignals } from './signals/pairs.js';
 
 const SHORTLIST = 10;
 const LEADERS = 3;
-const SUGGESTIONS = 3;
-// How sure "this is one picture" must be before nothing is suggested.
-const ONE_PICTURE_CHANCE = 0.5;
 
 const isOnePicture = (layouts) => layouts.every(({ count }) => count === 1);
 
@@ -54,17 +51,10 @@ export async function pairAxes(axes, axisWeights, pace) {
   return pairs;
 }
 
-/** The best grids as [x layout, y layout], or none if the sheet is likelier one picture. */
-export async function rankGrids(axes, weights, pace) {
+/** The likely pairs of layouts with their chances, best first. One picture takes the rest. */
+export async function rankPairs(axes, weights, pace) {
   const pairs = await withOdds(await pairAxes(axes, weights.axis, pace), weights.pair, pace);
-  const onePictureChance = pairs
-    .filter(({ layouts }) => isOnePicture(layouts))
-    .reduce((chance, { odds }) => chance + Math.exp(odds), 0);
-  if (onePictureChance > ONE_PICTURE_CHANCE) return [];
-
-  const grids = pairs.map(({ layouts }) => layouts).filter((layouts) => !isOnePicture(layouts));
-  // Pixels cannot tell a gap from a frame's own padding, so a likely grid without gaps gets a place.
-  const gapless = grids.slice(0, SHORTLIST).find((layouts) => layouts.every(isEdgeToEdge));
-  const order = new Set([...grids.slice(0, SUGGESTIONS - 1), gapless, ...grids]);
-  return [...order].filter(Boolean).slice(0, SUGGESTIONS);
+  return pairs
+    .filter(({ layouts }) => !isOnePicture(layouts))
+    .map(({ layouts, odds }) => ({ layouts, chance: Math.exp(odds) }));
 }
