@@ -1,50 +1,40 @@
-import { findBackground, findEmptyCells, holdsArt, suggestGrids } from '../slicing/index.js';
+import { holdsArt, mapArt } from '../slicing/art/index.js';
+import { suggestLayout } from '../slicing/sprites/index.js';
+import { suggestGrids } from '../slicing/suggest/index.js';
 
-const COVER_CANDIDATES = 32;
-
-/** Answers questions about an open sheet's pixels, remembering what holds for the whole sheet. */
+/** What an open sheet's pixels show. Each answer is worked out when first asked for, and kept. */
 export function createSheetArt(sheet) {
   const controller = new AbortController();
-  const options = { signal: controller.signal };
-  const running = new Set();
-  let background = null;
-  let suggestions = null;
+  const { signal } = controller;
+  const answers = new Map();
 
-  function track(work) {
-    const forget = () => running.delete(work);
-    running.add(work);
-    work.then(forget, forget);
-    return work;
-  }
-
-  function onBackground(read, regions) {
-    background ??= findBackground(sheet, options);
-    return track(background.then((found) => read(sheet, regions, found, options)));
-  }
+  const once = (question) => () => {
+    if (!answers.has(question)) answers.set(question, question(sheet, { signal }));
+    return answers.get(question);
+  };
+  const map = once(mapArt);
 
   return {
-    suggestions: () => (suggestions ??= track(suggestGrids(sheet, options))),
+    signal,
+    map,
+    suggestions: once(suggestGrids),
+    suggestedLayout: once(suggestLayout),
 
-    holdsArt: (regions) => onBackground(holdsArt, regions),
+    holdsArt: (regions) => map().then((art) => regions.some((region) => holdsArt(art, region))),
 
-    /** The indexes of the empty ones among `frames`, and the colour that counts as empty. */
     async emptyFrames(frames) {
-      const positions = await onBackground(findEmptyCells, frames);
-      const { color } = await background;
-      return { indexes: positions.map((position) => frames[position].index), color };
+      const art = await map();
+      const indexes = frames.filter((frame) => !holdsArt(art, frame)).map(({ index }) => index);
+      return { indexes, color: art.background?.colors[0] ?? null };
     },
 
-    async firstWithArt(frames) {
-      for (const frame of frames.slice(0, COVER_CANDIDATES)) {
-        if (await onBackground(holdsArt, [frame])) return frame;
-      }
-      return frames[0];
-    },
+    firstWithArt: (frames) =>
+      map().then((art) => frames.find((frame) => holdsArt(art, frame)) ?? frames[0]),
 
     /** Resolves once no question is reading the sheet. */
     stop() {
       controller.abort();
-      return Promise.allSettled([...running]);
+      return Promise.allSettled([...answers.values()]);
     },
   };
 }

@@ -1,0 +1,73 @@
+import { createPacer } from '../../utils/pacer.js';
+import { CLEAR, findBackground } from './background.js';
+import { eraseLine, findLines } from './lines.js';
+import { readMask } from './mask.js';
+import { artProfile, BAND } from './questions.js';
+
+export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js';
+
+/*
+ * A map of a sheet's art:
+ *   width, height
+ *   background     { kind, colors, tolerance }, or null where the art runs from edge to edge
+ *                    kind       'transparent', 'key', 'noisy' or 'checker'
+ *                    colors     none, one, or a checkerboard's two, as '#rrggbb'
+ *                    tolerance  how far a channel (or alpha) may stray and still be background
+ *   mask, stride   pixel (x, y) is art if bit x % 32 of mask[y * stride + (x >> 5)] is set
+ *   bands          the mask with each BAND rows merged into one, to skip blank space
+ *   rows, columns  the pixels of art in each
+ *   lines          for each axis, the bounds of the drawn grid lines that cut it; they are not art
+ */
+
+const SLICE_MS = 10;
+const BANDS_PER_PACE = 4;
+
+const maps = new WeakMap();
+
+async function summarise(masked, pace) {
+  const { width, height, stride, mask } = masked;
+  const bands = new Int32Array(stride * Math.ceil(height / BAND));
+  const map = { ...masked, bands, rows: new Int32Array(height), columns: new Int32Array(width) };
+  for (let top = 0; top < height; top += BANDS_PER_PACE * BAND) {
+    const bottom = Math.min(height, top + BANDS_PER_PACE * BAND);
+    for (let y = top, at = top * stride; y < bottom; y++) {
+      const first = Math.floor(y / BAND) * stride;
+      for (let to = first, end = first + stride; to < end; to++) bands[to] |= mask[at++];
+    }
+    const { rows, columns } = artProfile(map, { left: 0, top, right: width, bottom });
+    map.rows.set(rows, top);
+    for (let x = 0, totals = map.columns; x < width; x++) totals[x] += columns[x];
+    await pace();
+  }
+  return map;
+}
+
+async function drawMap(sheet, pace) {
+  const found = await findBackground(sheet, pace);
+  // The sample may have missed a sheet's few clear pixels.
+  const background = found ?? CLEAR;
+  const map = await summarise({ ...(await readMask(sheet, background, pace)), background }, pace);
+  if (map.rows.every((count) => count === map.width)) {
+    return { ...map, background: null, lines: [[], []] };
+  }
+
+  const lines = findLines(map);
+  if (lines.flat().length === 0) return { ...map, lines };
+  for (const line of lines.flat()) {
+    eraseLine(map, line);
+    await pace();
+  }
+  return summarise({ ...map, lines }, pace);
+}
+
+/** The map of a sheet's art. A sheet is read once, unless that reading fails or is cancelled. */
+export function mapArt(sheet, { signal } = {}) {
+  if (!maps.has(sheet)) {
+    const drawing = drawMap(sheet, createPacer(signal, SLICE_MS)).catch((error) => {
+      maps.delete(sheet);
+      throw error;
+    });
+    maps.set(sheet, drawing);
+  }
+  return maps.get(sheet);
+}
