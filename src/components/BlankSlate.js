@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenShape } from '../hooks/useScreenShape.js';
-import AppText from './AppText.js';
+import AppText, { useAnnouncement } from './AppText.js';
 import IconTile from './IconTile.js';
 import KerfMark from './KerfMark.js';
 
@@ -13,7 +13,7 @@ export default function BlankSlate({ icon, tone, title, message, children }) {
       contentContainerStyle={[styles.centre, sideways && styles.sideways]}
     >
       {icon ? <IconTile icon={icon} tone={tone} size={88} /> : <KerfMark />}
-      <View aria-live="polite" style={styles.words}>
+      <View {...useAnnouncement([title, message].join('\n'))} style={styles.words}>
         <AppText role="heading" aria-level={2} kind="headline" style={styles.text}>
           {title}
         </AppText>

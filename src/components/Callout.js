@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../constants/tokens.js';
 import { usePalette } from '../hooks/useStyles.js';
-import AppText from './AppText.js';
+import AppText, { useAnnouncement } from './AppText.js';
 import Icon from './Icon.js';
 import PillChip from './PillChip.js';
 
@@ -23,7 +23,7 @@ export default function Callout({ text, mood = 'neutral', action, style }) {
   return (
     <View
       role="status"
-      aria-live="polite"
+      {...useAnnouncement(text)}
       style={[styles.callout, { backgroundColor: palette[fill] }, style]}
     >
       <Icon name={icon} tone={tone} />

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import Toast from 'react-native-toast-message';
 import { describeFailure } from '../i18n/translator.js';
+import { recordError } from '../utils/recordError.js';
 import { useTranslator } from './useKerf.js';
 
 const BASE_MS = 2500;
@@ -17,7 +18,10 @@ export function useNotices() {
     return {
       success: (key, values) => show('success', (current) => current(key, values)),
       info: (key, values) => show('info', (current) => current(key, values)),
-      failure: (error) => show('error', (current) => describeFailure(current, error)),
+      failure(error, where = 'running a job') {
+        recordError(error, where);
+        show('error', (current) => describeFailure(current, error));
+      },
     };
   }, [t]);
 }

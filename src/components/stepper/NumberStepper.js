@@ -7,32 +7,28 @@ import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles, usePalette } from '../../hooks/useStyles.js';
 import { useScrub } from './useScrub.js';
 import { useTypedNumber } from './useTypedNumber.js';
-import { clamp } from '../../utils/clamp.js';
-import AppText from '../AppText.js';
+import AppText, { useAnnouncement } from '../AppText.js';
 import Icon from '../Icon.js';
 import StepButton from './StepButton.js';
 
 const MAX_TEXT_SCALE = 1.3;
 
 /**
- * A whole number to type, step, hold or scrub. Steps stay within `min` and `max`. Typing is
- * reported as it is, NaN included, and `onSettle` ends a run of changes that belong together.
+ * A whole number to type, step, hold or scrub. It stays within `min` and `max`, and says so when it
+ * runs into one. `onSettle` ends a run of changes that belong together. In a `draft`, which is not
+ * saved and is judged by its owner, typing is reported as it is.
  */
-export default function NumberStepper({ label, value, min, max, invalid, onChange, onSettle }) {
+export default function NumberStepper({ label, invalid, onSettle, ...number }) {
   const t = useTranslator();
   const palette = usePalette();
   const styles = useStyles(stylesFor);
   const [focused, setFocused] = useState(false);
-  const current = Number.isNaN(value) ? min : value;
+  const current = Number.isNaN(number.value) ? number.min : number.value;
   const settle = () => onSettle?.();
-  const typing = useTypedNumber({ value, min, max, onChange, onSettle: settle });
-
-  function moveTo(next) {
-    typing.finish();
-    if (clamp(next, min, max) !== value) onChange(clamp(next, min, max));
-  }
-
+  const { limit, moveTo, ...typing } = useTypedNumber({ ...number, onSettle: settle });
   const { gesture, scrubbing } = useScrub({ value: current, onChange: moveTo, onSettle: settle });
+  const remark = limit && t(`common.${limit.name}`, limit);
+  const liveRegion = useAnnouncement(remark);
 
   const stepButton = (icon, key, step) => (
     <StepButton
@@ -45,18 +41,20 @@ export default function NumberStepper({ label, value, min, max, invalid, onChang
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        style={[styles.well, (focused || scrubbing) && styles.active, invalid && styles.invalid]}
-      >
-        <View aria-hidden style={styles.label}>
+      <View style={styles.well}>
+        <View
+          style={[styles.ring, (focused || scrubbing) && styles.active, invalid && styles.invalid]}
+        />
+        <View {...liveRegion} style={styles.label}>
           {invalid && <Icon name="alert-circle" size={13} tone="bad" />}
           <AppText
+            aria-hidden={!remark}
             kind="caption"
-            tone={invalid ? 'bad' : 'muted'}
+            tone={invalid ? 'bad' : remark ? 'onWash' : 'muted'}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
-            {label}
+            {remark ?? label}
           </AppText>
         </View>
         {stepButton('remove', 'common.decrease', -1)}
@@ -67,12 +65,14 @@ export default function NumberStepper({ label, value, min, max, invalid, onChang
           readOnly={scrubbing}
           inputMode="numeric"
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           keyboardAppearance={palette.dark ? 'dark' : 'light'}
           maxLength={5}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           disableFullscreenUI
           selectTextOnFocus
           style={styles.input}
+          onKeyPress={typing.pressKey}
           onChangeText={typing.type}
           onSubmitEditing={typing.finish}
           onFocus={() => setFocused(true)}
@@ -96,8 +96,10 @@ const stylesFor = (palette) =>
       borderRadius: RADIUS.field,
       backgroundColor: palette.well,
     },
-    active: { boxShadow: `inset 0 0 0 1.5px ${palette.onWash}` },
-    invalid: { boxShadow: `inset 0 0 0 1.5px ${palette.bad}` },
+    // It lies over the well, whose own border would take room from the three targets.
+    ring: { position: 'absolute', inset: 0, borderRadius: RADIUS.field, pointerEvents: 'none' },
+    active: { borderWidth: 1.5, borderColor: palette.onWash },
+    invalid: { borderWidth: 1.5, borderColor: palette.bad },
     label: {
       position: 'absolute',
       top: 5,

@@ -1,0 +1,28 @@
+import Slider from '@react-native-community/slider';
+import { TOUCH } from '../constants/tokens.js';
+import { usePalette } from '../hooks/useStyles.js';
+
+/** A slider of whole numbers. `valueText` is how a screen reader says the value: "12 fps". */
+export default function ValueSlider(props) {
+  const { label, value, valueText, min, max, style, onChange, onSettle } = props;
+  const palette = usePalette();
+  return (
+    <Slider
+      // The native view ignores the aria- props, and a browser reads only those.
+      accessibilityLabel={label}
+      accessibilityValue={{ min, max, now: value, text: valueText ?? String(value) }}
+      aria-valuenow={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={1}
+      value={value}
+      tapToSeek
+      minimumTrackTintColor={palette.highlight}
+      maximumTrackTintColor={palette.line}
+      thumbTintColor={palette.highlight}
+      style={[{ height: TOUCH }, style]}
+      onValueChange={onChange}
+      onSlidingComplete={onSettle}
+    />
+  );
+}
