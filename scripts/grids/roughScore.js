@@ -1,0 +1,53 @@
+// A sheet's truth is { sprites, other, ordered }: bounds round each sprite by rows, bounds round
+// its captions and logos, and whether its rows are plain enough for their order to count.
+import { median } from '../../src/slicing/art/statistics.js';
+import {
+  areaOf,
+  contains,
+  grown,
+  heightOf,
+  sharedArea,
+  widthOf,
+} from '../../src/slicing/sprites/boxes.js';
+
+const SLACK = 0.02;
+const MOST_OF_A_NEIGHBOUR = 0.05;
+
+const holds = (frame, sprite, sprites) =>
+  contains(grown(frame, SLACK * Math.max(widthOf(sprite), heightOf(sprite))), sprite) &&
+  sprites.every(
+    (other) =>
+      sharedArea(frame, other) - sharedArea(sprite, other) <= MOST_OF_A_NEIGHBOUR * areaOf(other),
+  );
+
+/** For each sprite, the place of the frame that holds it, or -1. */
+export const holders = (frames, sprites) =>
+  sprites.map((sprite) => frames.findIndex((frame) => holds(frame, sprite, sprites)));
+
+/** Whether every sprite is held, in order, and each further frame touches a caption or logo. */
+export function isRight(frames, { sprites, other, ordered }) {
+  const places = holders(frames, sprites.flat());
+  const isExcused = (frame) => other.some((box) => sharedArea(frame, box) > 0);
+  return (
+    !places.includes(-1) &&
+    frames.every((frame, place) => places.includes(place) || isExcused(frame)) &&
+    (!ordered || places.every((place, at) => at === 0 || place > places[at - 1]))
+  );
+}
+
+export const isRegular = ({ sprites, ordered }) =>
+  ordered && sprites.every((row) => row.length === sprites[0].length);
+
+/**
+ * How far the middle of a sprite's bounds travels across its frame while a row plays, as a share of
+ * the frame's width, in the row where it travels most. The frames must be right.
+ */
+export function slide(frames, { sprites }) {
+  const held = holders(frames, sprites.flat()).map((place) => frames[place]);
+  const slides = sprites.map((row) => {
+    const own = held.splice(0, row.length);
+    const offsets = row.map(({ left, right }, at) => left + right - own[at].left - own[at].right);
+    return (Math.max(...offsets) - Math.min(...offsets)) / 2 / median(own.map(widthOf));
+  });
+  return Math.max(...slides);
+}

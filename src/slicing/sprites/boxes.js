@@ -1,0 +1,43 @@
+// Sums on bounds: { left, top, right, bottom }.
+
+export const widthOf = (box) => box.right - box.left;
+
+export const heightOf = (box) => box.bottom - box.top;
+
+export const areaOf = (box) => widthOf(box) * heightOf(box);
+
+export const lengthOn = (axis, box) => box[axis.end] - box[axis.start];
+
+export const middleOn = (axis, box) => (box[axis.start] + box[axis.end]) / 2;
+
+/** How far two boxes overlap along an axis. A gap between them counts below zero. */
+export const overlapOn = ({ start, end }, a, b) =>
+  Math.min(a[end], b[end]) - Math.max(a[start], b[start]);
+
+export const sharedArea = (a, b) =>
+  Math.max(0, Math.min(a.right, b.right) - Math.max(a.left, b.left)) *
+  Math.max(0, Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top));
+
+export const contains = (outer, inner) =>
+  outer.left <= inner.left &&
+  outer.top <= inner.top &&
+  outer.right >= inner.right &&
+  outer.bottom >= inner.bottom;
+
+export const grown = ({ left, top, right, bottom }, by) => ({
+  left: left - by,
+  top: top - by,
+  right: right + by,
+  bottom: bottom + by,
+});
+
+export function around(boxes) {
+  let { left, top, right, bottom } = boxes[0];
+  for (const box of boxes) {
+    if (box.left < left) left = box.left;
+    if (box.top < top) top = box.top;
+    if (box.right > right) right = box.right;
+    if (box.bottom > bottom) bottom = box.bottom;
+  }
+  return { left, top, right, bottom };
+}
