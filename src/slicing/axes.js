@@ -25,3 +25,5 @@ export const Y_AXIS = {
 };
 
 export const AXES = [X_AXIS, Y_AXIS];
+
+export const otherAxis = (axis) => (axis === X_AXIS ? Y_AXIS : X_AXIS);

@@ -4,12 +4,21 @@ import { measureAxis } from './grid.js';
 
 // Changes to a grid that is still being entered, and so may be invalid.
 
-/** The spec in the other mode, with what was derived carried over as the values to edit. */
+export const hasGaps = (spec) =>
+  AXES.some(({ before, after, spacing }) =>
+    [before, after, spacing].some((gap) => spec[gap] !== 0),
+  );
+
+/**
+ * The spec in the other mode, with what was derived carried over as the values to edit. Several
+ * counts give one size, and the reverse, so a value from before stays if it still gives today's.
+ */
 export function switchMode(sheet, spec, mode) {
   const next = { ...spec, mode };
   for (const axis of AXES) {
-    const { problem, count, size } = measureAxis(sheet, spec, axis);
-    if (!problem) Object.assign(next, { [axis.count]: count, [axis.size]: size });
+    const now = measureAxis(sheet, spec, axis);
+    const stillHolds = measureAxis(sheet, next, axis)[spec.mode] === now[spec.mode];
+    if (!now.problem && !stillHolds) next[axis[mode]] = now[mode];
   }
   return next;
 }

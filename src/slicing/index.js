@@ -1,12 +1,12 @@
 export * from './axes.js';
-export * from './content/index.js';
 export * from './draft.js';
 export * from './edits.js';
 export * from './exportPlan.js';
-export * from './fit.js';
 export * from './grid.js';
 export * from './history.js';
 export * from './layout.js';
 export * from './playback.js';
 export * from './runs.js';
+export { suggestFrames } from './sprites/index.js';
 export * from './suggest/index.js';
+export { reviewGrid } from './verdict/index.js';

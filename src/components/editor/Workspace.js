@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackButton } from './useBackButton.js';
 import { useGridFlow } from '../grid/useGridFlow.js';
-import { useGridReview } from '../grid/useGridReview.js';
 import { useEditorActions, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
 import { useViewport } from '../canvas/useViewport.js';
 import { boundsAt, dragFirstCell, firstCell, pickFrame } from '../../slicing/index.js';
@@ -12,7 +11,6 @@ import FramePanel from '../frame/FramePanel.js';
 import FrameHandles from '../frame/FrameHandles.js';
 import GridPanel from '../grid/GridPanel.js';
 import EditorCanvas from './EditorCanvas.js';
-import EmptiesOffer from '../grid/EmptiesOffer.js';
 import GridOffer from '../grid/GridOffer.js';
 import HistoryButtons from './HistoryButtons.js';
 import StageLayout from './StageLayout.js';
@@ -23,19 +21,16 @@ export default function Workspace() {
   const t = useTranslator();
   const { editor, sheet } = useOpenProject();
   const { select, endGesture } = useEditorActions();
-  const [draft, setDraft] = useState(null);
   const [framePanelOpen, setFramePanelOpen] = useState(false);
+  const flow = useGridFlow({ paused: framePanelOpen });
+  const { draft, review } = flow;
 
   const closePanel = useCallback(() => {
     Keyboard.dismiss();
     endGesture();
-    setDraft(null);
     setFramePanelOpen(false);
   }, [endGesture]);
-  useBackButton(draft || framePanelOpen ? closePanel : null);
-
-  const flow = useGridFlow({ drafting: Boolean(draft), onApplied: closePanel });
-  const review = useGridReview(framePanelOpen ? null : (draft ?? flow.proposal), flow.suggestions);
+  useBackButton(draft ? flow.close : framePanelOpen && closePanel);
 
   const viewport = useViewport({
     width: sheet.width,
@@ -57,31 +52,12 @@ export default function Workspace() {
     setFramePanelOpen(true);
   }
 
-  const gridPanel = (placement) => (
-    <GridPanel
-      {...placement}
-      spec={draft}
-      review={review}
-      suggestions={flow.suggestions}
-      onChange={setDraft}
-      onApply={flow.apply}
-      onClose={closePanel}
-    />
-  );
+  const gridPanel = (placement) => <GridPanel {...placement} flow={flow} />;
   const framePanel = (placement) => (
     <FramePanel {...placement} onReveal={viewport.reveal} onClose={closePanel} />
   );
 
-  const offer = flow.proposal ? (
-    <GridOffer
-      review={review}
-      onApply={flow.apply}
-      onAdjust={setDraft}
-      onDismiss={flow.declineProposal}
-    />
-  ) : (
-    flow.empties && <EmptiesOffer empties={flow.empties} onDismiss={flow.declineEmpties} />
-  );
+  const offer = flow.offer && <GridOffer flow={flow} />;
 
   return (
     <StageLayout
@@ -96,19 +72,13 @@ export default function Workspace() {
           <CornerHandles
             view={viewport.view}
             bounds={draft && firstCell(sheet, draft)}
-            onDrag={(edges) => setDraft(dragFirstCell(sheet, draft, edges))}
+            onDrag={(edges) => flow.dragTo(dragFirstCell(sheet, draft, edges))}
           />
         </TouchArea>
       }
       panel={draft ? gridPanel : framePanelOpen && framePanel}
       offer={offer}
-      toolbar={
-        <ToolPill
-          calm={Boolean(offer)}
-          onGrid={() => setDraft(editor.getState().layout.grid)}
-          onFrame={openFramePanel}
-        />
-      }
+      toolbar={<ToolPill calm={flow.calm} onGrid={flow.open} onFrame={openFramePanel} />}
     />
   );
 }

@@ -1,62 +1,91 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { MAX_SHEET_SIDE } from '../../constants/limits.js';
+import { RADIUS } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
+import AppText from '../AppText.js';
+import Icon from '../Icon.js';
 import RoundButton from '../RoundButton.js';
 import NumberStepper from '../stepper/NumberStepper.js';
 import StepperRow from '../stepper/StepperRow.js';
+import Tappable from '../Tappable.js';
 
 const LEADING_PAIRS = {
-  count: { name: 'count', fields: ['rows', 'cols'], min: 1 },
-  size: { name: 'size', fields: ['frameW', 'frameH'], min: 1, linkable: true },
+  count: { name: 'count', fields: ['rows', 'cols'], min: 1, linkable: false },
+  size: { name: 'size', fields: ['frameW', 'frameH'], min: 1 },
 };
 
 const GAP_PAIRS = [
-  { name: 'marginsX', fields: ['marginL', 'marginR'], min: 0, linkable: true },
-  { name: 'marginsY', fields: ['marginT', 'marginB'], min: 0, linkable: true },
-  { name: 'spacing', fields: ['spacingX', 'spacingY'], min: 0, linkable: true },
+  { name: 'marginsX', fields: ['marginL', 'marginR'] },
+  { name: 'marginsY', fields: ['marginT', 'marginB'] },
+  { name: 'spacing', fields: ['spacingX', 'spacingY'] },
 ];
 
-export default function GridFields({ spec, faulty, onChange }) {
+function FieldPair({ name, fields, min = 0, linkable = true, flow: { draft, review, change } }) {
   const t = useTranslator();
-  const [links, setLinks] = useState({});
+  const [wantsLink, setWantsLink] = useState(false);
+  const [first, second] = fields;
+  // A chip, a fix or a handle may part the two, and then the link no longer holds.
+  const linked = wantsLink && Object.is(draft[first], draft[second]);
+  const setBoth = (value) => change({ ...draft, [first]: value, [second]: value });
 
-  return [LEADING_PAIRS[spec.mode], ...GAP_PAIRS].map(({ name, fields, min, linkable }) => {
-    const [first, second] = fields;
-    // A chip, a fix or a handle may part the two, and then the link no longer holds.
-    const linked = Boolean(links[name]) && Object.is(spec[first], spec[second]);
-    const setBoth = (value) => onChange({ ...spec, [first]: value, [second]: value });
+  function toggleLink() {
+    setWantsLink(!linked);
+    if (!linked) setBoth(draft[first]);
+  }
 
-    function toggleLink() {
-      setLinks({ ...links, [name]: !linked });
-      if (!linked) setBoth(spec[first]);
-    }
+  const link = linkable && (
+    <RoundButton
+      role="checkbox"
+      aria-checked={linked}
+      label={t(`grid.links.${name}`)}
+      icon={linked ? 'link' : 'unlink-outline'}
+      tone={linked ? 'onWash' : 'muted'}
+      fill={linked ? 'wash' : undefined}
+      onPress={toggleLink}
+    />
+  );
 
-    const link = linkable && (
-      <RoundButton
-        role="checkbox"
-        aria-checked={linked}
-        label={t(`grid.links.${name}`)}
-        icon={linked ? 'link' : 'unlink-outline'}
-        tone={linked ? 'onWash' : 'muted'}
-        fill={linked ? 'wash' : undefined}
-        onPress={toggleLink}
-      />
-    );
-
-    return (
-      <StepperRow key={name} between={link}>
-        {fields.map((field) => (
-          <NumberStepper
-            key={field}
-            label={t(`fields.${field}`)}
-            value={spec[field]}
-            min={min}
-            max={MAX_SHEET_SIDE}
-            invalid={faulty === field}
-            onChange={(value) => (linked ? setBoth(value) : onChange({ ...spec, [field]: value }))}
-          />
-        ))}
-      </StepperRow>
-    );
-  });
+  return (
+    <StepperRow between={link}>
+      {fields.map((field) => (
+        <NumberStepper
+          key={field}
+          draft
+          label={t(`fields.${field}`)}
+          value={draft[field]}
+          min={min}
+          max={MAX_SHEET_SIDE}
+          invalid={review.problem?.field === field}
+          onChange={(value) => (linked ? setBoth(value) : change({ ...draft, [field]: value }))}
+        />
+      ))}
+    </StepperRow>
+  );
 }
+
+/** The count or size, any `children`, and the margins and spacing, folded until they are needed. */
+export default function GridFields({ flow, children }) {
+  const t = useTranslator();
+  const pair = (props) => <FieldPair key={props.name} {...props} flow={flow} />;
+  return (
+    <>
+      {pair(LEADING_PAIRS[flow.draft.mode])}
+      {children}
+      {flow.unfolded ? (
+        GAP_PAIRS.map(pair)
+      ) : (
+        <Tappable aria-expanded={false} style={styles.fold} onPress={flow.unfold}>
+          <AppText kind="control" tone="secondInk">
+            {t('grid.gaps')}
+          </AppText>
+          <Icon name="chevron-down" size={16} tone="secondInk" />
+        </Tappable>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fold: { flexDirection: 'row', gap: 6, borderRadius: RADIUS.field },
+});

@@ -1,34 +1,87 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GRID_MODES } from '../../constants/choices.js';
-import { useTranslator, useOpenProject } from '../../hooks/useKerf.js';
-import { switchMode } from '../../slicing/index.js';
-import PillToggle from '../PillToggle.js';
+import { useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { includedCount, switchMode } from '../../slicing/index.js';
+import AppText from '../AppText.js';
 import BottomPanel from '../BottomPanel.js';
+import Callout from '../Callout.js';
+import PillToggle from '../PillToggle.js';
+import WideButton from '../WideButton.js';
 import GridChips from './GridChips.js';
 import GridFields from './GridFields.js';
-import GridFooter from './GridFooter.js';
-import GridVerdict from './GridVerdict.js';
+import { describeFrames, describeReview, nameFix } from './gridWording.js';
 
-export default function GridPanel({ spec, review, suggestions, onChange, onApply, ...sheetProps }) {
+const MOODS = { good: 'good', neutral: 'neutral', warning: 'bad' };
+const NARROW_SCREEN = 380;
+
+/** Its height never changes, so the fields under it stay where a finger left them. */
+function Verdict({ review, onFix }) {
+  const t = useTranslator();
+  const { width, fontScale } = useWindowDimensions();
+  const { problem, tone, fix, layout } = review;
+  return (
+    <Callout
+      lines={width / fontScale < NARROW_SCREEN ? 3 : 2}
+      mood={problem ? 'bad' : MOODS[tone]}
+      text={describeReview(t, review)}
+      action={fix && { label: nameFix(t, layout.grid, fix), onPress: () => onFix(fix) }}
+    />
+  );
+}
+
+function Footer({ review, ready, onApply }) {
+  const t = useTranslator();
+  const { layout } = review;
+  return (
+    <View style={styles.footer}>
+      <View style={styles.totals}>
+        <AppText kind="row" tone={layout ? 'ink' : 'muted'} numberOfLines={1}>
+          {layout ? t('count.frames', { count: includedCount(layout) }) : t('grid.noFrames')}
+        </AppText>
+        <AppText kind="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          {layout ? describeFrames(t, layout) : '—'}
+        </AppText>
+      </View>
+      <WideButton
+        label={t('grid.apply')}
+        disabled={!layout || !ready}
+        style={styles.apply}
+        onPress={() => onApply(layout)}
+      />
+    </View>
+  );
+}
+
+export default function GridPanel({ flow, ...placement }) {
   const t = useTranslator();
   const { sheet } = useOpenProject();
+  const { draft, review, fitting } = flow;
   return (
     <BottomPanel
-      {...sheetProps}
+      {...placement}
       title={t('tools.grid')}
       accessory={
         <PillToggle
           label={t('grid.mode')}
           options={GRID_MODES}
           labelOf={(mode) => t(`grid.modes.${mode}`)}
-          value={spec.mode}
-          onChange={(mode) => onChange(switchMode(sheet, spec, mode))}
+          value={draft.mode}
+          onChange={(mode) => flow.change(switchMode(sheet, draft, mode))}
         />
       }
-      notice={<GridVerdict review={review} onRepair={onChange} />}
-      footer={<GridFooter grid={review.grid} onApply={onApply} />}
+      notice={<Verdict review={review} onFix={flow.choose} />}
+      footer={<Footer review={review} ready={!(fitting && review.pending)} onApply={flow.apply} />}
+      onClose={flow.close}
     >
-      <GridChips suggestions={suggestions} current={review.grid} onPick={onChange} />
-      <GridFields spec={spec} faulty={review.problem?.field} onChange={onChange} />
+      {/* Beside the canvas there is little height, and the main fields come first. */}
+      {!placement.beside && <GridChips flow={flow} />}
+      <GridFields flow={flow}>{placement.beside && <GridChips flow={flow} />}</GridFields>
     </BottomPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  totals: { flex: 1 },
+  apply: { minWidth: 112 },
+});

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../hooks/useKerf.js';
-import AppText from '../AppText.js';
+import AppText, { useAnnouncement } from '../AppText.js';
 import Card from '../Card.js';
 import RoundButton from '../RoundButton.js';
 import WideButton from '../WideButton.js';
 
 /** Something Kerf could do, but never does unasked. `actions` are the props of its buttons. */
-export default function OfferCard({ badge, title, detail, actions, onDismiss }) {
+export default function OfferCard({ badge, title, detail, actions, onDismiss, children }) {
   const t = useTranslator();
   return (
-    <Card floating role="status" aria-live="polite" style={styles.card}>
+    <Card floating role="status" {...useAnnouncement(`${title}. ${detail}`)} style={styles.card}>
       <View style={styles.head}>
         {badge}
         <View style={styles.text}>
@@ -20,6 +20,7 @@ export default function OfferCard({ badge, title, detail, actions, onDismiss }) 
         </View>
         <RoundButton icon="close" tone="muted" label={t('common.dismiss')} onPress={onDismiss} />
       </View>
+      {children}
       <View style={styles.actions}>
         {actions.map((action) => (
           <WideButton key={action.label} {...action} style={styles.action} />

@@ -1,36 +1,42 @@
-import { useState } from 'react';
-import { cellCount, countExceptions, listFrames } from '../../slicing/index.js';
-import { useJob } from '../../hooks/useJob.js';
-import { useAsk, useEditor, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useAppSettings } from '../../hooks/useAppSettings.js';
-import { useResolved } from '../../hooks/useResolved.js';
+import { useJob } from '../../hooks/useJob.js';
+import { useAsk, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { cellCount, hasGaps, lossesOf } from '../../slicing/index.js';
+import { useGridReview } from './useGridReview.js';
+import { useOffer } from './useOffer.js';
 
-const isUntouched = ({ layout, history }) =>
-  history.entries.length === 0 && cellCount(layout.grid) === 1;
+const CLOSED = { draft: null, fitting: false, unfolded: false };
 
-const noSearch = () => null;
-
-/** From the suggestion, through Apply, to the offer to exclude empty frames. */
-export function useGridFlow({ drafting, onApplied }) {
+/**
+ * From the suggestion, through the Grid panel and Apply, to the offer to exclude empty frames. The
+ * panel is open while there is a `draft`. While `paused`, another panel has the Editor.
+ */
+export function useGridFlow({ paused }) {
   const t = useTranslator();
   const ask = useAsk();
   const { run } = useJob();
-  const { editor, art } = useOpenProject();
+  const { editor } = useOpenProject();
   const [, updateSettings] = useAppSettings();
-  const [declined, setDeclined] = useState(false);
-  const [applied, setApplied] = useState(null);
+  const [panel, setPanel] = useState(CLOSED);
 
-  const untouched = useEditor(isUntouched);
-  const suggestions = useResolved(untouched || drafting ? art.suggestions : noSearch);
-  // The offer lapses as soon as the user decides about any frame's inclusion, or undoes the grid.
-  const offerStands = useEditor((state) => state.layout.excluded === applied?.excluded);
-  const empties = useResolved(applied?.findEmpties ?? noSearch);
+  const { uncut, offer, offerEmpties, decline } = useOffer(paused || Boolean(panel.draft));
+  const fitting = panel.fitting || Boolean(offer?.sprites);
+  const review = useGridReview(panel.draft ?? offer?.layout?.grid, fitting);
 
-  function confirmLoss({ edited, excluded }) {
-    const losses = [
-      edited > 0 && t('grid.loseEdits', { count: edited }),
-      excluded > 0 && t('grid.loseExclusions', { count: excluded }),
-    ].filter(Boolean);
+  const update = (fields) => setPanel((current) => ({ ...current, ...fields }));
+  const change = (draft, fields) =>
+    update({ draft, ...(hasGaps(draft) && { unfolded: true }), ...fields });
+  const close = useCallback(() => {
+    Keyboard.dismiss();
+    setPanel(CLOSED);
+  }, []);
+
+  function confirmLosses(counts) {
+    const losses = Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([kind, count]) => t(`grid.losses.${kind}`, { count }));
     if (losses.length === 0) return true;
     return ask({
       title: t('grid.replaceTitle'),
@@ -39,23 +45,30 @@ export function useGridFlow({ drafting, onApplied }) {
     });
   }
 
-  const apply = (grid) =>
+  const apply = (next) =>
     run(async () => {
-      if (!(await confirmLoss(countExceptions(editor.getState().layout)))) return;
-      editor.getState().actions.applyGrid(grid);
-      const { layout } = editor.getState();
-      const findEmpties = () => art.emptyFrames(listFrames(layout));
-      setApplied({ excluded: layout.excluded, findEmpties });
-      if (cellCount(grid) > 1) updateSettings({ lastGrid: grid });
-      onApplied();
+      if (!(await confirmLosses(lossesOf(editor.getState().layout, next)))) return;
+      editor.getState().actions.applyLayout(next);
+      offerEmpties(editor.getState().layout);
+      if (cellCount(next.grid) > 1 && !fitting) updateSettings({ lastGrid: next.grid });
+      close();
     });
 
   return {
-    suggestions,
+    ...panel,
+    review,
+    offer,
+    calm: uncut || Boolean(offer),
+    open: () => change(editor.getState().layout.grid),
+    adjust: () => change(offer.layout.grid, { fitting }),
+    change: (draft) => change(draft),
+    choose: (draft) => change(draft, { fitting: false }),
+    // Unfolding would resize the canvas under the finger.
+    dragTo: (draft) => update({ draft }),
+    unfold: () => update({ unfolded: true }),
+    toggleFitting: () => update({ fitting: !panel.fitting }),
     apply,
-    proposal: untouched && !declined ? suggestions?.[0] : undefined,
-    declineProposal: () => setDeclined(true),
-    empties: offerStands && empties?.indexes.length > 0 ? empties : undefined,
-    declineEmpties: () => setApplied(null),
+    decline,
+    close,
   };
 }

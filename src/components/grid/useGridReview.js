@@ -1,42 +1,55 @@
 import { useCallback, useMemo } from 'react';
-import {
-  findRepair,
-  leftoverRegions,
-  measureGrid,
-  nearMisses,
-  plainLayout,
-  resolveGrid,
-} from '../../slicing/index.js';
 import { useOpenProject } from '../../hooks/useKerf.js';
 import { useResolved } from '../../hooks/useResolved.js';
+import { measureGrid, plainLayout, resolveGrid } from '../../slicing/index.js';
+import { fitToArt } from '../../slicing/sprites/index.js';
+import { reviewGrid, reviewLayout } from '../../slicing/verdict/index.js';
 
-function review(sheet, spec, suggestions) {
+const UNFITTED = { tone: 'neutral', finding: 'unfitted' };
+
+function measure(sheet, spec) {
   const { problem, leftoverX, leftoverY } = measureGrid(sheet, spec);
-  if (problem) return { problem };
-  const grid = resolveGrid(sheet, spec);
-  return {
-    grid,
-    layout: plainLayout(grid),
-    leftoverX,
-    leftoverY,
-    fits: leftoverX + leftoverY === 0,
-    nearMisses: nearMisses(sheet, grid),
-    repair: findRepair(sheet, grid, suggestions),
-  };
+  if (problem) return { problem, layout: null };
+  return { layout: plainLayout(resolveGrid(sheet, spec)), leftoverX, leftoverY };
 }
 
-/** What there is to say about a draft grid: its `problem`, or its cells and how they fit. */
-export function useGridReview(spec, suggestions) {
+async function judge({ sheet, art }, spec, fitting, signal) {
+  // The sheet is read under its own signal, so that a keystroke does not start that again.
+  const { layout: suggested } = (await art.suggestedLayout()) ?? {};
+  if (!fitting) return reviewGrid(sheet, spec, { signal });
+
+  const fitted =
+    spec === suggested?.grid
+      ? suggested
+      : await fitToArt(await art.map(), resolveGrid(sheet, spec), { signal });
+  if (!fitted) return UNFITTED;
+  const layout = { ...plainLayout(fitted.grid), ...fitted };
+  return { ...(await reviewLayout(sheet, layout, { signal })), layout, fitted: true };
+}
+
+/**
+ * What there is to show of a draft: its `problem`, or its `layout` with the verdict. While the art
+ * is `pending`, the last verdict stays, or the message would blink at each step.
+ */
+export function useGridReview(spec, fitting) {
   const { sheet, art } = useOpenProject();
-  const result = useMemo(
-    () => spec && review(sheet, spec, suggestions),
-    [sheet, spec, suggestions],
-  );
-  const grid = result?.grid;
-  const cutsArt = useResolved(
-    useCallback(() => grid && art.holdsArt(leftoverRegions(sheet, grid)), [sheet, art, grid]),
-    // Otherwise the warning would blink at each step.
+  const measured = useMemo(() => spec && measure(sheet, spec), [sheet, spec]);
+  const answer = useResolved(
+    useCallback(
+      async (signal) =>
+        measured?.layout && {
+          spec,
+          fitting,
+          verdict: await judge({ sheet, art }, spec, fitting, signal),
+        },
+      [sheet, art, spec, fitting, measured],
+    ),
     { keepLast: true },
   );
-  return result && { ...result, cutsArt };
+
+  return useMemo(() => {
+    if (!measured?.layout) return measured ?? null;
+    const last = answer?.fitting === fitting ? answer : null;
+    return { ...measured, ...last?.verdict, pending: last?.spec !== spec };
+  }, [measured, answer, spec, fitting]);
 }

@@ -114,7 +114,15 @@ export class KerfDriver {
     await this.tap(item);
   }
 
+  /** The Grid panel keeps margins and spacing folded while they are all zero. */
+  async unfoldFor(fields) {
+    const fold = this.button('Margins and spacing');
+    const needed = Object.keys(fields).some((name) => /^(Margin|Spacing) /.test(name));
+    if (needed && (await fold.isVisible())) await this.tap(fold);
+  }
+
   async fill(fields) {
+    await this.unfoldFor(fields);
     for (const [name, value] of Object.entries(fields)) await this.field(name).fill(String(value));
   }
 
@@ -167,6 +175,7 @@ export class KerfDriver {
   }
 
   async expectFields(fields) {
+    await this.unfoldFor(fields);
     for (const [name, value] of Object.entries(fields)) {
       await expect(this.field(name)).toHaveValue(String(value));
     }

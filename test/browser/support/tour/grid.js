@@ -7,7 +7,7 @@ export async function tourGrid({ kerf, say, tap, stop }) {
   await stop('grid', 'grid.fitsExactly');
   await kerf.field(say('fields.spacingX')).fill('0');
   await kerf.field(say('fields.spacingY')).fill('0');
-  await stop('grid-misfit', 'grid.artCutOff');
+  await stop('grid-misfit', 'grid.findings.cuts');
   await kerf.field(say('fields.frameW')).fill('999');
   await stop('grid-invalid', 'grid.noFrames');
   await tap('common.close', 'grid.apply');

@@ -1,0 +1,51 @@
+import { X_AXIS } from '../axes.js';
+
+// A line lies at a position on an axis, and so runs along the other. Stretches of it are kept as
+// one flat list: [from, to, from, to, …].
+
+const NONE = [];
+
+function artInColumn({ mask, stride }, x) {
+  const stretches = [];
+  const [first, bit, end] = [x >> 5, 1 << x, mask.length];
+  for (let at = first, wanted = 0; at < end; wanted ^= bit) {
+    while (at < end && (mask[at] & bit) === wanted) at += stride;
+    if (at < end || wanted) stretches.push((at - first) / stride);
+  }
+  return stretches;
+}
+
+function artInRow({ mask, stride, width }, y) {
+  const stretches = [];
+  for (let word = 0; word < stride; word++) {
+    const bits = mask[y * stride + word];
+    const changes = bits ^ ((bits << 1) | (stretches.length & 1));
+    for (let rest = changes; rest !== 0; rest &= rest - 1) {
+      stretches.push((word << 5) + 31 - Math.clz32(rest & -rest));
+    }
+  }
+  if (stretches.length & 1) stretches.push(width);
+  return stretches;
+}
+
+/** The pixels of art at each position on an axis. */
+export const artAlong = (map, axis) => (axis === X_AXIS ? map.columns : map.rows);
+
+/** Where art runs across the line just before `position`, if only from corner to corner. */
+export function crossingsAt(map, axis, position) {
+  const amounts = artAlong(map, axis);
+  if (!amounts[position - 1] || !amounts[position]) return NONE;
+
+  const artIn = axis === X_AXIS ? artInColumn : artInRow;
+  const [near, far] = [artIn(map, position - 1), artIn(map, position)];
+  const crossings = [];
+  for (let i = 0, j = 0; i < near.length && j < far.length;) {
+    const from = near[i] > far[j] ? near[i] : far[j];
+    const to = near[i + 1] < far[j + 1] ? near[i + 1] : far[j + 1];
+    if (from < to) crossings.push(from, to);
+    else if (from === to) crossings.push(from - 1, to + 1);
+    if (near[i + 1] === to) i += 2;
+    else j += 2;
+  }
+  return crossings;
+}
