@@ -9,6 +9,17 @@ test('switching mode carries the derived values over', () => {
   expect(switchMode(sheet, bySize(16, 32), 'count')).toMatchObject({ cols: 16, rows: 4 });
 });
 
+test('switching there and back changes nothing', () => {
+  const tileSet = { width: 968, height: 526 };
+  const thereAndBack = (spec, mode) =>
+    switchMode(tileSet, switchMode(tileSet, spec, mode), spec.mode);
+  expect(thereAndBack(byCount(31, 57), 'size')).toMatchObject({ rows: 31, cols: 57 });
+  expect(thereAndBack(bySize(100, 50), 'count')).toMatchObject({ frameW: 100, frameH: 50 });
+
+  const resized = { ...switchMode(tileSet, byCount(31, 57), 'size'), frameW: 8 };
+  expect(switchMode(tileSet, resized, 'count')).toMatchObject({ rows: 31, cols: 121 });
+});
+
 test('an invalid axis keeps its old values when the mode is switched', () => {
   const spec = { ...bySize(NaN, 32), cols: 3, rows: 1 };
   expect(switchMode(sheet, spec, 'count')).toMatchObject({ cols: 3, rows: 4 });

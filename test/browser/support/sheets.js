@@ -41,3 +41,15 @@ export const tileSheet = (name, rows, cols) =>
 export const KNIGHT = spriteSheet('knight.png');
 
 export const KNIGHT_GRID = { Rows: 4, Columns: 8 };
+
+const LOOSE_CENTRES = [
+  ...[25, 70, 140, 185, 270].map((x) => [x, 32]),
+  ...[55, 120, 235].map((x) => [x, 95]),
+];
+
+/** Eight balls in two rows, placed as if by hand. */
+export const LOOSE_SPRITES = paintSheet('balls.png', 300, 130, (x, y) =>
+  LOOSE_CENTRES.some(([u, v], place) => Math.hypot(x - u, y - v) < 15 + (place % 3))
+    ? [40, 90 + (y % 60), 200, 255]
+    : CLEAR,
+);
