@@ -1,15 +1,16 @@
 import { createFileService } from '../src/services/device/fileService.js';
-
-const PRIVATE_FOLDER = 'sheets';
+import { folderAt, uriOfChild, uriOfPicked } from './folderUris.js';
 
 const blobAt = async (uri) => (await fetch(uri)).blob();
 const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
-/** A rejection handler that turns one kind of DOMException into null. */
-const nullOn = (errorName) => (error) => {
-  if (error.name === errorName) return null;
-  throw error;
-};
+/** A rejection handler that turns these kinds of DOMException into null. */
+const nullOn =
+  (...errorNames) =>
+  (error) => {
+    if (errorNames.includes(error.name)) return null;
+    throw error;
+  };
 
 const holdsFile = async (directory, name) =>
   (await directory.getFileHandle(name).catch(nullOn('NotFoundError'))) !== null;
@@ -34,13 +35,20 @@ const entryOf = (directory, handle) => ({
   remove: () => directory.removeEntry(handle.name).catch(nullOn('NotFoundError')),
 });
 
-const directoryOf = (directory) => ({
+const directoryOf = (directory, uri) => ({
+  uri,
   name: directory.name,
   // A write here is mostly waiting for the browser's process.
   writesAtOnce: 32,
-  list: async () => (await childrenOf(directory)).map((handle) => entryOf(directory, handle)),
+
+  list: async () =>
+    (await childrenOf(directory)).map((handle) => ({
+      ...entryOf(directory, handle),
+      uri: uriOfChild(uri, handle.name),
+    })),
+
   createDirectory: async (name) =>
-    directoryOf(await directory.getDirectoryHandle(name, { create: true })),
+    directoryOf(await directory.getDirectoryHandle(name, { create: true }), uriOfChild(uri, name)),
 
   async createFile(name) {
     if (await holdsFile(directory, name)) throw new Error(`${name} already exists`);
@@ -49,24 +57,37 @@ const directoryOf = (directory) => ({
   },
 });
 
-async function pickDirectory() {
+async function pickDirectory(startUri) {
+  const startIn = startUri && (await folderAt(startUri));
+  const directory = await window
+    .showDirectoryPicker({ mode: 'readwrite', startIn })
+    .catch(nullOn('AbortError'));
+  return directory && directoryOf(directory, await uriOfPicked(directory));
+}
+
+async function reopenDirectory(uri) {
   try {
-    return directoryOf(await window.showDirectoryPicker({ mode: 'readwrite' }));
+    const directory = await folderAt(uri);
+    if ((await directory?.queryPermission({ mode: 'readwrite' })) !== 'granted') return null;
+    // A handle outlives its folder, and only using it tells.
+    await directory.keys().next();
+    return directoryOf(directory, uri);
   } catch (error) {
-    return nullOn('AbortError')(error);
+    return nullOn('NotFoundError', 'NotAllowedError', 'TypeMismatchError')(error);
   }
 }
 
-/** The file service in a browser: private files lie in the origin-private file system. */
-export function createBrowserFiles() {
+/** A folder of the origin-private file system. */
+function storeIn(folderName) {
   const urls = new Map();
   let opening;
   const home = () =>
     (opening ??= navigator.storage
       .getDirectory()
-      .then((root) => root.getDirectoryHandle(PRIVATE_FOLDER, { create: true })));
+      .then((root) => root.getDirectoryHandle(folderName, { create: true })));
   const handleAt = async (name, options) => (await home()).getFileHandle(name, options);
   const fileAt = async (name) => (await handleAt(name)).getFile();
+  const write = async (name, content) => fill(await handleAt(name, { create: true }), content);
 
   // An object URL stands for one version of a file.
   function forgetUrl(name) {
@@ -74,21 +95,14 @@ export function createBrowserFiles() {
     urls.delete(name);
   }
 
-  const temporary = {
-    sizeOf: async (uri) => (await blobAt(uri)).size,
-    read: async (uri) => bytesOf(await blobAt(uri)),
-    remove: async (uri) => URL.revokeObjectURL(uri),
-  };
-
-  const store = {
-    has: async (name) => holdsFile(await home(), name),
+  return {
+    write,
     read: async (name) => bytesOf(await fileAt(name)),
     list: async () => (await childrenOf(await home())).map(({ name }) => name),
-    write: async (name, content) => fill(await handleAt(name, { create: true }), content),
 
     async moveIn(uri, name) {
-      await store.write(name, await blobAt(uri));
-      await temporary.remove(uri);
+      await write(name, await blobAt(uri));
+      URL.revokeObjectURL(uri);
     },
 
     async rename(from, to) {
@@ -109,6 +123,18 @@ export function createBrowserFiles() {
       return urls.get(name);
     },
   };
-
-  return createFileService({ temporary, store, pickDirectory });
 }
+
+/** The file service in a browser. */
+export const createBrowserFiles = () =>
+  createFileService({
+    temporary: {
+      sizeOf: async (uri) => (await blobAt(uri)).size,
+      read: async (uri) => bytesOf(await blobAt(uri)),
+      remove: async (uri) => URL.revokeObjectURL(uri),
+    },
+    store: storeIn('sheets'),
+    staging: storeIn('staging'),
+    pickDirectory,
+    reopenDirectory,
+  });

@@ -67,14 +67,33 @@ export function createPhone(profileName) {
     cacheFolder: makePath(root, ['app', 'cache']),
     /** What the folder picker does next: 'pick', 'cancel' or 'fail'. */
     pickerAnswer: 'pick',
-    /** The fault in force: 'full', 'revoked', 'glitch' (one call fails) or null. */
+    /** Where each folder picker was asked to open. */
+    pickerStarts: [],
+    /**
+     * The fault in force, or null: 'full', 'cardFull' (only the picked folder's volume), 'revoked',
+     * 'glitch' (one call fails) or 'killed' (the app changes nothing more until `restart`).
+     */
     fault: null,
     changes: 0,
+    providerCalls: 0,
     openHandles: 0,
     childOf,
     put,
     remove: (node) => node.parent.children.delete(folded(node.name)),
     makePathTo: (uri) => makePath(root, segmentsOf(uri)),
+
+    isFull: (node) =>
+      phone.fault === 'full' || (phone.fault === 'cardFull' && inPickedFolder(node)),
+
+    /** Without permission, the picked folder seems not to exist. */
+    canReach: (node) =>
+      Boolean(node) && attached(node) && !(phone.fault === 'revoked' && inPickedFolder(node)),
+
+    /** The app starts again with room on the disk. On iOS its access to the folder has ended. */
+    restart() {
+      plannedFault = null;
+      phone.fault = isIos || phone.fault === 'revoked' ? 'revoked' : null;
+    },
 
     /** Brings a fault on at the change that follows `after` more. */
     planFault(fault, after = 0) {
@@ -85,6 +104,7 @@ export function createPhone(profileName) {
     beginChange() {
       if (plannedFault?.at === phone.changes) phone.fault = plannedFault.fault;
       phone.changes += 1;
+      if (phone.fault === 'killed') throw new Error('The app is gone');
       if (phone.fault === 'glitch') {
         phone.fault = null;
         throw new Error('Input/output error');
@@ -108,7 +128,6 @@ export function createPhone(profileName) {
       return { name: path.pop(), parent: path.reduce(childOf, root) };
     },
 
-    /** What a URI reaches. Without permission, the picked folder seems not to exist. */
     nodeAt(uri) {
       let node;
       if (uri.startsWith('file:')) {
@@ -119,9 +138,7 @@ export function createPhone(profileName) {
         const [, , kind, id] = segmentsOf(uri);
         node = kind === 'document' ? documents.get(id) : folder;
       }
-      const reachable =
-        node && attached(node) && !(phone.fault === 'revoked' && inPickedFolder(node));
-      return reachable ? node : null;
+      return phone.canReach(node) ? node : null;
     },
   };
   return phone;

@@ -27,10 +27,12 @@ function bytesAt(map, key) {
  */
 export function createMemoryFolder(name = 'Sprites', options = {}) {
   const { hidesNames = false, garble = (bytes) => bytes, failures = createFailures() } = options;
+  const uri = `${options.parentUri ?? 'memory:/'}/${name}`;
   const contents = new Map();
   const log = [];
 
   const entryOf = (child) => ({
+    uri: `${uri}/${child}`,
     name: hidesNames ? null : child,
     isFolder: !ArrayBuffer.isView(contents.get(child)),
     size: async () => bytesAt(contents, child).length,
@@ -52,6 +54,7 @@ export function createMemoryFolder(name = 'Sprites', options = {}) {
   }
 
   return {
+    uri,
     name: hidesNames ? null : name,
     writesAtOnce: options.writesAtOnce,
     contents,
@@ -73,23 +76,30 @@ export function createMemoryFolder(name = 'Sprites', options = {}) {
     },
     async createDirectory(child) {
       failures.check('createFolder');
-      return add(child, createMemoryFolder(child, { ...options, failures }));
+      return add(child, createMemoryFolder(child, { ...options, failures, parentUri: uri }));
     },
   };
 }
 
+const withSubfolders = (folder) =>
+  folder.contents ? [folder, ...[...folder.contents.values()].flatMap(withSubfolders)] : [];
+
 /**
  * The real file service over Maps. For tests it also has:
- *   stored, temporary     Maps of private files by name and temporary files by URI
+ *   stored, staged        Maps of private and staged files by name
+ *   temporary             a Map of temporary files by URI
  *   addTemporary(bytes)   -> uri
  *   offerFolder(folder)   what pickFolder gives from now on: a memory folder, or null for cancel
  *   failOn(operation, { after, times, error }), heal()
- *                         'sizeOf', 'readUri', 'adopt', 'write', 'read', 'remove', 'list', 'pickFolder'
+ *                         'sizeOf', 'readUri', 'adopt', 'write', 'read', 'remove', 'list', 'stage',
+ *                         'pickFolder'
  */
 export function createMemoryFiles() {
   const { failOn, heal, check } = createFailures();
   const stored = new Map();
+  const staged = new Map();
   const temporary = new Map();
+  const granted = new Set();
   let offered = null;
   let issued = 0;
 
@@ -112,7 +122,6 @@ export function createMemoryFiles() {
       remove: async (uri) => void temporary.delete(uri),
     },
     store: {
-      has: async (name) => stored.has(name),
       uriOf: async (name) => `memory://private/${name}`,
       rename: async (from, to) => move(stored, from, to),
       moveIn: fallible('adopt', (uri, name) => move(temporary, uri, name)),
@@ -121,12 +130,24 @@ export function createMemoryFiles() {
       remove: fallible('remove', (name) => void stored.delete(name)),
       list: fallible('list', () => [...stored.keys()]),
     },
-    pickDirectory: fallible('pickFolder', () => offered),
+    staging: {
+      write: fallible('stage', (name, bytes) => void staged.set(name, new Uint8Array(bytes))),
+      read: async (name) => bytesAt(staged, name),
+      remove: async (name) => void staged.delete(name),
+      list: async () => [...staged.keys()],
+    },
+    pickDirectory: fallible('pickFolder', () => {
+      if (offered) granted.add(offered);
+      return offered;
+    }),
+    reopenDirectory: async (uri) =>
+      [...granted].flatMap(withSubfolders).find((folder) => folder.uri === uri) ?? null,
   });
 
   return {
     ...files,
     stored,
+    staged,
     temporary,
     failOn,
     heal,

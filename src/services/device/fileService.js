@@ -1,6 +1,19 @@
+import { recordError } from '../../utils/recordError.js';
 import { createTaskQueue } from '../../utils/taskQueue.js';
 import { openFolder } from './folder.js';
-import { showOnePicker } from './onePicker.js';
+
+let pickerIsUp = false;
+
+/** Shows a system picker. While one is up, a second call (a double tap) gives null at once. */
+export async function showOnePicker(show) {
+  if (pickerIsUp) return null;
+  pickerIsUp = true;
+  try {
+    return await show();
+  } finally {
+    pickerIsUp = false;
+  }
+}
 
 /** Private names are the app's own. Anything else could leave the folder or break a URI. */
 function plain(name) {
@@ -8,53 +21,56 @@ function plain(name) {
   throw new RangeError(`Not a private file name: ${name}`);
 }
 
+const asFolder = (directory) => directory && openFolder(directory);
+
 /**
  * The app's files, built on a platform's bare operations. Every method is async.
  *
  * Temporary files (picker copies, the manipulator's output), by URI:
  *   sizeOf(uri), readUri(uri), discard(uri) which never throws
  * Private files, by name. One is either whole or absent:
- *   adopt(uri, name)   moves a temporary file in, or discards it if the name exists
+ *   adopt(uri, name)       moves a temporary file in, in place of any with that name
  *   write(name, bytes), read(name), remove(name), list()
- *   uriOf(name)        a URI that an Image or the manipulator can open
- * The user's folders:
- *   pickFolder()       a folder (see folder.js), or null on cancel
+ *   uriOf(name)            a URI that an Image or the manipulator can open
+ * An export's frames on their way to a folder, in the app's cache:
+ *   staging.write(name, bytes), .read(name), .remove(name), .list()
+ * The user's folders (see folder.js):
+ *   pickFolder(startUri)   a folder, or null on cancel
+ *   reopenFolder(uri)      a folder from before, or null if it is gone or access has ended
  */
-export function createFileService({ temporary, store, pickDirectory }) {
+export function createFileService({ temporary, store, staging, pickDirectory, reopenDirectory }) {
   const inTurn = createTaskQueue();
-  const discard = (uri) => temporary.remove(uri).catch(() => {});
 
   // A file gets its name only once it is whole. A draft that a crash leaves is swept as unused.
-  async function throughDraft(name, fill) {
-    const draft = `${plain(name)}.part`;
-    try {
-      await fill(draft);
-      await store.rename(draft, name);
-    } catch (error) {
-      await store.remove(draft).catch(() => {});
-      throw error;
-    }
-  }
+  const throughDraft = (name, fill) =>
+    inTurn(async () => {
+      const draft = `${plain(name)}.part`;
+      try {
+        await fill(draft);
+        await store.rename(draft, name);
+      } catch (error) {
+        // The caller reports the first error. Recording this one would write the log, and loop.
+        await Promise.allSettled([store.remove(draft)]);
+        throw error;
+      }
+    });
 
   return {
     sizeOf: temporary.sizeOf,
     readUri: temporary.read,
-    discard,
+    discard: (uri) =>
+      temporary.remove(uri).catch((error) => recordError(error, 'removing a temporary file')),
 
-    adopt: (uri, name) =>
-      inTurn(async () => {
-        if (await store.has(plain(name))) await discard(uri);
-        else await throughDraft(name, (draft) => store.moveIn(uri, draft));
-      }),
-    write: (name, bytes) => inTurn(() => throughDraft(name, (draft) => store.write(draft, bytes))),
+    adopt: (uri, name) => throughDraft(name, (draft) => store.moveIn(uri, draft)),
+    write: (name, bytes) => throughDraft(name, (draft) => store.write(draft, bytes)),
     remove: (name) => inTurn(() => store.remove(plain(name))),
     list: () => inTurn(() => store.list()),
     read: async (name) => store.read(plain(name)),
     uriOf: async (name) => store.uriOf(plain(name)),
 
-    async pickFolder() {
-      const directory = await showOnePicker(pickDirectory);
-      return directory && openFolder(directory);
-    },
+    staging,
+
+    pickFolder: (startUri) => showOnePicker(() => pickDirectory(startUri)).then(asFolder),
+    reopenFolder: (uri) => reopenDirectory(uri).then(asFolder),
   };
 }

@@ -1,25 +1,48 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { MEGABYTE } from '../../constants/limits.js';
+import { createPacer } from '../../utils/pacer.js';
 import { createFileService } from './fileService.js';
-import { readFile, removeFile, sizeOfFile } from './localFile.js';
-import { pickDirectory } from './pickedDirectory.js';
+import { pickDirectory, reopenDirectory } from './pickedDirectory.js';
 
-// A folder of its own, since unused files are swept and the database lives next door.
-const PRIVATE_FOLDER = 'sheets';
+const PIECE_BYTES = 16 * MEGABYTE;
 
-/** The file service on expo-file-system. */
-export function createDeviceFiles() {
-  const home = new Directory(Paths.document, PRIVATE_FOLDER);
+async function removeFile(file) {
+  if (file.exists) await file.delete();
+}
+
+function sizeOfFile(file) {
+  const { size } = file;
+  if (typeof size !== 'number') throw new Error(`Cannot read ${file.uri}`);
+  return size;
+}
+
+/** Android's bytes() holds a file twice on the small Java heap, so a large one comes in pieces. */
+async function readFile(file) {
+  const size = sizeOfFile(file);
+  if (size <= PIECE_BYTES) return file.bytes();
+
+  const bytes = new Uint8Array(size);
+  const pace = createPacer();
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < size;) {
+      const piece = await handle.readBytes(Math.min(PIECE_BYTES, size - offset));
+      if (piece.length === 0) throw new Error(`${file.uri} ended early`);
+      bytes.set(piece, offset);
+      offset += piece.length;
+      await pace();
+    }
+  } finally {
+    handle.close();
+  }
+  return bytes;
+}
+
+function storeIn(home) {
   const fileAt = (name) => new File(home, name);
   const makeHome = () => home.create({ idempotent: true, intermediates: true });
 
-  const temporary = {
-    sizeOf: async (uri) => sizeOfFile(new File(uri)),
-    read: async (uri) => readFile(new File(uri)),
-    remove: async (uri) => removeFile(new File(uri)),
-  };
-
-  const store = {
-    has: async (name) => fileAt(name).exists,
+  return {
     read: async (name) => readFile(fileAt(name)),
     remove: async (name) => removeFile(fileAt(name)),
     rename: async (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
@@ -39,6 +62,19 @@ export function createDeviceFiles() {
       if (file.size !== bytes.length) throw new Error(`${name} was cut short`);
     },
   };
-
-  return createFileService({ temporary, store, pickDirectory });
 }
+
+/** The file service on expo-file-system. */
+export const createDeviceFiles = () =>
+  createFileService({
+    temporary: {
+      sizeOf: async (uri) => sizeOfFile(new File(uri)),
+      read: async (uri) => readFile(new File(uri)),
+      remove: async (uri) => removeFile(new File(uri)),
+    },
+    // Folders of their own, since both are swept and the database and picker copies live next door.
+    store: storeIn(new Directory(Paths.document, 'sheets')),
+    staging: storeIn(new Directory(Paths.cache, 'staging')),
+    pickDirectory,
+    reopenDirectory,
+  });

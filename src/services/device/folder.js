@@ -1,40 +1,51 @@
 import { foldedName } from '../../slicing/fileNames.js';
+import { recordError } from '../../utils/recordError.js';
 
 /**
  * A folder that the user picked. A name is null where the provider hides it.
  *
- *   name
+ *   uri, name
  *   writesAtOnce                  how many writes are worth overlapping: 1 where they block
- *   list()                        -> [{ name, isFolder, size(), read(), remove() }]
- *   write(name, mimeType, bytes)  -> the new entry. Never overwrites, nor leaves a partial file.
+ *   list()                        -> [{ name, isFolder }], a file with size(), read() and remove(),
+ *                                 a folder with its uri
+ *   write(name, mimeType, bytes)  -> the new entry. Never overwrites, and removes a partial file.
+ *   brokenFiles                   the names of partial files that could not be removed
  *   createFolder(name)            -> a new, empty folder
  *
- * `directory` is the platform's side: `{ name, list(), createFile(name, mimeType),
+ * `directory` is the platform's side: `{ uri, name, list(), createFile(name, mimeType),
  * createDirectory(name) }`. Its createFile gives a new entry that also has `fill(bytes)`.
  */
 export function openFolder(directory) {
+  const brokenFiles = [];
+
   return {
+    uri: directory.uri,
     name: directory.name,
     writesAtOnce: directory.writesAtOnce ?? 1,
+    brokenFiles,
 
     async list() {
       const entries = await directory.list();
       // Removing a folder is recursive, so a listed one has no methods at all.
       return entries.map((entry) =>
-        entry.isFolder ? { name: entry.name, isFolder: true } : entry,
+        entry.isFolder ? { name: entry.name, isFolder: true, uri: entry.uri } : entry,
       );
     },
 
     async write(name, mimeType, bytes) {
       const { fill, ...entry } = await directory.createFile(name, mimeType);
+      const given = entry.name ?? name;
       try {
-        if (entry.name !== null && foldedName(entry.name) !== foldedName(name)) {
-          throw new Error(`Asked for ${name} but got ${entry.name}`);
+        if (given !== name && foldedName(given) !== foldedName(name)) {
+          throw new Error(`Asked for ${name} but got ${given}`);
         }
         await fill(bytes);
         return entry;
       } catch (error) {
-        await entry.remove().catch(() => {});
+        await entry.remove().catch((refusal) => {
+          brokenFiles.push(given);
+          recordError(refusal, 'removing a partial file');
+        });
         throw error;
       }
     },

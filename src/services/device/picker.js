@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Refusal } from '../../utils/Refusal.js';
-import { showOnePicker } from './onePicker.js';
+import { showOnePicker } from './fileService.js';
 
 async function pick(type, multiple) {
   try {
