@@ -1,8 +1,7 @@
 import { createPacer } from '../../utils/pacer.js';
 import { CLEAR, findBackground } from './background.js';
-import { eraseLine, findLines } from './lines.js';
-import { readMask } from './mask.js';
-import { artProfile, BAND } from './questions.js';
+import { findLines } from './lines.js';
+import { erase, readMask, summarise } from './mask.js';
 
 export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js';
 
@@ -20,27 +19,8 @@ export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js
  */
 
 const SLICE_MS = 10;
-const BANDS_PER_PACE = 4;
 
 const maps = new WeakMap();
-
-async function summarise(masked, pace) {
-  const { width, height, stride, mask } = masked;
-  const bands = new Int32Array(stride * Math.ceil(height / BAND));
-  const map = { ...masked, bands, rows: new Int32Array(height), columns: new Int32Array(width) };
-  for (let top = 0; top < height; top += BANDS_PER_PACE * BAND) {
-    const bottom = Math.min(height, top + BANDS_PER_PACE * BAND);
-    for (let y = top, at = top * stride; y < bottom; y++) {
-      const first = Math.floor(y / BAND) * stride;
-      for (let to = first, end = first + stride; to < end; to++) bands[to] |= mask[at++];
-    }
-    const { rows, columns } = artProfile(map, { left: 0, top, right: width, bottom });
-    map.rows.set(rows, top);
-    for (let x = 0, totals = map.columns; x < width; x++) totals[x] += columns[x];
-    await pace();
-  }
-  return map;
-}
 
 async function drawMap(sheet, pace) {
   const found = await findBackground(sheet, pace);
@@ -54,7 +34,7 @@ async function drawMap(sheet, pace) {
   const lines = findLines(map);
   if (lines.flat().length === 0) return { ...map, lines };
   for (const line of lines.flat()) {
-    eraseLine(map, line);
+    erase(map, line);
     await pace();
   }
   return summarise({ ...map, lines }, pace);

@@ -1,5 +1,5 @@
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { artBounds, artProfile, bitsBetween, holdsArt } from './questions.js';
+import { artBounds, artProfile, holdsArt } from './questions.js';
 import { stretchesWhere } from './statistics.js';
 
 const LEAST_SPAN = 0.75;
@@ -66,11 +66,4 @@ export function findLines(map) {
     areDividers(map, whole, upright, X_AXIS) ||
     areDividers(map, whole, level, Y_AXIS);
   return isGrid ? [upright, level] : [[], []];
-}
-
-export function eraseLine({ mask, stride }, { left, top, right, bottom }) {
-  for (let column = left >> 5; column << 5 < right; column++) {
-    const kept = ~bitsBetween(column, left, right);
-    for (let y = top; y < bottom; y++) mask[y * stride + column] &= kept;
-  }
 }

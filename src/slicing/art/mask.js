@@ -1,6 +1,10 @@
-import { fromHex, readWords } from './pixels.js';
+import { ceilingFor } from './noise.js';
+import { distanceFrom, fromHex, readWords } from './pixels.js';
+import { artProfile, BAND, bitsBetween } from './questions.js';
 
 const PIXELS_PER_READ = 128 * 1024;
+const FAINT_PER_TOLERANCE = 3;
+const BANDS_PER_PACE = 4;
 
 /**
  * A table with 1 for each value of `(word >> shift) & bits` that is background. One look-up is the
@@ -29,8 +33,8 @@ function blankTable({ colors, tolerance }) {
   return { table, shift: 0, bits: 0xffffff };
 }
 
-function markRows(words, width, { table, shift, bits }, mask, firstWord) {
-  let target = firstWord;
+function markRows(words, width, { table, shift, bits }, mask) {
+  let target = 0;
   for (let rowEnd = width; rowEnd <= words.length; rowEnd += width) {
     for (let start = rowEnd - width; start < rowEnd; start += 32) {
       let at = start + 32 < rowEnd ? start + 32 : rowEnd;
@@ -54,18 +58,71 @@ function markRows(words, width, { table, shift, bits }, mask, firstWord) {
   }
 }
 
+/** Clears the faint pixels that art does not surround: ringing, and the highest specks of noise. */
+function clearRinging(words, width, isFaint, mask) {
+  const stride = Math.ceil(width / 32);
+  const inRow = new Int32Array(mask.length);
+  for (let at = 0; at < mask.length; at++) {
+    const word = mask[at];
+    if (word === 0) continue;
+    inRow[at] =
+      word & ((word << 1) | (mask[at - 1] >>> 31)) & ((word >>> 1) | (mask[at + 1] << 31));
+  }
+  for (let at = 0; at < mask.length; at++) {
+    if (mask[at] === 0) continue;
+    const surrounded = inRow[at] & (inRow[at - stride] ?? ~0) & (inRow[at + stride] ?? ~0);
+    const first = Math.floor(at / stride) * width + (at % stride) * 32;
+    for (let rim = mask[at] & ~surrounded; rim !== 0;) {
+      const bit = 31 - Math.clz32(rim);
+      rim ^= 1 << bit;
+      if (isFaint(words[first + bit])) mask[at] ^= 1 << bit;
+    }
+  }
+}
+
 /** One bit for each pixel, set where it is not background. Each row starts a new word. */
 export async function readMask(sheet, background, pace) {
   const { width, height } = sheet;
   const stride = Math.ceil(width / 32);
   const mask = new Int32Array(stride * height);
   const blanks = blankTable(background);
+  const distanceOf = distanceFrom(background.colors.map(fromHex));
+  const faint = Math.min(ceilingFor(background.colors), FAINT_PER_TOLERANCE * background.tolerance);
+  const isFaint = (word) => distanceOf(word) <= faint;
   const rowsPerRead = Math.ceil(PIXELS_PER_READ / width);
   for (let top = 0; top < height; top += rowsPerRead) {
     await pace();
     const bottom = Math.min(height, top + rowsPerRead);
     const words = readWords(sheet, { left: 0, top, right: width, bottom });
-    markRows(words, width, blanks, mask, top * stride);
+    const rows = mask.subarray(top * stride, bottom * stride);
+    markRows(words, width, blanks, rows);
+    if (faint > 0) clearRinging(words, width, isFaint, rows);
   }
   return { width, height, stride, mask };
+}
+
+export function erase({ mask, stride }, { left, top, right, bottom }) {
+  for (let column = left >> 5; column << 5 < right; column++) {
+    const kept = ~bitsBetween(column, left, right);
+    for (let y = top; y < bottom; y++) mask[y * stride + column] &= kept;
+  }
+}
+
+/** Adds to a mask its `bands`, and the art in its `rows` and `columns`. */
+export async function summarise(masked, pace) {
+  const { width, height, stride, mask } = masked;
+  const bands = new Int32Array(stride * Math.ceil(height / BAND));
+  const map = { ...masked, bands, rows: new Int32Array(height), columns: new Int32Array(width) };
+  for (let top = 0; top < height; top += BANDS_PER_PACE * BAND) {
+    const bottom = Math.min(height, top + BANDS_PER_PACE * BAND);
+    for (let y = top, at = top * stride; y < bottom; y++) {
+      const first = Math.floor(y / BAND) * stride;
+      for (let to = first, end = first + stride; to < end; to++) bands[to] |= mask[at++];
+    }
+    const { rows, columns } = artProfile(map, { left: 0, top, right: width, bottom });
+    map.rows.set(rows, top);
+    for (let x = 0, totals = map.columns; x < width; x++) totals[x] += columns[x];
+    await pace();
+  }
+  return map;
 }

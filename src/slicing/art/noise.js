@@ -1,4 +1,5 @@
-// Noise is read from lines of distances: how far each pixel lies from the background, up to 255.
+import { distanceFrom } from './pixels.js';
+import { sum } from './statistics.js';
 
 // Noise always has small bumps. A clean sheet's palette has no colours so close to its background.
 const SMALL_BUMP = 8;
@@ -7,19 +8,24 @@ const BUMPS_PER_EDGE = 0.5;
 // The highest bumps are faint art, so the tolerance is scaled up from lower ones.
 const USUAL_BUMPS = 0.9;
 const HEADROOM = 2.5;
+const MOST_HAZE = 32;
+const MOST_NOISE = 56;
+
+/** The distance from a background of these colours past which a pixel is art on any sheet. */
+export const ceilingFor = (colors) => (colors.length === 0 ? MOST_HAZE : MOST_NOISE);
 
 function percentile(histogram, share) {
-  let left = share * histogram.reduce((sum, count) => sum + count, 0);
+  let left = share * sum(histogram);
   return histogram.findIndex((count) => (left -= count) <= 0);
 }
 
 /** Counts the line's pixels and its bumps by height, and returns how often it climbs into art. */
-function tally(line, ceiling, levels, bumps) {
+function tally(line, distanceOf, ceiling, levels, bumps) {
   let edges = 0;
-  let previous = line[0];
+  let previous = distanceOf(line[0]);
   let isRising = false;
-  for (let at = 0, end = line.length; at < end; at++) {
-    const distance = line[at];
+  for (let at = 1, end = line.length; at < end; at++) {
+    const distance = line[at] === line[at - 1] ? previous : distanceOf(line[at]);
     if (distance <= ceiling) levels[distance]++;
     if (distance === previous) continue;
     if (previous <= ceiling) {
@@ -33,19 +39,31 @@ function tally(line, ceiling, levels, bumps) {
 }
 
 /**
- * How far the background strays, up to `ceiling`, or 0 on a clean sheet. A soft edge or a glow
- * climbs steadily into art, while noise, haze and ringing rise a little and fall back.
+ * How far the background strays where it is calm (`floor`) and at most (`tolerance`), which is 0 on
+ * a clean sheet. A soft edge or a glow climbs steadily into art, while noise, haze and ringing rise
+ * a little and fall back.
  */
-export async function measureNoise(lines, ceiling, pace) {
+export async function measureNoise(lines, colors, pace) {
+  const distanceOf = distanceFrom(colors);
+  const ceiling = ceilingFor(colors);
   const levels = new Int32Array(ceiling + 1);
   const bumps = new Int32Array(ceiling + 1);
   let edges = 0;
   for (const line of lines) {
-    edges += tally(line, ceiling, levels, bumps);
+    edges += tally(line, distanceOf, ceiling, levels, bumps);
     await pace();
   }
   const floor = percentile(levels, 0.25);
-  const small = bumps.subarray(0, floor + SMALL_BUMP + 1).reduce((sum, count) => sum + count, 0);
-  if (small < Math.max(FEWEST_BUMPS, BUMPS_PER_EDGE * edges)) return floor;
-  return Math.min(ceiling, Math.ceil(HEADROOM * (percentile(bumps, USUAL_BUMPS) + 1)));
+  const small = sum(bumps.subarray(0, floor + SMALL_BUMP + 1));
+  if (small < Math.max(FEWEST_BUMPS, BUMPS_PER_EDGE * edges)) return { floor, tolerance: floor };
+
+  // Widened only while it meets more noise, since art of nearly the same colour has bumps too.
+  const enoughFor = (reach) =>
+    Math.min(
+      ceiling,
+      Math.ceil(HEADROOM * (percentile(bumps.subarray(0, reach + 1), USUAL_BUMPS) + 1)),
+    );
+  let tolerance = enoughFor(floor + SMALL_BUMP);
+  while (enoughFor(tolerance) > tolerance) tolerance = enoughFor(tolerance);
+  return { floor, tolerance };
 }

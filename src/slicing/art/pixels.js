@@ -1,3 +1,5 @@
+import { median } from './statistics.js';
+
 // A pixel is one 32-bit word. Phones are little-endian, so red is its low byte and alpha its high.
 
 const SAMPLED_LINES = 80;
@@ -14,6 +16,36 @@ export const toHex = (channels) =>
   `#${channels.map((value) => value.toString(16).padStart(2, '0')).join('')}`;
 
 export const fromHex = (color) => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
+
+export const middleColor = (words) =>
+  [0, 8, 16].map((shift) => median(words.map((word) => (word >> shift) & 255)));
+
+/**
+ * Measures how far a word is from a background, in its furthest channel: from one colour, from any
+ * blend of two, or with no colours from transparency.
+ */
+export function distanceFrom([from, to = from]) {
+  if (!from) return (word) => word >>> 24;
+  const [red, green, blue] = from;
+  const [spanR, spanG, spanB] = to.map((value, channel) => value - from[channel]);
+  const span = spanR + spanG + spanB;
+  return (word) => {
+    let r = (word & 255) - red;
+    let g = ((word >> 8) & 255) - green;
+    let b = ((word >> 16) & 255) - blue;
+    if (span > 0 && r + g + b > 0) {
+      const blend = r + g + b < span ? (r + g + b) / span : 1;
+      r -= (blend * spanR + 0.5) | 0;
+      g -= (blend * spanG + 0.5) | 0;
+      b -= (blend * spanB + 0.5) | 0;
+    }
+    if (r < 0) r = -r;
+    if (g < 0) g = -g;
+    if (b < 0) b = -b;
+    if (g > r) r = g;
+    return b > r ? b : r;
+  };
+}
 
 /** Up to `count` rising indexes below `length`, uneven so that they never keep step with a grid. */
 export function spreadIndexes(length, count) {
