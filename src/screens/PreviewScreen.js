@@ -1,22 +1,30 @@
+import { useState } from 'react';
 import NothingIncluded from '../components/NothingIncluded.js';
 import Page from '../components/Page.js';
 import Player from '../components/preview/Player.js';
 import TopBar from '../components/TopBar.js';
-import { useIncludedFrames } from '../hooks/useFrames.js';
-import { useTranslator, useProject } from '../hooks/useKerf.js';
+import { useEditor, useOpenProject, useTranslator } from '../hooks/useKerf.js';
 import { useScreenShape } from '../hooks/useScreenShape.js';
+import { reelsOf } from '../slicing/playback.js';
 
 export default function PreviewScreen() {
   const t = useTranslator();
-  const project = useProject();
+  const { editor } = useOpenProject();
+  const name = useEditor((state) => state.project.name);
   const { sideways } = useScreenShape();
-  const frames = useIncludedFrames();
-  const count = t('count.frames', { count: frames.length });
+  // Nothing on this screen changes which frames there are.
+  const [reels] = useState(() => reelsOf(editor.getState()));
+  const [reel, setReel] = useState(reels[0]);
+  const count = t('count.frames', { count: reel.frames.length });
 
   return (
     <Page wide={sideways}>
-      <TopBar title={t('tools.preview')} subtitle={`${count} · ${project.name}`} />
-      {frames.length > 0 ? <Player frames={frames} beside={sideways} /> : <NothingIncluded />}
+      <TopBar title={t('tools.preview')} subtitle={`${count} · ${name}`} />
+      {reel.frames.length > 0 ? (
+        <Player reels={reels} reel={reel} beside={sideways} onChoose={setReel} />
+      ) : (
+        <NothingIncluded />
+      )}
     </Page>
   );
 }

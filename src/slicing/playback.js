@@ -1,6 +1,9 @@
-/** Where a loop stands `elapsedMs` after it left `start`. Late ticks skip, and never drift. */
-export const positionAfter = ({ start, elapsedMs, fps, count }) =>
-  (start + Math.floor((elapsedMs * fps) / 1000)) % count;
+import { includedFramesOf } from './animations.js';
+import { planExport } from './exportPlan.js';
+import { includedFrames } from './layout.js';
+
+/** How many frames go by in `elapsedMs`. Counted from the start, late ticks skip and never drift. */
+export const stepsIn = (elapsedMs, fps) => Math.floor((elapsedMs * fps) / 1000);
 
 /** The smallest box that holds any of the frames, so that all can share one scale. */
 export function commonBox(frames) {
@@ -20,4 +23,27 @@ export function placeInBox(frame, box) {
   const left = Math.floor((box.width - width) / 2);
   const top = Math.floor((box.height - height) / 2);
   return { left, top, right: left + width, bottom: top + height };
+}
+
+/**
+ * What can be played: all included frames, then each animation that has any. A reel is
+ * `{ frames, box }`, with an animation's `name` and its place in the layout as `animation`.
+ * Each frame has the `label` that its file's name ends with.
+ */
+export function reelsOf({ project, layout }) {
+  const included = includedFrames(layout);
+  const { stem, files } = planExport(project, included);
+  const labels = new Map(
+    files.map(({ name }, place) => [included[place].index, name.slice(stem.length + 1, -4)]),
+  );
+  const reelOf = (frames) => ({
+    frames: frames.map((frame) => ({ ...frame, label: labels.get(frame.index) })),
+    box: commonBox(frames),
+  });
+  const named = layout.animations.map((animation, place) => ({
+    ...reelOf(includedFramesOf(layout, animation)),
+    name: animation.name,
+    animation: place,
+  }));
+  return [reelOf(included), ...named.filter(({ frames }) => frames.length > 0)];
 }

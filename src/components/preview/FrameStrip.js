@@ -10,26 +10,26 @@ import Tappable from '../Tappable.js';
 
 function Marker({ playhead, slots, size, gap }) {
   const styles = useStyles(stylesFor);
-  const left = (useStore(playhead) % slots) * (size + gap);
+  const left = (useStore(playhead).place % slots) * (size + gap);
   return <View style={[styles.marker, { left, width: size, height: size }]} />;
 }
 
 /** The frames around the playhead, a row at a time. */
-export default function FrameStrip({ frames, box, playhead, onPick }) {
+export default function FrameStrip({ reel: { frames, box }, playhead, onPick }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
   const { onLayout, ...row } = useTileRow();
   const { slots, size, gap } = row;
-  const first = useStore(playhead, (position) => position - (position % slots));
+  const first = useStore(playhead, ({ place }) => place - (place % slots));
   const shown = useMemo(() => frames.slice(first, first + slots), [frames, first, slots]);
 
   return (
     <View style={[styles.strip, { height: size, gap }]} onLayout={onLayout}>
       <FrameTiles frames={shown} box={box} size={size} gap={gap} />
-      {shown.map((_frame, slot) => (
+      {shown.map(({ label }, slot) => (
         <Tappable
           key={slot}
-          aria-label={t('preview.show', { number: first + slot + 1, total: frames.length })}
+          aria-label={t('preview.showFrame', { name: label })}
           style={[styles.tile, { width: size }]}
           onPress={() => onPick(first + slot)}
         />

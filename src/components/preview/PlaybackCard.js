@@ -1,20 +1,21 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { PREVIEW_BACKGROUNDS } from '../../constants/choices.js';
 import { MAX_FPS, MIN_FPS } from '../../constants/limits.js';
-import { TOUCH } from '../../constants/tokens.js';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
-import { usePalette } from '../../hooks/useStyles.js';
+import { ANIMATION_MODES } from '../../slicing/animations.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import PillToggle from '../PillToggle.js';
 import RoundButton from '../RoundButton.js';
+import ValueSlider from '../ValueSlider.js';
 
-export default function PlaybackCard() {
+/** The speed and mode of the animation at a place in the layout or, with none, the project's speed. */
+export default function PlaybackCard({ animation, fps, mode }) {
   const t = useTranslator();
-  const palette = usePalette();
-  const { fps, previewBg } = useEditor((state) => state.project);
-  const { setFps, setFields } = useEditorActions();
+  const ground = useEditor((state) => state.project.previewBg);
+  const { setFps, setFields, changeAnimation, endGesture } = useEditorActions();
+  const setSpeed = (wanted) =>
+    animation === undefined ? setFps(wanted) : changeAnimation(animation, { fps: wanted });
 
   // A thumb cannot land on one step in sixty.
   const nudge = (icon, name, by, limit) => (
@@ -22,7 +23,10 @@ export default function PlaybackCard() {
       icon={icon}
       label={t(`preview.${name}`)}
       disabled={fps === limit}
-      onPress={() => setFps(fps + by)}
+      onPress={() => {
+        setSpeed(fps + by);
+        endGesture();
+      }}
     />
   );
 
@@ -34,29 +38,36 @@ export default function PlaybackCard() {
       </View>
       <View style={styles.sliderRow}>
         {nudge('remove', 'slower', -1, MIN_FPS)}
-        <Slider
-          aria-label={t('preview.speed')}
-          aria-valuenow={fps}
-          minimumValue={MIN_FPS}
-          maximumValue={MAX_FPS}
-          step={1}
+        <ValueSlider
+          label={t('preview.speed')}
           value={fps}
-          tapToSeek
-          minimumTrackTintColor={palette.highlight}
-          maximumTrackTintColor={palette.line}
-          thumbTintColor={palette.highlight}
+          valueText={t('preview.fps', { fps })}
+          min={MIN_FPS}
+          max={MAX_FPS}
           style={styles.slider}
-          onValueChange={setFps}
+          onChange={setSpeed}
+          onSettle={() => endGesture()}
         />
         {nudge('add', 'faster', 1, MAX_FPS)}
       </View>
-      <PillToggle
-        label={t('preview.background')}
-        options={PREVIEW_BACKGROUNDS}
-        labelOf={(ground) => t(`preview.backgrounds.${ground}`)}
-        value={previewBg}
-        onChange={(chosen) => setFields({ previewBg: chosen })}
-      />
+      <View style={styles.toggles}>
+        {mode && (
+          <PillToggle
+            label={t('preview.mode')}
+            options={ANIMATION_MODES}
+            labelOf={(option) => t(`preview.modes.${option}`)}
+            value={mode}
+            onChange={(chosen) => changeAnimation(animation, { mode: chosen })}
+          />
+        )}
+        <PillToggle
+          label={t('preview.background')}
+          options={PREVIEW_BACKGROUNDS}
+          labelOf={(option) => t(`preview.backgrounds.${option}`)}
+          value={ground}
+          onChange={(previewBg) => setFields({ previewBg })}
+        />
+      </View>
     </Card>
   );
 }
@@ -65,5 +76,6 @@ const styles = StyleSheet.create({
   card: { padding: 12 },
   head: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: 4 },
   sliderRow: { flexDirection: 'row', marginHorizontal: -8, marginBottom: 2 },
-  slider: { flex: 1, height: TOUCH },
+  slider: { flex: 1 },
+  toggles: { gap: 8 },
 });

@@ -1,40 +1,109 @@
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/tokens.js';
-import { useEditor } from '../../hooks/useKerf.js';
-import { usePlayback } from './usePlayback.js';
-import { commonBox } from '../../slicing/index.js';
+import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
+import { playingOrder } from '../../slicing/animations.js';
+import ChipRail from '../ChipRail.js';
+import PillChip from '../PillChip.js';
+import RoundButton from '../RoundButton.js';
 import FrameStrip from './FrameStrip.js';
 import PlaybackCard from './PlaybackCard.js';
 import PreviewStage from './PreviewStage.js';
-import TransportButtons from './TransportButtons.js';
+import RemoveBackground from './RemoveBackground.js';
+import { usePlayback } from './usePlayback.js';
 
-export default function Player({ frames, beside }) {
-  const fps = useEditor((state) => state.project.fps);
-  const box = useMemo(() => commonBox(frames), [frames]);
-  const { playhead, playing, toggle, step, pauseAt } = usePlayback({ count: frames.length, fps });
+function ReelChips({ reels, chosen, onChoose }) {
+  const t = useTranslator();
+  return (
+    <View role="radiogroup" aria-label={t('preview.animations')}>
+      <ChipRail>
+        {reels.map((reel, place) => (
+          <PillChip
+            key={place}
+            role="radio"
+            label={reel.name ?? t('preview.all')}
+            checked={reel === chosen}
+            onPress={() => onChoose(reel)}
+          />
+        ))}
+      </ChipRail>
+    </View>
+  );
+}
+
+function Transport({ playback, count }) {
+  const t = useTranslator();
+  const action = playback.state === 'playing' ? 'pause' : 'play';
+  const stepButton = (icon, name, by) => (
+    <RoundButton
+      icon={icon}
+      fill="well"
+      label={t(`frame.${name}`)}
+      onPress={() => playback.pauseAt((playback.playhead.getState().place + by + count) % count)}
+    />
+  );
+
+  return (
+    <View style={styles.transport}>
+      {stepButton('play-skip-back', 'previous', -1)}
+      <RoundButton
+        icon={action}
+        label={t(`preview.${action}`)}
+        fill="highlight"
+        tone="onHighlight"
+        size={56}
+        iconSize={26}
+        onPress={playback[action]}
+      />
+      {stepButton('play-skip-forward', 'next', 1)}
+    </View>
+  );
+}
+
+/** Whoever pauses on a frame and goes back has come to mend it. */
+function useSelectionOnLeaving({ state, playhead }, frames) {
+  const navigation = useNavigation();
+  const { select } = useEditorActions();
+  useEffect(() => {
+    if (state !== 'paused') return undefined;
+    const selectShown = () => select(frames[playhead.getState().place].index);
+    return navigation.addListener('beforeRemove', selectShown);
+  }, [navigation, select, state, playhead, frames]);
+}
+
+export default function Player({ reels, reel, beside, onChoose }) {
+  const { frames, animation } = reel;
+  const fps = useEditor(({ project, layout }) => (layout.animations[animation] ?? project).fps);
+  const mode = useEditor(({ layout }) => layout.animations[animation]?.mode);
+  const order = useMemo(() => playingOrder(frames.length, mode), [frames, mode]);
+  const playback = usePlayback({ order, fps, repeats: mode !== 'once' });
+  useSelectionOnLeaving(playback, frames);
 
   return (
     <View style={[styles.player, beside && styles.sideBySide]}>
-      <PreviewStage frames={frames} box={box} playhead={playhead} />
+      <PreviewStage reel={reel} playhead={playback.playhead} />
       <ScrollView
         alwaysBounceVertical={false}
         style={[styles.scroller, beside && styles.side]}
         contentContainerStyle={styles.controls}
       >
-        <FrameStrip frames={frames} box={box} playhead={playhead} onPick={pauseAt} />
-        <TransportButtons playing={playing} onToggle={toggle} onStep={step} />
-        <PlaybackCard />
+        {reels.length > 1 && <ReelChips reels={reels} chosen={reel} onChoose={onChoose} />}
+        <FrameStrip reel={reel} playhead={playback.playhead} onPick={playback.pauseAt} />
+        <Transport playback={playback} count={frames.length} />
+        <PlaybackCard animation={animation} fps={fps} mode={mode} />
+        <RemoveBackground />
       </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  player: { flex: 1, rowGap: 12, columnGap: EDGE, padding: EDGE, paddingTop: 0 },
+  player: { flex: 1, rowGap: 10, columnGap: EDGE, padding: EDGE, paddingTop: 0 },
   sideBySide: { flexDirection: 'row' },
-  // It reaches into the gutters, so that the card's shadow is not cut off.
-  scroller: { flexGrow: 0, margin: -EDGE, marginTop: 0 },
-  side: { width: '55%', maxWidth: 390 },
-  controls: { gap: 12, padding: EDGE, paddingTop: 0 },
+  // It reaches into the gutters, so that the cards' shadows are not cut off.
+  scroller: { flexGrow: 0, maxHeight: '56%', margin: -EDGE, marginTop: 0 },
+  side: { width: '50%', maxWidth: 390, maxHeight: undefined },
+  controls: { gap: 10, padding: EDGE, paddingTop: 0 },
+  transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 24 },
 });

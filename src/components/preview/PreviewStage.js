@@ -1,38 +1,102 @@
+import { PaintStyle, Skia } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import { useStore } from 'zustand';
 import { RADIUS } from '../../constants/tokens.js';
-import { useEditor, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
-import { useStyles, usePalette } from '../../hooks/useStyles.js';
-import { useViewport } from '../canvas/useViewport.js';
-import { placeInBox } from '../../slicing/index.js';
+import { useEditor, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { usePalette, useStyles } from '../../hooks/useStyles.js';
+import { imageOf } from '../../services/imaging/pictures.js';
+import { placeInBox } from '../../slicing/playback.js';
 import { toScreen } from '../../utils/viewport.js';
+import AppText from '../AppText.js';
 import { drawChecker, drawPixels, recordPicture } from '../canvas/drawing.js';
 import PictureCanvas from '../canvas/PictureCanvas.js';
 import TouchArea from '../canvas/TouchArea.js';
-import FrameCounter from './FrameCounter.js';
+import { useViewport } from '../canvas/useViewport.js';
+import { useCutout } from './useCutout.js';
 
 const PLAIN_GROUNDS = { black: ['#000000', '#000000'], white: ['#FFFFFF', '#FFFFFF'] };
+// A grey that shows on each of the grounds.
+const FRAME_EDGE = '#8A8A8A';
 
-export default function PreviewStage({ frames, box, playhead }) {
+/** Runs where the stage is drawn, so that no image is disposed while it may yet be recorded. */
+function replaceShown(shown, next) {
+  'worklet';
+  const old = shown.get();
+  shown.set(next);
+  old?.cutImage?.dispose();
+}
+
+/**
+ * A shared value of `{ source, target, cutImage }` for the frame at the playhead. A cutout's frame
+ * is read when its turn comes, since a second copy of the whole sheet may not fit in memory.
+ */
+function useShownFrame({ frames, box }, playhead) {
+  const { cutout } = useCutout();
+  const shown = useSharedValue(null);
+
+  useEffect(() => {
+    if (cutout === undefined) return undefined;
+    function show({ place }) {
+      const frame = frames[place];
+      const cutImage = cutout && imageOf(cutout, frame);
+      const source = cutImage
+        ? { left: 0, top: 0, right: cutImage.width(), bottom: cutImage.height() }
+        : frame;
+      scheduleOnUI(replaceShown, shown, { source, target: placeInBox(frame, box), cutImage });
+    }
+    show(playhead.getState());
+    return playhead.subscribe(show);
+  }, [frames, box, playhead, cutout, shown]);
+
+  useEffect(() => () => scheduleOnUI(replaceShown, shown, null), [shown]);
+  return shown;
+}
+
+/** A line just outside `rect`, so that it hides none of the frame. */
+function drawEdge(canvas, paint, { x, y, width, height }) {
+  'worklet';
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(1);
+  paint.setColor(Skia.Color(FRAME_EDGE));
+  canvas.drawRect({ x: x - 0.5, y: y - 0.5, width: width + 1, height: height + 1 }, paint);
+}
+
+/** The end of the shown frame's file name. A long name gives way to the number. */
+function FrameLabel({ frames, playhead }) {
+  const styles = useStyles(stylesFor);
+  const { label } = frames[useStore(playhead).place];
+  const numberAt = label.lastIndexOf('_') + 1;
+  return (
+    <View accessible role="timer" style={styles.label}>
+      <AppText kind="code" numberOfLines={1} style={styles.name}>
+        {label.slice(0, numberAt)}
+      </AppText>
+      <AppText kind="code">{label.slice(numberAt)}</AppText>
+    </View>
+  );
+}
+
+export default function PreviewStage({ reel, playhead }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
   const { checker } = usePalette();
   const { image } = useOpenProject().sheet;
   const ground = PLAIN_GROUNDS[useEditor((state) => state.project.previewBg)] ?? checker;
-  const viewport = useViewport(box);
+  const viewport = useViewport({ ...reel.box, wholeZoom: true });
   const { view, area } = viewport;
-
-  const shown = useSharedValue(frames[0]);
-  useEffect(
-    () => playhead.subscribe((position) => shown.set(frames[position])),
-    [playhead, shown, frames],
-  );
+  const shown = useShownFrame(reel, playhead);
 
   const picture = useDerivedValue(() =>
-    recordPicture((canvas) => {
+    recordPicture((canvas, paint) => {
       drawChecker(canvas, { x: 0, y: 0, ...area.get() }, ground);
-      drawPixels(canvas, image, shown.get(), toScreen(view.get(), placeInBox(shown.get(), box)));
+      if (!shown.get()) return;
+      const { source, target, cutImage } = shown.get();
+      const rect = toScreen(view.get(), target);
+      drawEdge(canvas, paint, rect);
+      drawPixels(canvas, cutImage ?? image, source, rect);
     }),
   );
 
@@ -42,7 +106,7 @@ export default function PreviewStage({ frames, box, playhead }) {
       <TouchArea
         viewport={viewport}
         label={t('preview.canvas')}
-        chip={<FrameCounter playhead={playhead} count={frames.length} />}
+        chip={<FrameLabel frames={reel.frames} playhead={playhead} />}
       />
     </View>
   );
@@ -52,10 +116,11 @@ const stylesFor = (palette) =>
   StyleSheet.create({
     stage: {
       flex: 1,
-      minHeight: 160,
       overflow: 'hidden',
       borderRadius: RADIUS.panel,
       borderWidth: 1,
       borderColor: palette.line,
     },
+    label: { flexDirection: 'row', maxWidth: 140, padding: 12.5 },
+    name: { flexShrink: 1 },
   });
