@@ -13,11 +13,13 @@ export const SORT_ORDERS = [
   'createdAt:asc',
 ];
 
-export const DEFAULT_PLAYBACK = { fps: 12, previewBg: 'checker' };
-
 export const DEFAULT_SETTINGS = {
   theme: 'system',
   language: 'system',
   lastSort: 'updatedAt:desc',
   lastFilter: { favorites: false, exclusions: false },
+  lastGrid: null,
+  lastFolder: null,
+  useSubfolders: false,
+  hasExported: false,
 };

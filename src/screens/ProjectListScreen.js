@@ -17,7 +17,7 @@ export default function ProjectListScreen({ navigation }) {
   const open = ({ id, name }) => navigation.navigate('Editor', { id, name });
   const importing = useSheetImport({ onImported: open });
 
-  if (error) return <FailureScreen kind="database" error={error} onRetry={refresh} />;
+  if (error) return <FailureScreen kind="database" error={error} onRetry={() => refresh()} />;
   return (
     <Page>
       <TopBar large title={t('projects.title')}>

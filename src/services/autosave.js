@@ -1,29 +1,16 @@
-import { changedFrames } from '../slicing/index.js';
+import { recordError } from '../utils/recordError.js';
 import { createTaskQueue } from '../utils/taskQueue.js';
 
 const SAVE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 2000;
 
-/** The fields of a project that the Editor and Preview change. */
-export const editableFields = ({ fps, previewBg, updatedAt }) => ({ fps, previewBg, updatedAt });
-
-function changesSince(saved, { project, layout, history }) {
-  const savedEntries = new Set(saved?.history.entries);
-  return {
-    project: editableFields(project),
-    grid: saved?.layout.grid === layout.grid ? undefined : layout.grid,
-    frames: changedFrames(saved?.layout, layout),
-    history: {
-      added: history.entries.filter((entry) => !savedEntries.has(entry)),
-      kept: history.entries.map((entry) => entry.seq),
-      position: history.position,
-    },
-  };
-}
+const changedFields = (before, after) =>
+  Object.fromEntries(Object.entries(after).filter(([field, value]) => value !== before[field]));
 
 /**
- * The save queue. It works on snapshots, { project, layout, history }, and writes only how the
- * latest differs from the last one saved. `onStatus` hears 'saved', 'saving' or 'failed'.
+ * The save queue. It holds each project's unsaved edits, `{ fields, layout, history }`, until they
+ * are written. `fields` are only those that the editor changed, so a save never takes back a rename
+ * or a star. `onStatus` hears 'saved', 'saving' or 'failed'.
  */
 export function createAutosave({ repository, onStatus }) {
   const pending = new Map();
@@ -43,12 +30,12 @@ export function createAutosave({ repository, onStatus }) {
   }
 
   async function write(id, job) {
-    const { saved, latest } = job;
+    const { stored, edits } = job;
     // A failed write leaves the stored state unknown, so the retry writes everything.
-    job.saved = null;
-    await repository.saveEdits(id, changesSince(saved, latest));
-    job.saved = latest;
-    if (job.latest === latest) pending.delete(id);
+    job.stored = null;
+    await repository.saveEdits(id, edits, stored);
+    job.stored = edits;
+    if (job.edits === edits) pending.delete(id);
   }
 
   function flush() {
@@ -65,23 +52,26 @@ export function createAutosave({ repository, onStatus }) {
   }
 
   /** Flushes for callers that have nothing to add to the failure banner. */
-  const saveNow = () => flush().catch(() => {});
+  const saveNow = () => flush().catch((error) => recordError(error, 'saving a project'));
 
   return {
     flush,
     saveNow,
 
-    schedule(previous, latest) {
-      const { id } = latest.project;
-      if (pending.has(id)) pending.get(id).latest = latest;
-      else pending.set(id, { saved: previous, latest });
+    /** Takes the editor's `{ project, layout, history }` before and after a change. */
+    schedule(previous, { project, layout, history }) {
+      if (!pending.has(project.id)) pending.set(project.id, { stored: previous });
+      const job = pending.get(project.id);
+      const fields = { ...job.edits?.fields, ...changedFields(previous.project, project) };
+      job.edits = { fields, layout, history };
       saveAfter(SAVE_DELAY_MS);
       report();
     },
 
-    unsaved: (id) => pending.get(id)?.latest,
+    /** The unsaved edits, by id. Ask before reading the repository: they go once they are written. */
+    unsaved: () => new Map([...pending].map(([id, { edits }]) => [id, edits])),
 
-    /** Runs work that removes projects (all, if `ids` is null), then forgets their saves. */
+    /** Runs work that removes or rewrites projects (all, if `ids` is null), then drops their edits. */
     supersede: (ids, work) =>
       enqueue(async () => {
         const result = await work();

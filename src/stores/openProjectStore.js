@@ -1,60 +1,72 @@
 import { createStore } from 'zustand';
-import { editableFields } from '../services/autosave.js';
+import { chooseCover } from '../services/library/covers.js';
 import { createSheetArt } from '../services/sheetArt.js';
-import { includedFrames, layoutOf } from '../slicing/index.js';
+import { recordError } from '../utils/recordError.js';
 import { createTaskQueue } from '../utils/taskQueue.js';
 import { createEditorStore } from './editorStore.js';
 
-const CLOSED = { status: 'closed', project: null, editor: null, sheet: null, art: null };
+const CLOSED = { id: null, status: 'closed', error: null, editor: null, sheet: null, art: null };
 
 /**
  * The one open project, shared by the Editor, Preview and Export. `status` is 'closed', 'missing',
- * 'failed' or 'ready'. Opening and closing take turns, so two sheets are never in memory at once.
+ * 'failed' or 'ready'. Opening and closing take turns, so two sheets are never open at once.
  */
-export function createOpenProjectStore({ library, imaging, autosave, onCardChanged }) {
+export function createOpenProjectStore({ library, autosave, onCardChanged }) {
   const enqueue = createTaskQueue();
+  // What is loaded. It is shown only to the visit that asked for it, which may have ended by then.
+  let held = CLOSED;
+  let visit = null;
 
   async function load(id) {
-    // Read first: the queue forgets a snapshot once it is written, maybe after our own read.
-    const unsaved = autosave.unsaved(id);
-    const { project, grid, frames, history, imageMissing } = await library.open(id);
-    if (imageMissing) return { status: 'missing', project };
-
-    const snapshot = unsaved
-      ? { ...unsaved, project: { ...project, ...editableFields(unsaved.project) } }
-      : { project, layout: layoutOf(grid, frames), history };
-    const sheet = await imaging.openSheet(project.sourceUri);
-    const editor = createEditorStore({ snapshot, autosave });
-    return { status: 'ready', project, editor, sheet, art: createSheetArt(sheet) };
+    try {
+      const { imageMissing, ...state } = await library.open(id);
+      if (imageMissing) return { status: 'missing' };
+      const editor = createEditorStore({ ...state, snapshot: state, autosave });
+      const sheet = await library.openSheet(state.project.sourceUri);
+      return { status: 'ready', editor, sheet, art: createSheetArt(sheet) };
+    } catch (error) {
+      recordError(error, 'opening a project');
+      return { status: 'failed', error };
+    }
   }
 
-  async function refreshCover({ project, editor, sheet, art }) {
-    const cover = await art.firstWithArt(includedFrames(editor.getState().layout));
-    if (cover) await library.setCover(project.id, sheet, cover);
+  async function drawCover({ editor, sheet, art }) {
+    const { project, layout } = editor.getState();
+    try {
+      await library.setCover({ ...project, cover: chooseCover(await art.map(), layout) }, sheet);
+    } catch (error) {
+      recordError(error, 'drawing a cover');
+    }
   }
 
-  return createStore((set, get) => ({
+  async function release(canvasesGone) {
+    if (held.status !== 'ready') return;
+    // The card's figures need not wait for its new cover.
+    await Promise.all([autosave.saveNow(), onCardChanged(), drawCover(held), canvasesGone]);
+    await held.art.stop();
+    held.sheet.dispose();
+    held = CLOSED;
+    onCardChanged();
+  }
+
+  return createStore((set) => ({
     ...CLOSED,
 
-    open: (id) =>
-      enqueue(async () => {
-        const opened = await load(id).catch((error) => ({ status: 'failed', error }));
-        set({ ...CLOSED, ...opened });
-      }),
+    open(id) {
+      const own = (visit = {});
+      // Nobody should wait while the last sheet is still being read for its cover.
+      held.art?.stop();
+      return enqueue(async () => {
+        if (visit === own) held = { ...CLOSED, id, ...(await load(id)) };
+        if (visit === own) set(held);
+      });
+    },
 
     /** `canvasesGone` resolves once nothing can draw the sheet any more. */
-    close: (canvasesGone) =>
-      enqueue(async () => {
-        const opened = get();
-        set(CLOSED);
-        if (opened.status !== 'ready') return;
-        // The card's figures need not wait for its new cover.
-        const saved = autosave.saveNow().then(onCardChanged);
-        // A card that keeps its old picture is no reason to trouble the user.
-        await Promise.allSettled([saved, refreshCover(opened), canvasesGone]);
-        await opened.art.stop();
-        opened.sheet.dispose();
-        onCardChanged();
-      }),
+    close(canvasesGone) {
+      visit = null;
+      set(CLOSED);
+      return enqueue(() => release(canvasesGone));
+    },
   }));
 }

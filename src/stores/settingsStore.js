@@ -4,27 +4,39 @@ import { DEFAULT_SETTINGS } from '../constants/choices.js';
 /** Holds the defaults until `connect`, so that the app has a theme even without its database. */
 export function createSettingsStore() {
   let repository = null;
+  let stored = DEFAULT_SETTINGS;
+  const beingWritten = new Set();
 
-  return createStore((set, get) => ({
-    settings: DEFAULT_SETTINGS,
+  return createStore((set, get) => {
+    const publish = () => set({ settings: Object.assign({}, stored, ...beingWritten) });
 
-    connect(opened) {
-      repository = opened;
-      return get().reload();
-    },
+    return {
+      settings: stored,
 
-    reload: async () => set({ settings: await repository.loadSettings() }),
+      connect(opened) {
+        repository = opened;
+        return get().reload();
+      },
 
-    /** Applies at once, and is taken back if it cannot be saved. */
-    async update(patch) {
-      const before = get().settings;
-      set({ settings: { ...before, ...patch } });
-      try {
-        await repository.patchSettings(patch);
-      } catch (error) {
-        set({ settings: before });
-        throw error;
-      }
-    },
-  }));
+      async reload() {
+        stored = await repository.loadSettings();
+        publish();
+      },
+
+      /** Applies at once, and is taken back if it cannot be saved. */
+      async update({ ...patch }) {
+        beingWritten.add(patch);
+        publish();
+        try {
+          await repository.patchSettings(patch);
+          stored = { ...stored, ...patch };
+          beingWritten.delete(patch);
+        } catch (error) {
+          beingWritten.delete(patch);
+          publish();
+          throw error;
+        }
+      },
+    };
+  });
 }

@@ -21,11 +21,12 @@ export async function startKerf(platform, settingsStore) {
   const projectListStore = createProjectListStore({ library });
   const { refresh } = projectListStore.getState();
   await refresh();
-  // Files that an interrupted job left behind only take up space, so the next start may try again.
-  library.sweep().catch(() => {});
+  // Removes the files that an interrupted job left behind.
+  library.sweep();
 
   return {
     files,
+    imaging,
     library,
     autosave,
     exporter: createExporter({ files, cropper: imaging.cropper }),
@@ -34,11 +35,6 @@ export async function startKerf(platform, settingsStore) {
     projectListStore,
     overlayCountStore: createStore(() => 0),
     questionStore: createQuestionStore(),
-    openProjectStore: createOpenProjectStore({
-      library,
-      imaging,
-      autosave,
-      onCardChanged: refresh,
-    }),
+    openProjectStore: createOpenProjectStore({ library, autosave, onCardChanged: refresh }),
   };
 }

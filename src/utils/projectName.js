@@ -5,7 +5,14 @@ const HALF_AN_EMOJI = /[\ud800-\udfff]/gu;
 
 // Lengths count code points, so an emoji is one character and is never cut in half.
 const lengthOf = (text) => Array.from(text).length;
-const shorten = (text, length) => Array.from(text).slice(0, length).join('').trimEnd();
+
+/** Cuts from the middle, since names of one family differ at their ends: hero_…_walk_left. */
+function shorten(text, length) {
+  const characters = Array.from(text);
+  if (characters.length <= length) return text;
+  const head = Math.floor((length - 1) / 2);
+  return [...characters.slice(0, head), '…', ...characters.slice(head + 1 - length)].join('');
+}
 
 /** A name as it is stored: on one line, trimmed, and composed (iOS spells й as two characters). */
 export function tidyName(text) {
@@ -28,6 +35,22 @@ export function nameFromFile(fileName) {
   return shorten(whole.replace(/\.[a-z0-9]*$/i, '') || whole, MAX_NAME_LENGTH);
 }
 
-/** Shortens the name, never the suffix, to stay within the limit. */
-export const nameWithSuffix = (name, suffix) =>
-  shorten(name, MAX_NAME_LENGTH - lengthOf(suffix)) + suffix;
+/** Hands out names unlike `names` and each other: walk (copy), walk (copy 2), walk (copy 3). */
+export function nameGiver(names) {
+  const taken = new Set(names);
+  return function labelled(name, label) {
+    // After a label that ends in a date, a bare number would read as part of it.
+    const ending = (number) =>
+      ` (${label}${number > 1 ? `${/\d/.test(label) ? ',' : ''} ${number}` : ''})`;
+    const ownNumber = Number(/ (\d+)\)$/.exec(name)?.[1]);
+    const ownEnding = [ending(1), ending(ownNumber)].find((text) => name.endsWith(text));
+    const base = ownEnding ? name.slice(0, -ownEnding.length) : name;
+
+    for (let number = 1; ; number += 1) {
+      const free = shorten(base, MAX_NAME_LENGTH - lengthOf(ending(number))) + ending(number);
+      if (taken.has(free)) continue;
+      taken.add(free);
+      return free;
+    }
+  };
+}

@@ -4,7 +4,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { redoEdit, undoEdit } from '../../src/slicing/history.js';
-import { layoutOf, listFrames } from '../../src/slicing/layout.js';
+import { listFrames } from '../../src/slicing/layout.js';
 import { createPhone } from '../library/phone.js';
 
 const fixture = (name) => readFileSync(join(__dirname, '../fixtures', name));
@@ -27,13 +27,20 @@ async function expectVersion1Data({ library, repository }) {
 
   const opened = await library.open(knight.id);
   expect(opened.project.thumbnailUri).toBe(`${knight.sourceHash}-1-1-31-31.png`);
-  expect(opened.grid).toMatchObject({ mode: 'size', rows: 4, cols: 8, marginL: 1, spacingY: 2 });
-  expect([3, 9, 31].map((index) => opened.frames[index])).toEqual([
+  expect(opened.project.cover).toEqual({ left: 1, top: 1, right: 31, bottom: 31 });
+  expect(opened.layout.grid).toMatchObject({
+    mode: 'size',
+    rows: 4,
+    cols: 8,
+    marginL: 1,
+    spacingY: 2,
+  });
+  expect([3, 9, 31].map((index) => listFrames(opened.layout)[index])).toEqual([
     { index: 3, left: 97, top: 1, right: 127, bottom: 31, included: false, edited: false },
     { index: 9, left: 33, top: 33, right: 256, bottom: 63, included: true, edited: true },
     { index: 31, left: 225, top: 97, right: 255, bottom: 127, included: true, edited: false },
   ]);
-  expect(await repository.loadSettings()).toEqual({
+  expect(await repository.loadSettings()).toMatchObject({
     theme: 'dark',
     language: 'ru',
     lastSort: 'name:asc',
@@ -50,17 +57,15 @@ test('a version 1 backup restores whole', async () => {
 
 test('a version 1 database opens whole, and its history still undoes and redoes', async () => {
   const phone = await createPhone({ databaseFile: fixture('database-v1.db') });
-  const { project, grid, frames, history } = await expectVersion1Data(phone);
+  const { project, layout, history } = await expectVersion1Data(phone);
   expect(project.sourceUri).toBe(`${project.sourceHash}.png`);
   expect(history.entries.map(({ kind }) => kind)).toEqual(['grid', 'include', 'bounds', 'include']);
 
-  const framesAfter = (...moves) => {
-    const start = { layout: layoutOf(grid, frames), history };
-    return listFrames(moves.reduce((state, move) => move(state), start).layout);
-  };
+  const after = (...moves) => moves.reduce((state, move) => move(state), { layout, history });
+  const framesAfter = (...moves) => listFrames(after(...moves).layout);
   const undoAll = [undoEdit, undoEdit, undoEdit];
   expect(framesAfter(redoEdit)[31].included).toBe(false);
   expect(framesAfter(undoEdit)[9]).toMatchObject({ right: 63, edited: false });
   expect(framesAfter(...undoAll)).toMatchObject([{ right: 256, bottom: 128 }]);
-  expect(framesAfter(...undoAll, redoEdit, redoEdit, redoEdit)).toEqual(frames);
+  expect(after(...undoAll, redoEdit, redoEdit, redoEdit).layout).toEqual(layout);
 });

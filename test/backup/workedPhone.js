@@ -1,6 +1,7 @@
 import { edgesEdit, includeEdit } from '../../src/slicing/edits.js';
 import { undoEdit } from '../../src/slicing/history.js';
-import { applyGrid, createPhone, sheetFile, step } from '../library/phone.js';
+import { animationOf } from '../database/records.js';
+import { animate, applyGrid, createPhone, setFields, sheetFile, step } from '../library/phone.js';
 import { bySize } from '../support/grids.js';
 
 /** A phone with changed settings, a project with edits of which one is undone, and a plain one. */
@@ -16,17 +17,27 @@ export async function createWorkedPhone(options) {
     applyGrid(bySize(30, 30, { margins: [1, 1, 1, 1], spacing: [2, 2] })),
     step((layout) => includeEdit(layout, 3, false)),
     step((layout, sheet) => edgesEdit(layout, sheet, 9, { right: 256 })),
+    animate(animationOf('walk', [0, 7]), animationOf('удар', [8, 9], [16, 16])),
     step((layout) => includeEdit(layout, 31, false)),
     undoEdit,
-    ({ project }) => ({ project: { ...project, fps: 24, previewBg: 'black' } }),
+    setFields({
+      fps: 24,
+      previewBg: 'black',
+      exportStem: 'sir',
+      exportFolder: { uri: 'content://sprites' },
+      backgroundTolerance: 30,
+    }),
   );
   const cover = { left: 1, top: 1, right: 31, bottom: 31 };
-  await phone.library.setCover(knight.id, { art: 'knight' }, cover);
+  await phone.setCover(knight.id, cover);
   await phone.repository.patchSettings({
     theme: 'dark',
     language: 'ru',
     lastSort: 'name:asc',
     lastFilter: { favorites: true, exclusions: false },
+    lastFolder: { uri: 'content://sprites' },
+    useSubfolders: true,
+    hasExported: true,
   });
   return { ...phone, knight, slime };
 }

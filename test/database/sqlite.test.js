@@ -2,16 +2,22 @@ import { connect } from '../../src/services/database/connection.js';
 import { MIGRATIONS } from '../../src/services/database/migrations.js';
 import { createRepository } from '../../src/services/database/repository.js';
 import * as sql from '../../src/services/database/statements.js';
+import { resolveGrid } from '../../src/slicing/grid.js';
+import { listFrames, plainLayout } from '../../src/slicing/layout.js';
+import { PROJECT_FIELDS } from '../../src/slicing/project.js';
 import { openSqlJsDatabase } from '../fakes/sqlJsDatabase.js';
-import { entryOf, gridOf, snapshotOf } from './snapshots.js';
+import { bySize } from '../support/grids.js';
+import { SHEET, entryOf, gridOf, recordFor } from './records.js';
 
 const TABLES = ['projects', 'grids', 'frames', 'history'];
-const frame = { index: 0, left: 0, top: 0, right: 9, bottom: 9, included: false, edited: true };
 const edits = {
-  project: { fps: 30 },
-  grid: gridOf(1, 1),
-  frames: [frame],
-  history: { kept: [], added: [entryOf(1)], position: 1 },
+  fields: { fps: 30 },
+  layout: {
+    ...plainLayout(gridOf(1, 1)),
+    excluded: [[0, 0]],
+    edited: { 0: { left: 0, top: 0, right: 9, bottom: 9 } },
+  },
+  history: { entries: [entryOf(1)], position: 1 },
 };
 
 let db;
@@ -29,7 +35,7 @@ function failWhen(shouldFail) {
 
 async function openWithProject() {
   const repository = await createRepository(db);
-  await repository.addProjects([snapshotOf('a')]);
+  await repository.addProjects([recordFor('a')]);
   return repository;
 }
 
@@ -71,7 +77,7 @@ describe('a failed write', () => {
       expect(dump()).toEqual(before);
     }
     failWhen(() => false);
-    expect((await repository.loadProject('a')).frames).toEqual([frame]);
+    expect((await repository.loadProject('a')).layout).toEqual(edits.layout);
   });
 
   test('reports its own cause when SQLite has already rolled back', async () => {
@@ -97,6 +103,57 @@ test('deleting a project leaves no row of it in any table', async () => {
   expect(dump().map((rows) => rows[0].id)).toEqual(['a', 'grid-a', 'a:0', 1]);
   await repository.deleteProject('a');
   expect(dump().flat()).toEqual([]);
+});
+
+test('the migrations give each field a column, which takes null only if the field does', async () => {
+  await createRepository(db);
+  const columns = db
+    .rows('PRAGMA table_info(projects)')
+    .map(({ name, notnull, pk }) => [name, !notnull && !pk]);
+  const fields = Object.entries(PROJECT_FIELDS).map(([name, { schema }]) => [
+    name,
+    schema.safeParse(null).success,
+  ]);
+  expect(Object.fromEntries(columns)).toMatchObject(Object.fromEntries(fields));
+});
+
+test('each frame has a row, laid out by its own project’s margins and spacing', async () => {
+  const records = Array.from({ length: 60 }, (_, n) => {
+    const grid = resolveGrid(
+      SHEET,
+      bySize(20 + n, 30, { margins: [n, 2, 3, 4], spacing: [n % 5, 1] }),
+    );
+    return recordFor(`p${n}`, {}, { ...edits.layout, grid });
+  });
+  await (await createRepository(db)).addProjects(records);
+  for (const { project, layout } of records) {
+    const rows = listFrames(layout).map((frame) => ({
+      ...frame,
+      included: +frame.included,
+      edited: +frame.edited,
+    }));
+    expect(db.rows('SELECT * FROM frames WHERE projectId = ?', [project.id])).toMatchObject(rows);
+  }
+});
+
+test.each([
+  ['a new file', () => {}],
+  ['a version 1 file', () => db.execAsync(`${MIGRATIONS[0]}; PRAGMA user_version = 1`)],
+])('%s gives back the space of what is deleted or replaced', async (_, prepare) => {
+  await prepare();
+  const repository = await openWithProject();
+  const pages = () => db.rows('PRAGMA page_count')[0].page_count;
+  const small = pages();
+  const large = (id) => recordFor(id, {}, { grid: gridOf(64, 64) });
+
+  await repository.addProjects([large('b')]);
+  expect(pages()).toBeGreaterThan(2 * small);
+  await repository.deleteProject('b');
+  expect(pages()).toBe(small);
+
+  await repository.addProjects(['b', 'c', 'd'].map(large));
+  await repository.replaceAll([recordFor('a')], {});
+  expect(pages()).toBe(small);
 });
 
 describe('query plans', () => {

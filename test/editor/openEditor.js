@@ -1,32 +1,25 @@
 import { createAutosave } from '../../src/services/autosave.js';
-import { layoutOf, listFrames, resolveGrid } from '../../src/slicing/index.js';
+import { listFrames } from '../../src/slicing/layout.js';
 import { createEditorStore } from '../../src/stores/editorStore.js';
+import { recordFor } from '../database/records.js';
 import { createMemoryRepository } from '../fakes/memoryRepository.js';
-import { byCount } from '../support/grids.js';
 
-export const PROJECT = {
-  id: 'p',
-  sourceWidth: 256,
-  sourceHeight: 128,
-  fps: 12,
-  previewBg: 'checker',
-};
+export { gridOf } from '../database/records.js';
 
-export const gridOf = (rows, cols) => resolveGrid({ width: 256, height: 128 }, byCount(rows, cols));
+const RECORD = recordFor('p');
+
+export const PROJECT = RECORD.project;
 
 /** A 4×8 project in the editor, on a `disk` whose next writes can be made to fail or wait. */
-export async function openEditor() {
-  const repository = createMemoryRepository();
-  await repository.addProjects([
-    { project: PROJECT, grid: gridOf(4, 8), excluded: [], edited: [] },
-  ]);
+export async function openEditor(repository = createMemoryRepository()) {
+  await repository.addProjects([RECORD]);
 
   const disk = { writes: [], failure: null, delay: null, status: 'saved' };
-  async function saveEdits(id, edits) {
+  async function saveEdits(id, edits, stored) {
     const { failure } = disk;
     disk.writes.push(edits);
     await disk.delay;
-    if (failure !== 'before') await repository.saveEdits(id, edits);
+    if (failure !== 'before') await repository.saveEdits(id, edits, stored);
     if (failure) throw new Error('disk full');
   }
   const autosave = createAutosave({
@@ -36,9 +29,8 @@ export async function openEditor() {
 
   const stored = () => repository.loadProject(PROJECT.id);
   async function reopen() {
-    const { project, grid, frames, history } = await stored();
-    const snapshot = { project, layout: layoutOf(grid, frames), history };
-    const { getState } = createEditorStore({ snapshot, autosave });
+    const state = await stored();
+    const { getState } = createEditorStore({ ...state, snapshot: state, autosave });
     return { ...getState().actions, state: getState, frames: () => listFrames(getState().layout) };
   }
 

@@ -1,89 +1,87 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/choices.js';
 import { MAX_HISTORY } from '../../src/constants/limits.js';
 import { cellCount } from '../../src/slicing/grid.js';
-import { listFrames } from '../../src/slicing/layout.js';
+import { includedCount } from '../../src/slicing/layout.js';
+import { PROJECT_FIELDS, fieldsOf, recordOf } from '../../src/slicing/project.js';
 
 const copy = (value) => value && JSON.parse(JSON.stringify(value));
 
-const toSnapshot = ({ project, grid, frames }) => ({
-  project,
-  grid,
-  excluded: frames.filter((frame) => !frame.included).map((frame) => frame.index),
-  edited: frames
-    .filter((frame) => frame.edited)
-    .map(({ index, left, top, right, bottom }) => [index, left, top, right, bottom]),
-});
+/** As a table does, it keeps only its own columns, and takes null only where one allows it. */
+function storable(values, layout) {
+  const fields = {};
+  for (const [field, { schema }] of Object.entries(PROJECT_FIELDS)) {
+    fields[field] = values[field] ?? null;
+    if (fields[field] === null && !schema.safeParse(null).success) {
+      throw new Error(`NOT NULL constraint failed: projects.${field}`);
+    }
+  }
+  return recordOf(fields, layout);
+}
 
-const snapshotFrames = ({ grid, excluded, edited }) =>
-  listFrames({
-    grid,
-    excluded: excluded.map((index) => [index, index]),
-    edited: Object.fromEntries(
-      edited.map(([index, left, top, right, bottom]) => [index, { left, top, right, bottom }]),
-    ),
-  });
-
-function withSnapshots(records, snapshots) {
-  const next = new Map(records);
-  for (const snapshot of snapshots) {
-    const { project, grid } = snapshot;
-    if (next.has(project.id)) throw new Error(`The id ${project.id} is taken`);
-    const history = { entries: [], position: 0 };
-    next.set(project.id, { project, grid, frames: snapshotFrames(snapshot), history });
+function withAdded(rows, records) {
+  const next = new Map(rows);
+  for (const record of records) {
+    const { id } = record.project;
+    if (next.has(id)) throw new Error(`The id ${id} is taken`);
+    next.set(id, {
+      ...storable(fieldsOf(record), record.layout),
+      history: { entries: [], position: 0 },
+    });
   }
   return next;
 }
 
-function nextHistory({ entries }, { kept, added, position }) {
-  const survivors = entries.filter(({ seq }) => kept.includes(seq));
-  const bySeq = new Map([...survivors, ...added].map((entry) => [entry.seq, entry]));
-  const all = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
-  const dropped = Math.max(0, all.length - MAX_HISTORY);
-  return { entries: all.slice(dropped), position: Math.max(0, position - dropped) };
+function capped({ entries, position }) {
+  const dropped = Math.max(0, entries.length - MAX_HISTORY);
+  return { entries: entries.slice(dropped), position: Math.max(0, position - dropped) };
 }
 
 /** The repository of src/services/database/repository.js, held in memory. */
 export function createMemoryRepository() {
-  let records = new Map();
+  let rows = new Map();
   const settings = { ...DEFAULT_SETTINGS };
-  const all = () => [...records.values()];
+  const all = () => [...rows.values()];
 
   const methods = {
     listProjects: () =>
-      all().map(({ project, frames }) => ({
+      all().map(({ project, layout }) => ({
         ...project,
-        frameCount: frames.length,
-        includedCount: frames.filter((frame) => frame.included).length,
+        frameCount: cellCount(layout.grid),
+        includedCount: includedCount(layout),
       })),
     listFileNames() {
       const names = all().flatMap(({ project }) => [project.sourceUri, project.thumbnailUri]);
       return [...new Set(names)].filter(Boolean);
     },
-    findProject: (id) => records.get(id)?.project ?? null,
-    loadProject: (id) => records.get(id) ?? null,
-    readSnapshots: (id) =>
+    loadRecords: (id) =>
       all()
         .filter(({ project }) => !id || project.id === id)
-        .map(toSnapshot),
-    addProjects(snapshots) {
-      records = withSnapshots(records, snapshots);
+        .map(({ project, layout }) => ({ project, layout })),
+    loadProject: (id) => rows.get(id) ?? null,
+    addProjects(records) {
+      rows = withAdded(rows, records);
     },
     patchProjects(patches) {
-      for (const project of patches) methods.saveEdits(project.id, { project });
+      const next = new Map(rows);
+      for (const patch of patches.filter(({ id }) => rows.has(id))) {
+        const row = rows.get(patch.id);
+        next.set(patch.id, { ...row, ...storable({ ...fieldsOf(row), ...patch }, row.layout) });
+      }
+      rows = next;
     },
-    saveEdits(id, { project, grid, frames = [], history }) {
-      const record = records.get(id);
-      if (!record) return;
-      Object.assign(record.project, project);
-      for (const frame of frames) record.frames[frame.index] = frame;
-      if (grid) Object.assign(record, { grid, frames: record.frames.slice(0, cellCount(grid)) });
-      if (history) record.history = nextHistory(record.history, history);
+    saveEdits(id, { fields, layout, history }) {
+      if (!rows.has(id)) return;
+      const project = { ...rows.get(id).project, ...fields, id };
+      rows.set(id, {
+        ...storable(fieldsOf({ project, layout }), layout),
+        history: capped(history),
+      });
     },
     deleteProject(id) {
-      records.delete(id);
+      rows.delete(id);
     },
-    replaceAll(snapshots, fields) {
-      records = withSnapshots([], snapshots);
+    replaceAll(records, fields) {
+      rows = withAdded([], records);
       methods.patchSettings(fields);
     },
     loadSettings: () => settings,

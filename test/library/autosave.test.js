@@ -1,28 +1,54 @@
+import { createRepository } from '../../src/services/database/repository.js';
+import { clearErrorLog, errorLogStore } from '../../src/utils/recordError.js';
 import { openEditor, PROJECT } from '../editor/openEditor.js';
+import { createMemoryRepository } from '../fakes/memoryRepository.js';
+import { openSqlJsDatabase } from '../fakes/sqlJsDatabase.js';
 
 jest.useFakeTimers();
 const wait = jest.advanceTimersByTimeAsync;
 
 test('writes 500 ms after the last change, and only what changed', async () => {
-  const { editor, disk } = await openEditor();
+  const db = await openSqlJsDatabase();
+  const { editor, disk } = await openEditor(await createRepository(db));
+  await db.execAsync(`
+    CREATE TABLE written (what);
+    CREATE TRIGGER frame AFTER UPDATE ON frames BEGIN INSERT INTO written VALUES (new.id); END;
+    CREATE TRIGGER entry BEFORE INSERT ON history BEGIN INSERT INTO written VALUES (new.kind); END`);
+  const written = () => db.rows('DELETE FROM written RETURNING what').map(({ what }) => what);
+
   editor.setIncluded(3, false);
   await wait(400);
   editor.moveEdges(5, { top: 4 });
   await wait(499);
   expect(disk).toMatchObject({ writes: [], status: 'saving' });
   await wait(1);
-  expect(disk).toMatchObject({
-    writes: [{ frames: [{ index: 3 }, { index: 5 }] }],
-    status: 'saved',
-  });
+  expect([written(), disk.status]).toEqual([['p:3', 'p:5', 'include', 'bounds'], 'saved']);
 
-  editor.setFps(24);
+  editor.setFields({ fps: 24 });
   await wait(500);
-  expect(disk.writes[1]).toMatchObject({
-    project: { fps: 24 },
-    grid: undefined,
-    frames: [],
-    history: { added: [] },
+  expect([written(), Object.keys(disk.writes[1].fields).sort()]).toEqual([
+    [],
+    ['fps', 'updatedAt'],
+  ]);
+});
+
+test('saves any field, null too, and never takes back a change made elsewhere', async () => {
+  const repository = createMemoryRepository();
+  const { editor, disk, stored } = await openEditor(repository);
+  const fields = { exportStem: 'walk', exportFolder: { uri: 'a' }, removeBackground: true };
+  editor.setFields(fields);
+  await wait(500);
+
+  disk.failure = 'before';
+  editor.setFields({ exportFolder: null });
+  await wait(500);
+  await repository.patchProjects([{ id: PROJECT.id, name: 'Paladin' }]);
+  disk.failure = null;
+  await wait(2000);
+  expect((await stored()).project).toMatchObject({
+    ...fields,
+    exportFolder: null,
+    name: 'Paladin',
   });
 });
 
@@ -37,10 +63,11 @@ test('an edit made during a write is saved, and "saved" waits for it', async () 
 
   await wait(400);
   expect(disk.status).toBe('saved');
-  expect((await stored()).frames).toEqual(editor.frames());
+  expect((await stored()).layout.excluded).toEqual([[3, 4]]);
 });
 
 test('a failed write is reported, and retried until it succeeds', async () => {
+  clearErrorLog();
   const { editor, autosave, disk, stored } = await openEditor();
   disk.failure = 'before';
   editor.setIncluded(3, false);
@@ -48,11 +75,14 @@ test('a failed write is reported, and retried until it succeeds', async () => {
   await wait(4000);
   expect(disk.status).toBe('failed');
   expect(disk.writes).toHaveLength(3);
+  expect(errorLogStore.getState().entries).toMatchObject([
+    { where: 'saving a project', details: expect.stringContaining('disk full') },
+  ]);
 
   disk.failure = null;
   await wait(2000);
   expect(disk.status).toBe('saved');
-  expect((await stored()).frames[3].included).toBe(false);
+  expect((await stored()).layout.excluded).toEqual([[3, 3]]);
 });
 
 test.each([[[PROJECT.id]], [null]])('removing %p drops the saves that wait', async (ids) => {
@@ -76,5 +106,5 @@ test('a removal that fails keeps the saves that wait', async () => {
   editor.setIncluded(3, false);
   await expect(autosave.supersede(null, () => Promise.reject(new Error('no')))).rejects.toThrow();
   await wait(500);
-  expect((await stored()).frames[3].included).toBe(false);
+  expect((await stored()).layout.excluded).toEqual([[3, 3]]);
 });

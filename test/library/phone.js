@@ -4,7 +4,7 @@ import { createLibrary } from '../../src/services/library/index.js';
 import { gridEdit } from '../../src/slicing/edits.js';
 import { resolveGrid } from '../../src/slicing/grid.js';
 import { recordEdit } from '../../src/slicing/history.js';
-import { layoutOf, sheetSize } from '../../src/slicing/layout.js';
+import { sheetSize } from '../../src/slicing/layout.js';
 import { createFakeCrypto } from '../fakes/fakeCrypto.js';
 import { createFakeImaging, fakeImage, readFakeImage } from '../fakes/fakeImaging.js';
 import { createFakePicker } from '../fakes/fakePicker.js';
@@ -23,6 +23,17 @@ export const step = (makeEdit) => (state) =>
 export const applyGrid = (spec) =>
   step((layout, sheet) => gridEdit(layout, resolveGrid(sheet, spec)));
 
+export const setFields =
+  (fields) =>
+  ({ project }) => ({ project: { ...project, ...fields } });
+
+export const animate = (...animations) =>
+  step((layout) => ({
+    kind: 'batch',
+    before: { animations: layout.animations },
+    after: { animations },
+  }));
+
 let phones = 0;
 
 /** The library on real SQL and the real save queue. Its clock gains a second at each reading. */
@@ -40,14 +51,13 @@ export async function createPhone({ databaseFile, now } = {}) {
 
   /** Edits as the Editor does, and leaves the save pending. */
   async function editUnsaved(id, ...steps) {
-    const { project, grid, frames, history } = await library.open(id);
-    const saved = { project, layout: layoutOf(grid, frames), history };
+    const saved = await library.open(id);
     const latest = steps.reduce((state, next) => ({ ...state, ...next(state) }), saved);
     autosave.schedule(saved, latest);
   }
 
-  function pickBackup(bytes) {
-    picker.offer({ name: 'backup.json', bytes });
+  function pickBackup(bytes, name = 'backup.json') {
+    picker.offer({ name, bytes });
     return library.pickBackup();
   }
 
@@ -60,14 +70,27 @@ export async function createPhone({ databaseFile, now } = {}) {
     edit: (...edits) => editUnsaved(...edits).then(autosave.flush),
     async importFile(file, options) {
       picker.offer(file);
-      return (await library.importPicked(options))?.project ?? null;
+      const { project } = await library.importPicked(options);
+      (await library.openSheet(project.sourceUri)).dispose();
+      return project;
+    },
+    async setCover(id, cover, art = 'knight') {
+      const { project } = await library.open(id);
+      await library.setCover({ ...project, cover }, { art });
+    },
+    /** While the disk is full, the database can only be read. */
+    fillDisk(full = true) {
+      db.intercept = (statement) => {
+        if (full && statement === 'COMMIT') throw new Error('database or disk is full');
+      };
     },
     async backUp() {
       const folder = files.offerFolder();
       const { fileName } = await library.saveBackup();
       return folder.contents.get(fileName);
     },
-    restore: async (bytes, mode) => library.restore((await pickBackup(bytes)).backup, mode),
+    restore: async (bytes, mode) =>
+      library.restore((await pickBackup(bytes)).backup, mode, 'backup of Jan 8'),
     listed: async (field) => (await library.list()).map((project) => project[field]),
     async coverOf(id) {
       const { thumbnailUri } = (await library.list()).find((project) => project.id === id);

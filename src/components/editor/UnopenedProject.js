@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useTranslator } from '../../hooks/useKerf.js';
+import { useStore } from 'zustand';
+import { useKerf, useTranslator } from '../../hooks/useKerf.js';
 import { useRelink } from '../projects/useRelink.js';
 import { describeFailure } from '../../i18n/translator.js';
 import BlankSlate from '../BlankSlate.js';
@@ -11,7 +12,10 @@ import WideButton from '../WideButton.js';
 export default function UnopenedProject({ openProject, name, onReopen }) {
   const t = useTranslator();
   const { relink, busy } = useRelink();
-  const { status, project, error } = openProject;
+  const { id, status, error } = openProject;
+  const project = useStore(useKerf().projectListStore, ({ projects }) =>
+    projects.find((listed) => listed.id === id),
+  );
 
   return (
     <>

@@ -17,7 +17,7 @@ export function useProjectActions() {
 
     duplicate: (project) =>
       run(async (library) => {
-        const copy = await library.duplicate(project.id, t('projects.copySuffix'));
+        const copy = await library.duplicate(project.id, t('projects.copyLabel'));
         notices.success('projects.duplicated', copy);
       }),
 

@@ -16,7 +16,7 @@ export function useRelink() {
           message: t('relink.differentMessage', project),
           answers: [{ label: t('relink.useIt'), value: true }],
         });
-      if (!(await library.relink(project.id, { confirmDifferent }))) return;
+      if (!(await library.relink(project.id, { confirm: confirmDifferent }))) return;
       notices.success('relink.done', { count: 1 });
       onRelinked?.();
     });

@@ -14,7 +14,7 @@ export function useSheetImport({ onImported }) {
     run(async (library) => {
       const imported = await bringIn(library).finally(() => setProgress(null));
       if (!imported) return;
-      if (imported.animated) notices.info('import.animated');
+      if (imported.caveats.includes('animated')) notices.info('import.animated');
       onImported(imported.project);
     });
 

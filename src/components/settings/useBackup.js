@@ -25,10 +25,10 @@ export function useBackup({ onRestored }) {
 
     restore: (mode) =>
       run(async (library) => {
-        const { restored, skipped } = await library.restore(picked.backup, mode);
+        const { length: restored } = await library.restore(picked.backup, mode, 'backup');
         setPicked(null);
         await settingsStore.getState().reload();
-        if (restored === 0 && skipped > 0) notices.info('restore.nothingNew');
+        if (restored === 0) notices.info('restore.nothingNew');
         else notices.success('restore.done', { count: restored });
         onRestored();
       }),

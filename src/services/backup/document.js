@@ -1,33 +1,108 @@
-import { cellCount } from '../../slicing/grid.js';
+// A backup in memory is { createdAt, settings, records }. docs/backup.md describes the file.
+
+import * as z from 'zod/mini';
+import {
+  GRID_MODES,
+  LANGUAGE_CHOICES,
+  SORT_ORDERS,
+  THEME_CHOICES,
+} from '../../constants/choices.js';
+import { GRID_FIELDS, cellCount } from '../../slicing/grid.js';
+import {
+  PROJECT_FIELDS,
+  fieldsOf,
+  fieldsWith,
+  idSchema,
+  listExceptions,
+  partWith,
+  readExceptions,
+  recordOf,
+  timeSchema,
+} from '../../slicing/project.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { createPacer } from '../../utils/pacer.js';
-import { FORMAT, VERSION, documentSchema, headerSchema } from './schema.js';
-import { snapshotProblem } from './snapshotProblem.js';
+import { misfitOf } from './misfit.js';
 
-const SLICE_MS = 50;
+const FORMAT = 'kerf-backup';
+const VERSION = 2;
 
-export const invalidBackup = (cause, values) => new Refusal('backupInvalid', { cause, ...values });
+const natural = z.int().check(z.gte(0));
+const shapeOf = (fields, schemaOf) =>
+  Object.fromEntries(fields.map((field) => [field, schemaOf(field)]));
 
-/** The JSON of a backup file. The last grid used is only a shortcut, and stays on the phone. */
-export function toDocument({ createdAt, settings: { lastGrid, ...settings }, snapshots }) {
+function fieldSchema(field) {
+  const { schema, initial } = PROJECT_FIELDS[field];
+  return initial === undefined ? schema : z.prefault(schema, initial);
+}
+
+// Their items are checked in a plain loop, against the sheet. Without a JIT, a schema for each
+// frame would be most of a restore's time.
+const frameList = z.custom(Array.isArray);
+
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().check(z.gte(1)) });
+
+// The other settings are this phone's own, such as its folders.
+const settingsSchema = z.object({
+  theme: z.enum(THEME_CHOICES),
+  language: z.enum(LANGUAGE_CHOICES),
+  lastSort: z.enum(SORT_ORDERS),
+  lastFilter: z.object({ favorites: z.boolean(), exclusions: z.boolean() }),
+});
+
+// Unknown keys are dropped, and with them any file path.
+const documentSchema = z.object({
+  createdAt: timeSchema,
+  settings: settingsSchema,
+  projects: z.array(z.object(shapeOf(fieldsWith('backedUp'), fieldSchema))),
+  grids: z.array(
+    z.object({
+      id: idSchema,
+      projectId: idSchema,
+      ...shapeOf(GRID_FIELDS, () => natural),
+      mode: z.enum(GRID_MODES),
+    }),
+  ),
+  frames: z.array(
+    z.object({ projectId: idSchema, count: natural, excluded: frameList, edited: frameList }),
+  ),
+});
+
+/** `detail` is for whoever repairs the file, and is shown only as an error's details. */
+export const invalidBackup = (cause, values, detail) =>
+  new Refusal('backupInvalid', { cause, ...values }, detail && { cause: new Error(detail) });
+
+export function toDocument({ createdAt, settings, records }) {
   return {
     format: FORMAT,
     version: VERSION,
     createdAt,
-    settings,
-    projects: snapshots.map(({ project }) => project),
-    grids: snapshots.map(({ project, grid }) => ({
+    settings: settingsSchema.parse(settings),
+    projects: records.map((record) => partWith('backedUp', fieldsOf(record))),
+    grids: records.map(({ project, layout }) => ({
       id: project.gridId,
       projectId: project.id,
-      ...grid,
+      ...layout.grid,
     })),
-    frames: snapshots.map(({ project, grid, excluded, edited }) => ({
+    frames: records.map(({ project, layout }) => ({
       projectId: project.id,
-      count: cellCount(grid),
-      excluded,
-      edited,
+      count: cellCount(layout.grid),
+      ...listExceptions(layout),
     })),
   };
+}
+
+/** Blames a wrong value on its project, where that has a name to show. */
+function refusalFor(json, path) {
+  const [list, place] = path;
+  const item = json[list]?.[place];
+  const projects = Array.isArray(json.projects) ? json.projects : [];
+  const owner =
+    list === 'projects' ? item : projects.find((other) => other?.id === item?.projectId);
+  const { data: project } = PROJECT_FIELDS.name.schema.safeParse(owner?.name);
+  const detail = `Wrong or missing: ${path.join('.')}`;
+  return project
+    ? invalidBackup('badProject', { project }, detail)
+    : invalidBackup('backupDamaged', {}, detail);
 }
 
 function checkShape(json) {
@@ -36,24 +111,26 @@ function checkShape(json) {
   if (header.data.version > VERSION) throw new Refusal('backupNewer');
 
   const { success, data, error } = documentSchema.safeParse(json);
-  if (!success) throw invalidBackup('badValue', { path: error.issues[0].path.join('.') });
+  if (!success) throw refusalFor(json, error.issues[0].path);
   return data;
 }
 
-function indexBy(records, key) {
+const brokenId = (id) => invalidBackup('backupDamaged', {}, `Repeated or unmatched id: ${id}`);
+
+function indexBy(items, key) {
   const index = new Map();
-  for (const record of records) {
-    if (index.has(record[key])) throw invalidBackup('duplicateId', { id: record[key] });
-    index.set(record[key], record);
+  for (const item of items) {
+    if (index.has(item[key])) throw brokenId(item[key]);
+    index.set(item[key], item);
   }
   return index;
 }
 
-/** Indexes records of which each project must have exactly one. */
-function onePerProject(records, projects) {
-  const index = indexBy(records, 'projectId');
+/** Indexes items of which each project must have exactly one. */
+function onePerProject(items, projects) {
+  const index = indexBy(items, 'projectId');
   for (const id of [...projects.keys(), ...index.keys()]) {
-    if (!projects.has(id) || !index.has(id)) throw invalidBackup('brokenReference', { id });
+    if (!projects.has(id) || !index.has(id)) throw brokenId(id);
   }
   return index;
 }
@@ -66,18 +143,17 @@ export async function fromDocument(json) {
   const frames = onePerProject(document.frames, projects);
   indexBy(document.grids, 'id');
 
-  const pace = createPacer(null, SLICE_MS);
-  const snapshots = [];
-  for (const project of document.projects) {
-    const { id: gridId, projectId, ...grid } = grids.get(project.id);
-    if (gridId !== project.gridId) throw invalidBackup('brokenReference', { id: project.gridId });
+  const pace = createPacer();
+  const records = [];
+  for (const fields of document.projects) {
+    const { id: gridId, projectId, ...grid } = grids.get(fields.id);
+    if (gridId !== fields.gridId) throw brokenId(fields.gridId);
 
-    const { count, excluded, edited } = frames.get(projectId);
-    const snapshot = { project, grid, excluded, edited };
-    const problem = snapshotProblem(snapshot, count);
-    if (problem) throw invalidBackup(problem.cause, { ...problem, project: project.name });
-    snapshots.push(snapshot);
+    const lists = frames.get(projectId);
+    const misfit = misfitOf(fields, grid, lists);
+    if (misfit) throw invalidBackup(misfit.cause, { ...misfit, project: fields.name });
+    records.push(recordOf(fields, { grid, ...readExceptions(lists) }));
     await pace();
   }
-  return { createdAt: document.createdAt, settings: document.settings, snapshots };
+  return { createdAt: document.createdAt, settings: document.settings, records };
 }

@@ -1,5 +1,6 @@
 import { MEGABYTE } from '../../constants/limits.js';
 import { foldedName, nameStamp } from '../../slicing/fileNames.js';
+import { recordError } from '../../utils/recordError.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { fromDocument, invalidBackup, toDocument } from './document.js';
 
@@ -12,24 +13,27 @@ function checkSize(byteCount) {
   }
 }
 
-function parseJson(bytes) {
+/** A file that is no JSON is a spoilt backup if it is named like one, and otherwise a wrong pick. */
+function parseJson(bytes, name) {
+  const refusal = (cause) => (/\.json$/i.test(name) ? cause : invalidBackup('notBackup'));
   let text;
   try {
     // A lenient decoder would silently garble the names in a file saved as Windows-1251.
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw invalidBackup('notUtf8');
+    throw refusal(invalidBackup('otherEncoding'));
   }
+  if (text.trim() === '') throw invalidBackup('emptyFile');
   try {
     return JSON.parse(text);
   } catch {
-    throw invalidBackup('notJson');
+    throw refusal(invalidBackup('backupDamaged'));
   }
 }
 
-export async function readBackupFile(files, uri) {
+export async function readBackupFile(files, { uri, name }) {
   checkSize(await files.sizeOf(uri));
-  return fromDocument(parseJson(await files.readUri(uri)));
+  return fromDocument(parseJson(await files.readUri(uri), name));
 }
 
 /** Named by the local time to the second, and numbered if the folder has that name already. */
@@ -64,7 +68,7 @@ export async function writeBackupFile({ folder, crypto }, backup) {
     const readBack = await crypto.sha256(await entry.read());
     if (readBack !== (await crypto.sha256(bytes))) throw new Error('The file differs');
   } catch (error) {
-    await entry.remove().catch(() => {});
+    await entry.remove().catch((failure) => recordError(failure, 'removing a bad backup'));
     throw unverified(error);
   }
   return fileName;

@@ -1,4 +1,5 @@
 import { MEGABYTE } from '../../constants/limits.js';
+import { recordError } from '../../utils/recordError.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { createTaskQueue } from '../../utils/taskQueue.js';
 import { MIGRATIONS } from './migrations.js';
@@ -8,10 +9,18 @@ const CACHE_KILOBYTES = 16 * 1024;
 
 // The connection is never closed, so without a limit the log would keep the size of a large restore.
 const PRAGMAS = `
+  PRAGMA auto_vacuum = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA journal_mode = WAL;
   PRAGMA cache_size = -${CACHE_KILOBYTES};
   PRAGMA journal_size_limit = ${4 * MEGABYTE}`;
+
+/** A file that was made without auto_vacuum has to be rebuilt once to take it up. */
+async function takeUpAutoVacuum(db) {
+  const { auto_vacuum: isOn } = await db.getFirstAsync('PRAGMA auto_vacuum');
+  // Android gives SQLite no folder for temporary files.
+  if (!isOn) await db.execAsync('PRAGMA temp_store = MEMORY; VACUUM');
+}
 
 /**
  * Migrates an expo-sqlite database and returns the two ways to use it: `read(task)`, and
@@ -43,7 +52,7 @@ export async function connect(db, migrations = MIGRATIONS) {
         await db.execAsync('COMMIT');
       } catch (error) {
         owesRollback = true;
-        await rollBack().catch(() => {});
+        await rollBack().catch((failure) => recordError(failure, 'rolling a write back'));
         throw error;
       }
     });
@@ -60,8 +69,9 @@ export async function connect(db, migrations = MIGRATIONS) {
       });
     }
   } catch (error) {
-    await db.closeAsync().catch(() => {});
+    await db.closeAsync().catch((failure) => recordError(failure, 'closing the database'));
     throw error;
   }
+  await takeUpAutoVacuum(db).catch((error) => recordError(error, 'compacting the database'));
   return { read, write };
 }

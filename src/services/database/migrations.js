@@ -65,4 +65,21 @@ export const MIGRATIONS = [
     json TEXT NOT NULL
   ) STRICT;
   `,
+  // Until this one, a cover's bounds stood only in its name: <hash>-<left>-<top>-<right>-<bottom>.png
+  `
+  ALTER TABLE projects ADD COLUMN cover TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE projects ADD COLUMN animations TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE projects ADD COLUMN removeBackground INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE projects ADD COLUMN backgroundTolerance INTEGER;
+  ALTER TABLE projects ADD COLUMN exportStem TEXT;
+  ALTER TABLE projects ADD COLUMN exportFolder TEXT;
+
+  UPDATE projects SET cover = coalesce(
+    '[' || replace(rtrim(substr(thumbnailUri, 66), '.png'), '-', ',') || ']',
+    json_array(0, 0, sourceWidth, sourceHeight)
+  );
+  UPDATE projects SET cover = json_object(
+    'left', cover ->> 0, 'top', cover ->> 1, 'right', cover ->> 2, 'bottom', cover ->> 3
+  );
+  `,
 ];

@@ -1,6 +1,10 @@
 import { DEFAULT_SETTINGS } from '../../constants/choices.js';
 import { X_AXIS, Y_AXIS } from '../../slicing/axes.js';
 import { cellBounds, cellCount } from '../../slicing/grid.js';
+import { describeFrame } from '../../slicing/layout.js';
+import { fieldsOf, listExceptions, readExceptions, recordOf } from '../../slicing/project.js';
+import { runFlags } from '../../slicing/runs.js';
+import { recordError } from '../../utils/recordError.js';
 import { connect } from './connection.js';
 import * as sql from './statements.js';
 
@@ -8,31 +12,45 @@ import * as sql from './statements.js';
 const PROJECTS_PER_STATEMENT = 25;
 
 /** A grid's rows or columns, each as its project, its first cell's index and its two edges. */
-function strips({ project, grid }, axis) {
+function strips({ id, layout: { grid } }, axis) {
   const step = axis === Y_AXIS ? grid.cols : 1;
   return Array.from({ length: grid[axis.count] }, (_, place) => {
     const cell = cellBounds(grid, place * step);
-    return [project.id, place * step, cell[axis.start], cell[axis.end]];
+    return [id, place * step, cell[axis.start], cell[axis.end]];
   });
 }
 
+/** The frames in which two layouts of one grid differ. */
+function changedFrames(stored, layout) {
+  const [was, is] = [stored, layout].map(({ excluded, grid }) =>
+    runFlags(excluded, cellCount(grid)),
+  );
+  const changed = [];
+  is.forEach((excluded, index) => {
+    if (excluded !== was[index] || stored.edited[index] !== layout.edited[index]) {
+      changed.push(describeFrame(layout, index, excluded));
+    }
+  });
+  return changed;
+}
+
+const recordIn = (row) => recordOf(row.fields, { grid: row.grid, ...readExceptions(row) });
+
 /**
  * The repository. Calls run in the order they were made, and each write is one transaction.
- * A write to a project that is gone does nothing. A snapshot is a project without its history:
- * `{ project, grid, excluded: [index], edited: [[index, left, top, right, bottom]] }`.
+ * A record is `{ project, layout }`. A write to a project that is gone does nothing. In a patch, a
+ * field that is left out stays as it is, null is a value, and an unknown field is ignored.
  *
  *   listProjects()          [{ ...project, frameCount, includedCount }], without reading frames
  *   listFileNames()         the private files that projects use
- *   findProject(id)         project | null
- *   loadProject(id)         { project, grid, frames, history: { entries, position } } | null
- *   readSnapshots(id?)      the snapshots of every project, or of that one
- *   addProjects(snapshots)  rejects if an id is taken
+ *   loadRecords(id?)        the records of every project, or of that one
+ *   loadProject(id)         { project, layout, history } | null
+ *   addProjects(records)    rejects if an id is taken
  *   patchProjects([{ id, ...fields }])
- *   saveEdits(id, { project?: fields, grid?, frames?, history?: { kept, added, position } })
- *                           `frames` are those that changed, and a grid drops those past its end.
- *                           History becomes the `kept` seqs and the `added` entries, 100 at most.
+ *   saveEdits(id, { fields, layout, history }, stored?)
+ *                           given the `stored` layout and history, it writes only what differs
  *   deleteProject(id)
- *   replaceAll(snapshots, settings)
+ *   replaceAll(records, settings)
  *   loadSettings()          with defaults for what was never saved
  *   patchSettings(fields)
  */
@@ -49,70 +67,97 @@ export async function createRepository(db) {
   const select = async (...query) => (await selectAll(...query))[0] ?? null;
 
   async function loadProject(id) {
-    const stored = await select(sql.LOAD_PROJECT, id);
-    if (!stored) return null;
-    const { position, ...bundle } = stored;
-    return { ...bundle, history: { entries: await selectAll(sql.LOAD_HISTORY, id), position } };
+    const row = await select(sql.LOAD_RECORDS, id);
+    if (!row) return null;
+    const entries = await selectAll(sql.LOAD_HISTORY, id);
+    return { ...recordIn(row), history: { entries, position: row.position } };
   }
 
-  async function addFrames(snapshots) {
-    const stripsAlong = (axis) => snapshots.flatMap((snapshot) => strips(snapshot, axis));
-    const listsOf = (name) => snapshots.map((snapshot) => [snapshot.project.id, snapshot[name]]);
+  /** Takes [{ id, layout }], of projects that have no frames. */
+  async function addLayouts(owners) {
+    const grids = owners.map(({ id, layout }) => ({ ...layout.grid, projectId: id }));
+    const stripsAlong = (axis) => owners.flatMap((owner) => strips(owner, axis));
+    const exceptions = owners.map(({ layout }) => listExceptions(layout));
+    const listsOf = (kind) => owners.map(({ id }, place) => [id, exceptions[place][kind]]);
+    await run(sql.UPSERT_GRIDS, grids);
     await run(sql.INSERT_CELLS, stripsAlong(Y_AXIS), stripsAlong(X_AXIS));
     await run(sql.EXCLUDE_FRAMES, listsOf('excluded'));
     await run(sql.EDIT_FRAMES, listsOf('edited'));
+    await run(
+      sql.RECOUNT_FRAMES,
+      owners.map(({ id }) => id),
+    );
   }
 
-  async function addProjects(snapshots) {
-    const projects = snapshots.map(({ project }) => project);
-    const grids = snapshots.map(({ project, grid }) => ({ ...grid, projectId: project.id }));
-    await run(sql.INSERT_PROJECTS, projects);
-    await run(sql.UPSERT_GRIDS, grids);
-    for (let first = 0; first < snapshots.length; first += PROJECTS_PER_STATEMENT) {
-      await addFrames(snapshots.slice(first, first + PROJECTS_PER_STATEMENT));
+  async function addProjects(records) {
+    await run(sql.INSERT_PROJECTS, records.map(fieldsOf));
+    const owners = records.map(({ project, layout }) => ({ id: project.id, layout }));
+    while (owners.length > 0) await addLayouts(owners.splice(0, PROJECTS_PER_STATEMENT));
+  }
+
+  async function saveFrames(id, layout, stored) {
+    if (stored?.grid !== layout.grid) {
+      await run(sql.DELETE_FRAMES, id);
+      await addLayouts([{ id, layout }]);
+      return;
     }
-    const ids = projects.map(({ id }) => id);
-    await run(sql.RECOUNT_FRAMES, ids);
+    const frames = changedFrames(stored, layout);
+    if (frames.length === 0) return;
+    await run(sql.UPSERT_FRAMES, id, frames);
+    await run(sql.RECOUNT_FRAMES, [id]);
   }
 
-  async function saveHistory(id, { kept, added, position }) {
-    await run(sql.DELETE_HISTORY_EXCEPT, id, kept);
-    await run(sql.UPSERT_HISTORY, id, added);
+  async function saveHistory(id, { entries, position }, stored) {
+    const storedEntries = new Set(stored?.entries);
+    await run(
+      sql.DELETE_HISTORY_EXCEPT,
+      id,
+      entries.map(({ seq }) => seq),
+    );
+    await run(
+      sql.UPSERT_HISTORY,
+      id,
+      entries.filter((entry) => !storedEntries.has(entry)),
+    );
     const { changes: dropped } = await run(sql.CAP_HISTORY, id);
     await run(sql.SET_HISTORY_POSITION, Math.max(0, position - dropped), id);
   }
 
-  async function saveEdits(id, { project, grid, frames, history }) {
-    const { changes: found } = await run(sql.PATCH_PROJECTS, [{ ...project, id }]);
+  async function saveEdits(id, { fields, layout, history }, stored) {
+    const patch = fieldsOf({ project: { ...fields, id }, layout });
+    const { changes: found } = await run(sql.PATCH_PROJECTS, [patch]);
     if (!found) return;
-    if (frames) await run(sql.UPSERT_FRAMES, id, frames);
-    if (grid) {
-      await run(sql.UPSERT_GRIDS, [{ ...grid, projectId: id }]);
-      await run(sql.DELETE_FRAMES_FROM, id, cellCount(grid));
-    }
-    if (grid || frames) await run(sql.RECOUNT_FRAMES, [id]);
-    if (history) await saveHistory(id, history);
+    if (layout !== stored?.layout) await saveFrames(id, layout, stored?.layout);
+    if (history !== stored?.history) await saveHistory(id, history, stored?.history);
   }
 
   const patchSettings = (fields) => run(sql.UPSERT_SETTINGS, Object.entries(fields));
 
-  async function replaceAll(snapshots, settings) {
+  async function replaceAll(records, settings) {
     await run(sql.DELETE_ALL_PROJECTS);
-    await addProjects(snapshots);
+    await addProjects(records);
     await patchSettings(settings);
+  }
+
+  /** The file shrinks only once the log is folded into it. */
+  async function writeAndShrink(task) {
+    await write(task);
+    await read(() => db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')).catch((error) =>
+      recordError(error, 'compacting the database'),
+    );
   }
 
   return {
     listProjects: () => read(() => select(sql.LIST_PROJECTS)),
     listFileNames: () => read(() => select(sql.LIST_FILE_NAMES)),
-    findProject: (id) => read(() => select(sql.FIND_PROJECT, id)),
+    loadRecords: (id = null) =>
+      read(async () => (await selectAll(sql.LOAD_RECORDS, id)).map(recordIn)),
     loadProject: (id) => read(() => loadProject(id)),
-    readSnapshots: (id = null) => read(() => selectAll(sql.READ_SNAPSHOTS, id)),
-    addProjects: (snapshots) => write(() => addProjects(snapshots)),
+    addProjects: (records) => write(() => addProjects(records)),
     patchProjects: (patches) => write(() => run(sql.PATCH_PROJECTS, patches)),
-    saveEdits: (id, edits) => write(() => saveEdits(id, edits)),
-    deleteProject: (id) => write(() => run(sql.DELETE_PROJECT, id)),
-    replaceAll: (snapshots, settings) => write(() => replaceAll(snapshots, settings)),
+    saveEdits: (id, edits, stored) => write(() => saveEdits(id, edits, stored)),
+    deleteProject: (id) => writeAndShrink(() => run(sql.DELETE_PROJECT, id)),
+    replaceAll: (records, settings) => writeAndShrink(() => replaceAll(records, settings)),
     loadSettings: () =>
       read(async () => ({ ...DEFAULT_SETTINGS, ...(await select(sql.LOAD_SETTINGS)) })),
     patchSettings: (fields) => write(() => patchSettings(fields)),

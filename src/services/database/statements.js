@@ -4,22 +4,11 @@
 import { MAX_HISTORY } from '../../constants/limits.js';
 import { GRID_FIELDS } from '../../slicing/grid.js';
 import { EDGES } from '../../slicing/layout.js';
+import { PROJECT_FIELDS } from '../../slicing/project.js';
 
-const CHANGING_FIELDS = [
-  'name',
-  'sourceName',
-  'sourceUri',
-  'sourceHash',
-  'thumbnailUri',
-  'favorite',
-  'updatedAt',
-  'fps',
-  'previewBg',
-];
-const FIXED_FIELDS = ['id', 'sourceWidth', 'sourceHeight', 'createdAt', 'gridId'];
-const PROJECT_FIELDS = [...FIXED_FIELDS, ...CHANGING_FIELDS];
+const STORED_FIELDS = Object.keys(PROJECT_FIELDS);
+const LISTED_FIELDS = STORED_FIELDS.filter((field) => !PROJECT_FIELDS[field].undoable);
 const FRAME_FIELDS = [...EDGES, 'included', 'edited'];
-const BOOLEAN_FIELDS = ['favorite', 'included', 'edited'];
 
 const each = (fields, write) => fields.map(write).join(', ');
 const columns = (fields) => each(fields, (field) => `"${field}"`);
@@ -28,67 +17,66 @@ const overwrite = (fields) => each(fields, (field) => `"${field}" = excluded."${
 const tuples = (length) =>
   `SELECT ${each(Array.from({ length }), (_, place) => `value ->> ${place}`)} FROM json_each(?)`;
 
-function toJson(table, fields) {
-  const pairs = each(fields, (field) =>
-    BOOLEAN_FIELDS.includes(field)
-      ? `'${field}', json(iif(${table}."${field}", 'true', 'false'))`
-      : `'${field}', ${table}."${field}"`,
-  );
-  return `json_object(${pairs})`;
+// A field's schema says how its column holds it: as it is, as 0 or 1, or as JSON text.
+const typeOf = ({ def }) => (def.innerType ? typeOf(def.innerType) : def.type);
+const isOfType = (field, ...types) => types.includes(typeOf(PROJECT_FIELDS[field].schema));
+const isJsonText = (field) => !isOfType(field, 'string', 'enum', 'number', 'boolean');
+
+const toColumn = (field) =>
+  isJsonText(field) ? `nullif(value -> '${field}', 'null')` : `value ->> '${field}'`;
+
+function fromColumn(field) {
+  const column = `projects."${field}"`;
+  if (isOfType(field, 'boolean'))
+    return `json(CASE ${column} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
+  return isJsonText(field) ? `json(${column})` : column;
 }
 
-const PROJECT_JSON = toJson('projects', PROJECT_FIELDS);
-const GRID_JSON = toJson('grids', GRID_FIELDS);
+const projectPairs = (fields) => each(fields, (field) => `'${field}', ${fromColumn(field)}`);
 
-const framesAsJson = (item, condition = 'true') => `json((
+const framesAsJson = (item, condition) => `json((
   SELECT json_group_array(${item} ORDER BY "index")
   FROM frames WHERE frames.projectId = projects.id AND ${condition}))`;
 
 export const LIST_PROJECTS = `
-  SELECT json_group_array(
-    ${toJson('projects', [...PROJECT_FIELDS, 'frameCount', 'includedCount'])} ORDER BY rowid
-  ) AS json FROM projects`;
+  SELECT json_group_array(json_object(
+    ${projectPairs(LISTED_FIELDS)}, 'frameCount', frameCount, 'includedCount', includedCount
+  ) ORDER BY rowid) AS json FROM projects`;
 
 export const LIST_FILE_NAMES = `
   SELECT json_group_array(name) AS json
   FROM (SELECT sourceUri AS name FROM projects UNION SELECT thumbnailUri FROM projects)
   WHERE name IS NOT NULL`;
 
-export const FIND_PROJECT = `SELECT ${PROJECT_JSON} AS json FROM projects WHERE id = ?`;
-
-export const LOAD_PROJECT = `
+// These two give a row for each project or entry, as together they could make a very long text.
+export const LOAD_RECORDS = `
   SELECT json_object(
-    'project', ${PROJECT_JSON},
-    'grid', ${GRID_JSON},
-    'frames', ${framesAsJson(toJson('frames', ['index', ...FRAME_FIELDS]))},
+    'fields', json_object(${projectPairs(STORED_FIELDS)}),
+    'grid', json_object(${each(GRID_FIELDS, (field) => `'${field}', grids."${field}"`)}),
+    'excluded', ${framesAsJson('"index"', 'NOT included')},
+    'edited', ${framesAsJson(`json_array("index", ${columns(EDGES)})`, 'edited')},
     'position', historyPosition
   ) AS json
-  FROM projects JOIN grids ON grids.projectId = projects.id WHERE projects.id = ?`;
+  FROM projects JOIN grids ON grids.projectId = projects.id
+  WHERE projects.id = coalesce(?, projects.id) ORDER BY projects.rowid`;
 
-// These two give a row for each entry or project, as together they could make a very long text.
 export const LOAD_HISTORY = `
   SELECT json_object(
     'seq', seq, 'kind', kind, 'before', json("before"), 'after', json("after")
   ) AS json
   FROM history WHERE projectId = ? ORDER BY seq`;
 
-export const READ_SNAPSHOTS = `
-  SELECT json_object(
-    'project', ${PROJECT_JSON},
-    'grid', ${GRID_JSON},
-    'excluded', ${framesAsJson('"index"', 'NOT included')},
-    'edited', ${framesAsJson(`json_array("index", ${columns(EDGES)})`, 'edited')}
-  ) AS json
-  FROM projects JOIN grids ON grids.projectId = projects.id
-  WHERE projects.id = coalesce(?, projects.id) ORDER BY projects.rowid`;
-
 export const INSERT_PROJECTS = `
-  INSERT INTO projects (${columns(PROJECT_FIELDS)})
-  SELECT ${fromJson(PROJECT_FIELDS)} FROM json_each(?)`;
+  INSERT INTO projects (${columns(STORED_FIELDS)})
+  SELECT ${each(STORED_FIELDS, toColumn)} FROM json_each(?)`;
 
+// `->` gives NULL for a field that is left out, and the text 'null' for one that is set to null.
 export const PATCH_PROJECTS = `
-  UPDATE projects
-  SET ${each(CHANGING_FIELDS, (field) => `${field} = coalesce(value ->> '${field}', ${field})`)}
+  UPDATE projects SET ${each(
+    STORED_FIELDS.filter((field) => field !== 'id'),
+    (field) =>
+      `"${field}" = iif(value -> '${field}' IS NULL, projects."${field}", ${toColumn(field)})`,
+  )}
   FROM json_each(?) WHERE projects.id = value ->> 'id'`;
 
 export const RECOUNT_FRAMES = `
@@ -115,8 +103,8 @@ export const INSERT_CELLS = `
   SELECT owner, down.place + across.place, ${columns(EDGES)}, true, false
   FROM down CROSS JOIN across USING (owner)`;
 
-// These two take [[projectId, the snapshot's list], …]. Unless the items are materialized, SQLite
-// scans the list again for every frame.
+// These two take [[projectId, its list of exceptions], …]. Unless the items are materialized,
+// SQLite scans the list again for every frame.
 const updateListed = (assignments, index) => `
   WITH lists (owner, list) AS MATERIALIZED (${tuples(2)}),
     items AS MATERIALIZED (SELECT owner, ${index} AS place, value FROM lists, json_each(list))
@@ -134,7 +122,7 @@ export const UPSERT_FRAMES = `
   SELECT ?, ${fromJson(['index', ...FRAME_FIELDS])} FROM json_each(?) WHERE true
   ON CONFLICT (projectId, "index") DO UPDATE SET ${overwrite(FRAME_FIELDS)}`;
 
-export const DELETE_FRAMES_FROM = 'DELETE FROM frames WHERE projectId = ? AND "index" >= ?';
+export const DELETE_FRAMES = 'DELETE FROM frames WHERE projectId = ?';
 
 export const UPSERT_HISTORY = `
   INSERT INTO history (projectId, seq, kind, "before", "after")

@@ -1,49 +1,60 @@
 import { cellCount } from '../../slicing/grid.js';
-import { planMerge, readBackupFile, writeBackupFile } from '../backup/index.js';
-import { coverBounds, coverName, imageKey } from './fileNames.js';
+import { Refusal } from '../../utils/Refusal.js';
+import { readBackupFile, writeBackupFile } from '../backup/file.js';
+import { findLacking, planMerge } from '../backup/merge.js';
+import { coverName } from './covers.js';
+import { imageKey } from './imageStore.js';
 
-/** A project as it travels: with its cover's bounds, and without this phone's file names. */
-function withoutFiles(snapshot) {
-  const { sourceUri, thumbnailUri, ...fields } = snapshot.project;
-  return { ...snapshot, project: { ...fields, cover: coverBounds(snapshot.project) } };
-}
-
-function withFiles(snapshot, imageNames) {
-  const { cover, ...fields } = snapshot.project;
-  const sourceUri = imageNames.get(imageKey(fields)) ?? null;
-  const thumbnailUri = coverName(fields.sourceHash, cover);
-  return { ...snapshot, project: { ...fields, sourceUri, thumbnailUri } };
-}
-
-const imageNamesByKey = (projects, stored) =>
+/** The names of our stored images, by their keys. */
+const imageNamesOf = (records, stored) =>
   new Map(
-    projects
-      .filter((project) => stored.has(project.sourceUri))
-      .map((project) => [imageKey(project), project.sourceUri]),
+    records
+      .filter(({ project }) => stored.has(project.sourceUri))
+      .map(({ project }) => [imageKey(project), project.sourceUri]),
   );
 
-export function createBackups({ repository, files, picker, crypto, images, autosave, now }) {
+function withFiles({ project, layout }, imageNames) {
+  const sourceUri = imageNames.get(imageKey(project)) ?? null;
+  return { project: { ...project, sourceUri, thumbnailUri: coverName(project) }, layout };
+}
+
+export function createBackups({
+  repository,
+  latest,
+  files,
+  picker,
+  crypto,
+  images,
+  autosave,
+  now,
+}) {
   async function saveBackup() {
     const folder = await files.pickFolder();
     if (!folder) return null;
-    await autosave.flush();
-    const snapshots = (await repository.readSnapshots()).map(withoutFiles);
-    const backup = { createdAt: now(), settings: await repository.loadSettings(), snapshots };
+    const records = await latest.loadRecords();
+    const backup = { createdAt: now(), settings: await repository.loadSettings(), records };
     const fileName = await writeBackupFile({ folder, crypto }, backup);
-    return { fileName, projects: snapshots.length };
+    return { fileName, projects: records.length };
   }
 
-  async function summarize({ createdAt, snapshots }) {
-    const ours = await repository.listProjects();
-    const imageNames = imageNamesByKey(ours, await images.listStored());
-    const keys = snapshots.map(({ project }) => imageKey(project));
-    const keptImages = new Set(keys.filter((key) => imageNames.has(key)));
+  async function summarize({ createdAt, records }) {
+    const ours = await latest.loadRecords();
+    const imageNames = imageNamesOf(ours, await images.listStored());
+    const keys = [...new Set(records.map(({ project }) => imageKey(project)))];
+    const keptImages = keys.filter((key) => imageNames.has(key)).length;
+    const lacking = findLacking(ours, records);
+    const different = lacking.filter(({ differs }) => differs).length;
     return {
-      projects: snapshots.length,
-      frames: snapshots.reduce((sum, { grid }) => sum + cellCount(grid), 0),
       createdAt,
-      missingImages: keys.filter((key) => !imageNames.has(key)).length,
-      replaces: { projects: ours.length, images: imageNames.size - keptImages.size },
+      projects: records.length,
+      frames: records.reduce((sum, { layout }) => sum + cellCount(layout.grid), 0),
+      missingImages: keys.length - keptImages,
+      merges: {
+        new: lacking.length - different,
+        identical: records.length - lacking.length,
+        different,
+      },
+      replaces: { projects: ours.length, images: imageNames.size - keptImages },
     };
   }
 
@@ -51,35 +62,32 @@ export function createBackups({ repository, files, picker, crypto, images, autos
     const picked = await picker.pickBackup();
     if (!picked) return null;
     try {
-      const backup = await readBackupFile(files, picked.uri);
+      const backup = await readBackupFile(files, picked);
+      // All that it could do is to wipe the library.
+      if (backup.records.length === 0) throw new Refusal('backupEmpty');
       return { backup, summary: await summarize(backup) };
     } finally {
       await files.discard(picked.uri);
     }
   }
 
-  async function chooseForMerge(theirs) {
-    await autosave.flush();
-    return planMerge(await repository.readSnapshots(), theirs, () => crypto.newId());
-  }
-
-  const restore = (backup, mode) =>
+  /** Resolves to the ids of the added projects. In a merge, `label` marks those that differ from ours. */
+  const restore = (backup, mode, label) =>
     images.change(async (store) => {
       const replacing = mode === 'replace';
-      const chosen = replacing ? backup.snapshots : await chooseForMerge(backup.snapshots);
-      const imageNames = imageNamesByKey(await repository.listProjects(), store);
-      const snapshots = chosen.map((snapshot) => withFiles(snapshot, imageNames));
-      const linked = snapshots.map(({ project }) => project).filter(({ sourceUri }) => sourceUri);
-      await store.addCovers(linked);
+      const ours = await latest.loadRecords();
+      const chosen = replacing
+        ? backup.records
+        : planMerge(ours, backup.records, { label, newId: () => crypto.newId() });
+      const imageNames = imageNamesOf(ours, store);
+      const records = chosen.map((record) => withFiles(record, imageNames));
+      const projects = records.map(({ project }) => project);
+      await store.addCovers(projects.filter(({ sourceUri }) => sourceUri));
 
       await (replacing
-        ? autosave.supersede(null, () => repository.replaceAll(snapshots, backup.settings))
-        : repository.addProjects(snapshots));
-      return {
-        restored: snapshots.length,
-        skipped: backup.snapshots.length - snapshots.length,
-        missingImages: snapshots.length - linked.length,
-      };
+        ? autosave.supersede(null, () => repository.replaceAll(records, backup.settings))
+        : repository.addProjects(records));
+      return projects.map(({ id }) => id);
     });
 
   return { saveBackup, pickBackup, restore };

@@ -1,9 +1,9 @@
-import { nameProblem, nameWithSuffix, tidyName } from '../../utils/projectName.js';
-import { coverName } from './fileNames.js';
+import { fieldsOf, partWith, recordOf } from '../../slicing/project.js';
+import { nameGiver, nameProblem, tidyName } from '../../utils/projectName.js';
 
-export function createProjects({ repository, crypto, images, autosave, now }) {
+export function createProjects({ repository, latest, images, autosave, newIdentity, now }) {
   async function list() {
-    const projects = await repository.listProjects();
+    const projects = await latest.listProjects();
     const stored = await images.listStored();
     return projects.map((project) => ({
       ...project,
@@ -13,53 +13,52 @@ export function createProjects({ repository, crypto, images, autosave, now }) {
   }
 
   async function open(id) {
-    const loaded = await repository.loadProject(id);
+    const loaded = await latest.loadProject(id);
     if (!loaded) return null;
     const stored = await images.listStored();
     return { ...loaded, imageMissing: !stored.has(loaded.project.sourceUri) };
   }
 
-  async function rename(id, name) {
-    const problem = nameProblem(name);
+  const find = async (id) => (await repository.loadRecords(id))[0]?.project;
+
+  async function rename(id, typed) {
+    const problem = nameProblem(typed);
     if (problem) throw new RangeError(`Invalid name: ${problem}`);
-    await repository.patchProjects([{ id, name: tidyName(name), updatedAt: now() }]);
+    const name = tidyName(typed);
+    if (name !== (await find(id))?.name)
+      await repository.patchProjects([{ id, name, updatedAt: now() }]);
   }
 
   const setFavorite = (id, favorite) => repository.patchProjects([{ id, favorite }]);
 
-  async function duplicate(id, suffix) {
-    await autosave.flush();
-    return images.change(async () => {
-      const [original] = await repository.readSnapshots(id);
+  const duplicate = (id, label) =>
+    images.change(async () => {
+      const [original] = await latest.loadRecords(id);
       if (!original) return null;
-      const createdAt = now();
-      const project = {
-        ...original.project,
-        id: crypto.newId(),
-        gridId: crypto.newId(),
-        name: nameWithSuffix(original.project.name, suffix),
-        createdAt,
-        updatedAt: createdAt,
+      const labelled = nameGiver((await repository.listProjects()).map(({ name }) => name));
+      const fields = {
+        ...partWith('copied', fieldsOf(original)),
+        ...newIdentity(),
+        name: labelled(original.project.name, label),
       };
-      await repository.addProjects([{ ...original, project }]);
-      return project;
+      const copy = recordOf(fields, original.layout);
+      await repository.addProjects([copy]);
+      return copy.project;
     });
-  }
 
   const remove = (id) =>
     images.change(() => autosave.supersede([id], () => repository.deleteProject(id)));
 
-  async function setCover(id, sheet, bounds) {
-    const project = await repository.findProject(id);
-    if (!project) return;
-    const cover = { id, thumbnailUri: coverName(project.sourceHash, bounds) };
-    const chosen = cover.thumbnailUri === project.thumbnailUri;
-    if (chosen && (await images.listStored()).has(cover.thumbnailUri)) return;
-    await images.change(async (store) => {
-      await store.addCover(cover, sheet);
-      await repository.patchProjects([cover]);
+  /** Draws `project.cover` for its card, unless the project has since lost that sheet. */
+  const setCover = (project, sheet) =>
+    images.change(async (store) => {
+      const { id, cover, sourceHash } = project;
+      const stored = await find(id);
+      if (stored?.sourceHash !== sourceHash) return;
+      const thumbnailUri = await store.addCover(project, sheet);
+      if (thumbnailUri !== stored.thumbnailUri)
+        await repository.patchProjects([{ id, cover, thumbnailUri }]);
     });
-  }
 
   return { list, open, rename, setFavorite, duplicate, remove, setCover };
 }

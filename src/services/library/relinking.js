@@ -1,103 +1,73 @@
 import { Refusal } from '../../utils/Refusal.js';
-import { coverBounds, coverName, imageKey } from './fileNames.js';
+import { throwIfAborted } from '../../utils/pacer.js';
+import { recordError } from '../../utils/recordError.js';
+import { imageKey } from './imageStore.js';
 
-const linkTo = ({ sourceUri, sourceHash }, project) => ({
-  id: project.id,
-  sourceUri,
-  sourceHash,
-  thumbnailUri: coverName(sourceHash, coverBounds(project)),
-});
-
-/** Gives stored images to the projects that have their hash, and makes any `otherLinks` too. */
-export async function relinkWaiting(repository, store, sources, otherLinks = []) {
-  const sourcesByKey = new Map(sources.map((source) => [imageKey(source), source]));
-  const links = (await repository.listProjects())
-    .filter((project) => sourcesByKey.has(imageKey(project)))
-    .map((project) => linkTo(sourcesByKey.get(imageKey(project)), project))
-    .concat(otherLinks);
-  await store.addCovers(links);
-  await repository.patchProjects(links);
+/** The patches that give a stored image to those of `projects` that were made from it. */
+async function linksTo({ source, sheet }, projects, store) {
+  const links = [];
+  for (const project of projects.filter((other) => imageKey(other) === imageKey(source))) {
+    const thumbnailUri = await store.addCover(project, sheet);
+    links.push({ id: project.id, sourceUri: source.sourceUri, thumbnailUri });
+  }
+  return links;
 }
 
-export function createRelinking({ repository, files, picker, crypto, images, incoming, now }) {
-  const adopt = (store, picked, source) =>
-    store.add(source.sourceUri, (name) => files.adopt(picked.uri, name));
-
-  async function relinkTo(picked, id, confirmDifferent) {
-    const { source } = await incoming.describePicked(picked);
-    const project = await repository.findProject(id);
-    if (!project) return false;
-
-    const { sourceWidth: width, sourceHeight: height, sourceName } = source;
-    const { sourceWidth: expectedWidth, sourceHeight: expectedHeight } = project;
-    if (width !== expectedWidth || height !== expectedHeight) {
-      throw new Refusal('relinkSize', { width, height, expectedWidth, expectedHeight });
-    }
-
-    const otherLinks = [];
-    if (source.sourceHash !== project.sourceHash) {
-      if (!(await confirmDifferent())) return false;
-      otherLinks.push({ ...linkTo(source, project), sourceName, updatedAt: now() });
-    }
-    await images.change(async (store) => {
-      await adopt(store, picked, source);
-      await relinkWaiting(repository, store, [source], otherLinks);
-    });
-    return true;
+/** Restored projects may be waiting for an image that came in for another. That job stands anyway. */
+export async function shareImage(image, repository, store) {
+  try {
+    await repository.patchProjects(await linksTo(image, await repository.listProjects(), store));
+  } catch (error) {
+    recordError(error, 'relinking projects');
   }
+}
 
-  async function relink(id, { confirmDifferent }) {
-    const [picked] = await picker.pickImages({ multiple: false });
-    if (!picked) return false;
-    try {
-      return await relinkTo(picked, id, confirmDifferent);
-    } finally {
-      await files.discard(picked.uri);
-    }
-  }
-
-  // The hash comes first, so that a file of no project is never decoded.
-  async function recognise(picked, knownHashes) {
+export function createRelinking({ repository, files, picker, crypto, images, incoming }) {
+  /** Resolves to the links for one file, or to null if it is no project's image. */
+  async function linksFor(picked, projects, store) {
     try {
       const bytes = await incoming.read(picked);
+      // The hash comes first, so that a file of no project is never decoded.
       const hash = await crypto.sha256(bytes);
-      if (!knownHashes.has(hash)) return null;
-      return (await incoming.describe({ bytes, hash }, { uri: picked.uri })).source;
+      if (!projects.some(({ sourceHash }) => sourceHash === hash)) return null;
+      return await incoming.withImage({ ...picked, bytes, hash }, {}, async (image) => {
+        await store.addImage(image);
+        return linksTo(image, projects, store);
+      });
     } catch (error) {
-      if (error instanceof Refusal) return null;
-      throw error;
+      if (!(error instanceof Refusal)) throw error;
+      recordError(error, 'relinking projects');
+      return null;
     }
   }
 
-  async function relinkAll(picks, store) {
+  async function relinkAll(picks, store, { signal, onProgress }) {
     const projects = await repository.listProjects();
     const waiting = projects.filter((project) => !store.has(project.sourceUri));
-    const knownHashes = new Set(projects.map((project) => project.sourceHash));
-    const sources = [];
-    for (const picked of picks) {
-      const source = await recognise(picked, knownHashes);
-      if (!source) continue;
-      await adopt(store, picked, source);
-      sources.push(source);
+    const links = [];
+    const rejected = [];
+    for (const [place, picked] of picks.entries()) {
+      onProgress?.(place / picks.length);
+      const found = await linksFor(picked, projects, store);
+      throwIfAborted(signal);
+      if (found?.length) links.push(...found);
+      else rejected.push(picked.name);
     }
-    await relinkWaiting(repository, store, sources);
-
-    const found = new Set(sources.map(imageKey));
-    return {
-      relinked: waiting.filter((project) => found.has(imageKey(project))).length,
-      unmatched: picks.length - sources.length,
-    };
+    await repository.patchProjects(links);
+    const linked = new Set(links.map(({ id }) => id));
+    return { relinked: waiting.filter(({ id }) => linked.has(id)).length, rejected };
   }
 
-  async function relinkMany() {
+  /** Resolves to how many projects got their image, and the names of the files that none wanted. */
+  async function relinkMany(options = {}) {
     const picks = await picker.pickImages({ multiple: true });
     if (picks.length === 0) return null;
     try {
-      return await images.change((store) => relinkAll(picks, store));
+      return await images.change((store) => relinkAll(picks, store, options));
     } finally {
       for (const { uri } of picks) await files.discard(uri);
     }
   }
 
-  return { relink, relinkMany };
+  return { relinkMany };
 }

@@ -1,5 +1,8 @@
 import { MAX_FRAMES } from '../../constants/limits.js';
+import { animatedRuns, cleanAnimationName } from '../../slicing/animations.js';
+import { foldedName } from '../../slicing/fileNames.js';
 import { GRID_FIELDS, cellCount, measureGrid } from '../../slicing/grid.js';
+import { runsSize } from '../../slicing/runs.js';
 
 const { isInteger } = Number;
 
@@ -14,8 +17,27 @@ const ascendBelow = (indexes, count) =>
 
 const indexOfEdit = (edit) => (Array.isArray(edit) && edit.length === 5 ? edit[0] : null);
 
-/** What keeps a project's grid, its `count` frames and its cover from fitting its sheet. */
-export function snapshotProblem({ project, grid, excluded, edited }, count) {
+const areRunsBelow = (runs, count) =>
+  runs.length > 0 &&
+  runs.every(
+    ([first, last], place) =>
+      first > (place ? runs[place - 1][1] : -1) && spans(first, last + 1, count),
+  );
+
+/** Their names become file names, so only those that the editor would give are let in. */
+function animationsFit(animations, count) {
+  const names = animations.map(({ name }) => name);
+  const runs = animations.flatMap(({ frames }) => frames);
+  return (
+    names.every((name) => name !== '' && name === cleanAnimationName(name)) &&
+    new Set(names.map(foldedName)).size === names.length &&
+    animations.every(({ frames }) => areRunsBelow(frames, count)) &&
+    runsSize(animatedRuns(animations)) === runsSize(runs)
+  );
+}
+
+/** What keeps a backup's records of one project from fitting each other and their sheet. */
+export function misfitOf(project, grid, { count, excluded, edited }) {
   const { sourceWidth: width, sourceHeight: height, cover } = project;
   const inside = (left, top, right, bottom) =>
     spans(left, right, width) && spans(top, bottom, height);
@@ -32,8 +54,6 @@ export function snapshotProblem({ project, grid, excluded, edited }, count) {
   const stray = edited.find((edit) => !inside(edit[1], edit[2], edit[3], edit[4]));
   if (stray) return { cause: 'frameOutside', index: stray[0] };
 
-  if (!inside(cover.left, cover.top, cover.right, cover.bottom)) {
-    return { cause: 'badValue', path: 'cover' };
-  }
-  return null;
+  if (!animationsFit(project.animations, count)) return { cause: 'badAnimations' };
+  return inside(cover.left, cover.top, cover.right, cover.bottom) ? null : { cause: 'badProject' };
 }
