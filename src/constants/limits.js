@@ -10,5 +10,7 @@ export const MAX_IMAGE_MEGABYTES = 300;
 export const MIN_FPS = 1;
 export const MAX_FPS = 60;
 
+export const MAX_TOLERANCE = 100;
+
 export const MIN_ZOOM = 0.1;
 export const MAX_ZOOM = 32;

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { PREVIEW_BACKGROUNDS } from '../constants/choices.js';
-import { MAX_FPS, MAX_SHEET_SIDE, MIN_FPS } from '../constants/limits.js';
+import { MAX_FPS, MAX_SHEET_SIDE, MAX_TOLERANCE, MIN_FPS } from '../constants/limits.js';
 import { nameProblem, tidyName } from '../utils/projectName.js';
 import { ANIMATION_MODES } from './animations.js';
+import { cleanStem } from './fileNames.js';
 import { runIndexes, runsOf } from './runs.js';
 
 const LATEST_DATE = 8.64e15;
@@ -19,6 +20,8 @@ const side = between(1, MAX_SHEET_SIDE);
 const edge = between(0, MAX_SHEET_SIDE);
 const bounds = z.object({ left: edge, top: edge, right: edge, bottom: edge });
 const fps = between(MIN_FPS, MAX_FPS);
+const tolerance = z.nullable(between(0, MAX_TOLERANCE));
+const stem = z.string().check(z.overwrite(cleanStem));
 const backdrop = z.enum(PREVIEW_BACKGROUNDS);
 const animations = z.array(
   z.object({
@@ -61,15 +64,9 @@ export const PROJECT_FIELDS = {
   previewBg: { schema: backdrop, initial: 'checker', backedUp, copied, compared },
   animations: { schema: animations, initial: [], backedUp, copied, compared, undoable },
   removeBackground: { schema: z.boolean(), initial: false, backedUp, copied, compared },
-  backgroundTolerance: {
-    schema: z.nullable(between(0, 100)),
-    initial: null,
-    backedUp,
-    copied,
-    compared,
-  },
+  backgroundTolerance: { schema: tolerance, initial: null, backedUp, copied, compared },
 
-  exportStem: { schema: z.nullable(z.string()), initial: null, backedUp, copied },
+  exportStem: { schema: z.nullable(stem), initial: null, backedUp },
   exportFolder: { schema: z.nullable(z.json()), initial: null },
 };
 

@@ -26,7 +26,6 @@ export async function startKerf(platform, settingsStore) {
 
   return {
     files,
-    imaging,
     library,
     autosave,
     exporter: createExporter({ files, cropper: imaging.cropper }),

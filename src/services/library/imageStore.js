@@ -1,10 +1,13 @@
-import { ERROR_LOG_FILE, recordError } from '../../utils/recordError.js';
+import { recordError } from '../../utils/recordError.js';
 import { createTaskQueue } from '../../utils/taskQueue.js';
 import { coverName } from './covers.js';
 
 /** The size is part of an image's identity because a backup could pair a hash with a wrong one. */
 export const imageKey = ({ sourceHash, sourceWidth, sourceHeight }) =>
   `${sourceHash} ${sourceWidth}x${sourceHeight}`;
+
+// The error log and the record of exports share the folder.
+const isImage = (name) => !name.includes('.json');
 
 /** Keeps the private files, sheets and covers, in step with the projects that use them. */
 export function createImageStore({ repository, files, crypto, imaging }) {
@@ -19,8 +22,8 @@ export function createImageStore({ repository, files, crypto, imaging }) {
   }
 
   async function removeUnused(names) {
-    const used = new Set([ERROR_LOG_FILE, ...(await repository.listFileNames())]);
-    await removeAll([...names].filter((name) => !used.has(name)));
+    const used = new Set(await repository.listFileNames());
+    await removeAll([...names].filter((name) => isImage(name) && !used.has(name)));
   }
 
   const isIntact = async ({ sourceUri, sourceHash }) =>

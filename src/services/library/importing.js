@@ -2,7 +2,6 @@ import { wholeSheetGrid } from '../../slicing/grid.js';
 import { recordOf } from '../../slicing/project.js';
 import { createPacer } from '../../utils/pacer.js';
 import { nameFromFile } from '../../utils/projectName.js';
-import { recordError } from '../../utils/recordError.js';
 import { wholeSheet } from './covers.js';
 import { shareImage } from './relinking.js';
 
