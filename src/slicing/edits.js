@@ -1,44 +1,83 @@
 import { clamp } from '../utils/clamp.js';
 import { AXES } from './axes.js';
-import { cellCount } from './grid.js';
 import { boundsAt, layoutAfter, sameBounds } from './layout.js';
-import { runFlags, runsWhere } from './runs.js';
+import { joinRuns, runIndexes, runsSize, runsWithout } from './runs.js';
 
-// An edit is { kind, before, after }: the part of the layout that it changes, old and new.
+/*
+ * An edit is { kind, before, after }: what it changes, old and new. Edits are stored, so these forms
+ * of a side must keep their meaning:
+ *   { index, bounds }          one frame's bounds, or null for its cell's
+ *   { place, fields }          fields of one animation
+ *   { border, frames, reset }  runs of frames that shrink by a border, and runs that lose their bounds
+ *   anything else              whole parts of the layout
+ */
 
-/** Puts one side of an edit into a layout. Doing, undoing and redoing all come through here. */
-export function patchLayout(layout, side) {
-  if ('place' in side) {
-    const changed = (animation, place) =>
-      place === side.place ? { ...animation, ...side.fields } : animation;
-    return { ...layout, animations: layout.animations.map(changed) };
-  }
-  if (!('index' in side)) return { ...layout, ...side };
-  const edited = { ...layout.edited, [side.index]: side.bounds };
-  if (!side.bounds) delete edited[side.index];
+export const shrunk = (bounds, border) => ({
+  left: bounds.left + border.left,
+  top: bounds.top + border.top,
+  right: bounds.right - border.right,
+  bottom: bounds.bottom - border.bottom,
+});
+
+function patchBounds(layout, { index, bounds }) {
+  const edited = { ...layout.edited, [index]: bounds };
+  if (!bounds) delete edited[index];
   return { ...layout, edited };
 }
 
-export const gridEdit = (layout, next) => ({
-  kind: 'grid',
-  before: layout,
-  after: layoutAfter(layout, next),
-});
-
-export function animationEdit(layout, place, fields) {
-  const old = Object.keys(fields).map((field) => [field, layout.animations[place][field]]);
-  return {
-    kind: 'batch',
-    before: { place, fields: Object.fromEntries(old) },
-    after: { place, fields },
-  };
+function patchAnimation(layout, { place, fields }) {
+  const animations = [...layout.animations];
+  animations[place] = { ...animations[place], ...fields };
+  return { ...layout, animations };
 }
 
-const boundsEdit = (layout, index, bounds) => ({
-  kind: 'bounds',
-  before: { index, bounds: layout.edited[index] ?? null },
-  after: { index, bounds },
+function patchBorders(layout, { border, frames, reset }) {
+  const edited = { ...layout.edited };
+  for (const index of runIndexes(frames)) edited[index] = shrunk(boundsAt(layout, index), border);
+  for (const index of runIndexes(reset)) delete edited[index];
+  return { ...layout, edited };
+}
+
+/** Puts one side of an edit into a layout. Doing, undoing and redoing all come through here. */
+export function patchLayout(layout, side) {
+  if ('index' in side) return patchBounds(layout, side);
+  if ('place' in side) return patchAnimation(layout, side);
+  if ('border' in side) return patchBorders(layout, side);
+  return { ...layout, ...side };
+}
+
+/** The frame that an edit changes, or null unless it is exactly one. */
+export function frameChangedBy({ before, after }) {
+  if ('index' in after) return after.index;
+  if (after.grid || !after.excluded) return null;
+  const [was, is] = [before.excluded, after.excluded];
+  const changed = joinRuns(runsWithout(was, is), runsWithout(is, was));
+  return runsSize(changed) === 1 ? changed[0][0] : null;
+}
+
+const oldValues = (old, changes) =>
+  Object.fromEntries(Object.keys(changes).map((key) => [key, old[key]]));
+
+export const partsEdit = (kind, layout, parts) => ({
+  kind,
+  before: oldValues(layout, parts),
+  after: parts,
 });
+
+export const gridEdit = (layout, next) => partsEdit('grid', layout, layoutAfter(layout, next));
+
+export const animationEdit = (layout, place, fields) => ({
+  kind: 'batch',
+  before: { place, fields: oldValues(layout.animations[place], fields) },
+  after: { place, fields },
+});
+
+/** Sets a frame's bounds, or with null gives it back its cell's. */
+export function boundsEdit(layout, index, bounds) {
+  const before = { index, bounds: layout.edited[index] ?? null };
+  const unchanged = bounds && sameBounds(bounds, boundsAt(layout, index));
+  return { kind: 'bounds', before, after: unchanged ? before : { index, bounds } };
+}
 
 /** An edge stops at the sheet's border, and one pixel from its opposite. */
 export function edgeLimits(sheet, bounds, edge) {
@@ -48,47 +87,22 @@ export function edgeLimits(sheet, bounds, edge) {
     : { min: bounds[start] + 1, max: sheet[extent] };
 }
 
-export function edgesEdit(layout, sheet, index, edges) {
-  const current = boundsAt(layout, index);
-  const bounds = { ...current };
+export function withEdges(sheet, bounds, edges) {
+  const next = { ...bounds };
   for (const [edge, value] of Object.entries(edges)) {
-    const { min, max } = edgeLimits(sheet, bounds, edge);
-    bounds[edge] = clamp(value, min, max);
+    const { min, max } = edgeLimits(sheet, next, edge);
+    next[edge] = clamp(value, min, max);
   }
-  const kept = layout.edited[index] ?? null;
-  return boundsEdit(layout, index, sameBounds(bounds, current) ? kept : bounds);
+  return next;
 }
 
-export const resetEdit = (layout, index) => boundsEdit(layout, index, null);
-
-/** `rule(index, included)` says whether each frame is included afterwards. */
-export function batchEdit(layout, rule) {
-  const count = cellCount(layout.grid);
-  const flags = runFlags(layout.excluded, count);
-  return {
-    kind: 'batch',
-    before: { excluded: layout.excluded },
-    after: { excluded: runsWhere(count, (index) => !rule(index, !flags[index])) },
-  };
+/** Bounds of the same size, moved by [x, y] as far as the sheet allows. */
+export function movedBy(sheet, bounds, shift) {
+  const next = { ...bounds };
+  AXES.forEach(({ start, end, extent }, axis) => {
+    const step = clamp(shift[axis], -bounds[start], sheet[extent] - bounds[end]);
+    next[start] += step;
+    next[end] += step;
+  });
+  return next;
 }
-
-export const includeEdit = (layout, target, include) => ({
-  ...batchEdit(layout, INCLUSION_RULES.setRange(target, target, include)),
-  kind: 'include',
-});
-
-const rowOf = (grid, index) => Math.floor(index / grid.cols);
-
-export const INCLUSION_RULES = {
-  all: () => () => true,
-  none: () => () => false,
-  onlyRow: (grid, anchor) => (index) => rowOf(grid, index) === rowOf(grid, anchor),
-  onlyColumn: (grid, anchor) => (index) => index % grid.cols === anchor % grid.cols,
-  onlyRange: (first, last) => (index) => first <= index && index <= last,
-  setRange: (first, last, include) => (index, included) =>
-    first <= index && index <= last ? include : included,
-  without(indexes) {
-    const dropped = new Set(indexes);
-    return (index, included) => included && !dropped.has(index);
-  },
-};

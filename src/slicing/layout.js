@@ -1,6 +1,5 @@
-import { AXES } from './axes.js';
 import { cellBounds, cellCount } from './grid.js';
-import { joinRuns, runFlags, runsHold, runsSize, runsWhere } from './runs.js';
+import { joinRuns, runFlags, runsHold, runsOf, runsSize, runsWhere } from './runs.js';
 
 /*
  * A layout is a project's frames as a grid with its exceptions:
@@ -40,6 +39,17 @@ export const includedFrames = (layout) => listFrames(layout).filter((frame) => f
 
 export const includedCount = (layout) => cellCount(layout.grid) - runsSize(layout.excluded);
 
+const listedEdits = new WeakMap();
+
+/** The edited frames' `indexes`, `bounds` and `runs`. Lists are far quicker to walk than an object. */
+export function editedFrames({ edited }) {
+  if (!listedEdits.has(edited)) {
+    const indexes = Object.keys(edited).map(Number);
+    listedEdits.set(edited, { indexes, bounds: Object.values(edited), runs: runsOf(indexes) });
+  }
+  return listedEdits.get(edited);
+}
+
 const sameShape = (a, b) => a.rows === b.rows && a.cols === b.cols;
 
 /** With the same rows and columns, an index means the same frame, so what names one is kept. */
@@ -59,12 +69,6 @@ export function lossesOf(layout, next) {
     animations: keeps ? 0 : layout.animations.length,
   };
 }
-
-/** What a new grid would discard. */
-export const countExceptions = (layout) => ({
-  edited: Object.keys(layout.edited).length,
-  excluded: runsSize(layout.excluded),
-});
 
 export function layoutOf(grid, frames) {
   const edited = {};
@@ -91,24 +95,4 @@ export function changedFrames(previous, next) {
     }
   });
   return changed;
-}
-
-/** The frame that a tap selects. Where frames overlap, it is the one after `selected`. */
-export function pickFrame(layout, point, selected) {
-  const { grid } = layout;
-  const place = [point.x, point.y];
-  const [col, row] = AXES.map((axis, i) =>
-    Math.floor((place[i] - grid[axis.before]) / (grid[axis.size] + grid[axis.spacing])),
-  );
-  const candidates = new Set(Object.keys(layout.edited).map(Number));
-  if (col >= 0 && col < grid.cols && row >= 0 && row < grid.rows) {
-    candidates.add(row * grid.cols + col);
-  }
-
-  const covers = (bounds) =>
-    AXES.every((axis, i) => bounds[axis.start] <= place[i] && place[i] < bounds[axis.end]);
-  const hits = [...candidates]
-    .filter((index) => covers(boundsAt(layout, index)))
-    .sort((a, b) => a - b);
-  return hits.length > 0 ? hits[(hits.indexOf(selected) + 1) % hits.length] : null;
 }

@@ -25,7 +25,13 @@ export const runsSize = (runs) => runs.reduce((sum, [first, last]) => sum + last
 
 /** The runs of some indexes, given in any order. */
 export function runsOf(indexes) {
-  return joinRuns(Array.from(indexes, (index) => [index, index]));
+  const runs = [];
+  let open = null;
+  for (const index of indexes) {
+    if (open && open[1] === index - 1) open[1] = index;
+    else runs.push((open = [index, index]));
+  }
+  return joinRuns(runs);
 }
 
 /** Each index of the runs, in order. */

@@ -4,8 +4,12 @@ import { clamp } from './clamp.js';
 // A view is { x, y, zoom }: where the content's corner lies in the area, and its scale.
 
 const PADDING = 16;
-const CHIPS = { width: 104, height: 60 };
+const CHIPS = { width: 120, height: 60 };
 const ALWAYS_IN_SIGHT = 48;
+
+// In points: the size under which a thing cannot be made out, and the size to show it at instead.
+const READABLE_CELL = { least: 14, ample: 28 };
+const READABLE_STRIP = { least: 36, ample: 72 };
 
 /** In an area lower than this, the canvas's chips stand at its right side, and not along its top. */
 export const LOW_AREA = 280;
@@ -23,16 +27,61 @@ function innerArea(area) {
   };
 }
 
-export function fitView(content, area) {
+/** With `content.wholeZoom`, small content is shown at a whole multiple of its size. */
+export function fitZoom(content, area) {
   'worklet';
   const inner = innerArea(area);
   const zoom = Math.min(inner.width / content.width, inner.height / content.height, MAX_ZOOM);
-  const width = content.width * zoom;
-  const height = content.height * zoom;
+  return content.wholeZoom && zoom > 1 ? Math.floor(zoom) : zoom;
+}
+
+/** Centres the content as far as the chips allow. Where it is too large, its start is shown. */
+function placeView(content, area, zoom) {
+  const inner = innerArea(area);
+  const offset = (at, extent) => {
+    const length = content[extent] * zoom;
+    const centred = Math.min((area[extent] - length) / 2, inner[at] + inner[extent] - length);
+    return Math.round(Math.max(centred, inner[at]));
+  };
+  return { zoom, x: offset('x', 'width'), y: offset('y', 'height') };
+}
+
+export const fitView = (content, area) => placeView(content, area, fitZoom(content, area));
+
+/** The whole content, unless that makes a strip too thin or its cells too small to make out. */
+export function readableView(content, area, cellSide) {
+  const inner = innerArea(area);
+  const thickness = Math.min(content.width, content.height);
+  const zoomFor = (size) =>
+    Math.max(READABLE_CELL[size] / cellSide, READABLE_STRIP[size] / thickness);
+  const fit = fitZoom(content, area);
+  if (fit >= zoomFor('least')) return fitView(content, area);
+
+  // Content that fits one way has to be moved only the other.
+  const oneWay = Math.max(inner.width / content.width, inner.height / content.height);
+  const zoom = Math.min(zoomFor('ample'), oneWay >= zoomFor('least') ? oneWay : Infinity);
+  return placeView(content, area, clamp(zoom, fit, MAX_ZOOM));
+}
+
+const sizeOf = (bounds, times) => ({
+  width: (bounds.right - bounds.left) * times,
+  height: (bounds.bottom - bounds.top) * times,
+});
+
+/** Shows `bounds` amid `span` times their size of the content, and no more of its outside than it must. */
+export function closeView(content, area, bounds, span) {
+  const zoom = Math.max(fitZoom(sizeOf(bounds, span), area), fitZoom(content, area));
+  const inner = innerArea(area);
+  const placed = placeView(content, area, zoom);
+  const offset = (at, extent, middle) => {
+    const overflow = content[extent] * zoom - inner[extent];
+    if (overflow < 1) return placed[at];
+    return Math.round(inner[at] - clamp(middle * zoom - inner[extent] / 2, 0, overflow));
+  };
   return {
     zoom,
-    x: Math.round(Math.min((area.width - width) / 2, inner.x + inner.width - width)),
-    y: Math.round(Math.max((area.height - height) / 2, inner.y)),
+    x: offset('x', 'width', (bounds.left + bounds.right) / 2),
+    y: offset('y', 'height', (bounds.top + bounds.bottom) / 2),
   };
 }
 
@@ -54,7 +103,7 @@ export function panView(view, dx, dy, content, area) {
 /** Zooms so that what lies under `focus` stays there. */
 export function zoomView(view, factor, focus, content, area) {
   'worklet';
-  const least = Math.min(MIN_ZOOM, fitView(content, area).zoom);
+  const least = Math.min(MIN_ZOOM, fitZoom(content, area));
   const zoom = clamp(view.zoom * factor, least, MAX_ZOOM);
   const growth = zoom / view.zoom - 1;
   const zoomed = { x: view.x, y: view.y, zoom };
@@ -72,13 +121,28 @@ export function toScreen(view, bounds) {
   };
 }
 
-/** Moves, and if need be zooms out, just enough to show `bounds` whole. */
+/** A point of the area, as a point of the content. */
+export function toContent(view, point) {
+  'worklet';
+  return { x: (point.x - view.x) / view.zoom, y: (point.y - view.y) / view.zoom };
+}
+
+/** Whether enough of `bounds` is in the area to be noticed. */
+export function isInView(view, bounds, area) {
+  const rect = toScreen(view, bounds);
+  const shows = (at, extent) =>
+    Math.min(rect[at] + rect[extent], area[extent]) - Math.max(rect[at], 0) >=
+    Math.min(PADDING, rect[extent] / 2);
+  return shows('x', 'width') && shows('y', 'height');
+}
+
+/** Moves just enough to show `bounds` whole, or to fill the area with them if they are larger. */
 export function revealView(view, bounds, area) {
-  const size = { width: bounds.right - bounds.left, height: bounds.bottom - bounds.top };
-  const zoom = Math.min(view.zoom, fitView(size, area).zoom);
-  const rect = toScreen({ ...view, zoom }, bounds);
+  const rect = toScreen(view, bounds);
   const inner = innerArea(area);
-  const shift = (at, extent) =>
-    clamp(rect[at], inner[at], inner[at] + inner[extent] - rect[extent]) - rect[at];
-  return { zoom, x: view.x + shift('x', 'width'), y: view.y + shift('y', 'height') };
+  const shift = (at, extent) => {
+    const ends = [inner[at], inner[at] + inner[extent] - rect[extent]];
+    return clamp(rect[at], Math.min(...ends), Math.max(...ends)) - rect[at];
+  };
+  return { zoom: view.zoom, x: view.x + shift('x', 'width'), y: view.y + shift('y', 'height') };
 }

@@ -1,17 +1,23 @@
 import fc from 'fast-check';
-import { canRedo, canUndo, cellCount, INCLUSION_RULES } from '../../src/slicing/index.js';
+import { canRedo, canUndo, cellCount } from '../../src/slicing/index.js';
 import { gridOf, openEditor } from './openEditor.js';
 
 jest.useFakeTimers();
 
 const STEPS = {
-  grid: ({ editor }, _index, n) => editor.applyGrid(gridOf(1 + (n % 5), 1 + (n % 7))),
+  grid: ({ editor }, _index, n) => editor.applyLayout({ grid: gridOf(1 + (n % 5), 1 + (n % 7)) }),
   edge: ({ editor }, index, n) =>
     editor.moveEdges(index, { [['left', 'top', 'right', 'bottom'][index % 4]]: n }),
   lift: ({ editor }) => editor.endGesture(),
   reset: ({ editor }, index) => editor.resetFrame(index),
   toggle: ({ editor }, index, n) => editor.setIncluded(index, n % 2 === 0),
-  range: ({ editor }, index, n) => editor.includeByRule(INCLUSION_RULES.onlyRange(index, n % 20)),
+  move: ({ editor }, index, n) => editor.moveFrame(index, [n - 150, n % 3]),
+  only: ({ editor }, index) => editor.keepOnly([0, index]),
+  animate: ({ editor }, index, n) =>
+    editor.addAnimations([{ name: 'walk', frames: [[Math.min(n % 4, index), index]] }]),
+  rename({ editor }, _index, n) {
+    if (editor.state().layout.animations.length > 0) editor.changeAnimation(0, { name: `run${n}` });
+  },
   undo: ({ editor }) => editor.undo(),
   redo: ({ editor }) => editor.redo(),
   wait: (_session, _index, n) => jest.advanceTimersByTimeAsync(n * 8),

@@ -1,4 +1,4 @@
-import { INCLUSION_RULES } from '../../src/slicing/index.js';
+import { lossesOf, redoEdit, undoEdit } from '../../src/slicing/index.js';
 import { gridOf, openEditor } from './openEditor.js';
 
 jest.useFakeTimers();
@@ -53,7 +53,7 @@ test('a gesture that ends where it began leaves no trace', () => {
 test('a new change clears redo, and one that changes nothing does not', () => {
   editor.setIncluded(3, false);
   editor.undo();
-  editor.includeByRule(INCLUSION_RULES.all());
+  editor.include([3, 4]);
   editor.redo();
   expect(editor.frames()[3].included).toBe(false);
 
@@ -74,39 +74,102 @@ test('history keeps the last 100 changes', () => {
 });
 
 test('undoing a grid brings back the edits that it replaced, from a small entry', () => {
-  editor.applyGrid(gridOf(64, 64));
-  editor.includeByRule(INCLUSION_RULES.onlyRange(5, 9));
+  editor.applyLayout({ grid: gridOf(64, 64) });
+  editor.keepOnly([5, 6, 7, 8, 9]);
   editor.moveEdges(7, { bottom: 20 });
   const before = editor.frames();
 
-  editor.applyGrid(gridOf(1, 2));
+  editor.applyLayout({ grid: gridOf(1, 2) });
   expect(JSON.stringify(editor.state().history).length).toBeLessThan(2000);
   editor.undo();
   expect(editor.frames()).toEqual(before);
 });
 
 test('the selection stays on a frame that exists', () => {
-  editor.applyGrid(gridOf(8, 8));
+  editor.applyLayout({ grid: gridOf(8, 8) });
   editor.select(63);
   editor.undo();
   expect(editor.state().selected).toBe(31);
 });
 
 test.each([
-  ['only a row', INCLUSION_RULES.onlyRow(gridOf(4, 8), 10), [8, 9, 10, 11, 12, 13, 14, 15]],
-  ['only a column', INCLUSION_RULES.onlyColumn(gridOf(4, 8), 10), [2, 10, 18, 26]],
-  ['only a range', INCLUSION_RULES.onlyRange(7, 9), [7, 8, 9]],
-  ['a range more', INCLUSION_RULES.setRange(7, 8, true), [0, 1, 2, 7, 8]],
-  ['a range less', INCLUSION_RULES.setRange(1, 8, false), [0]],
-  ['without some', INCLUSION_RULES.without([1, 20]), [0, 2]],
-  ['none', INCLUSION_RULES.none(), []],
-  ['all', INCLUSION_RULES.all(), [...Array(32).keys()]],
-])('including %s is one undo step', (_name, rule, included) => {
-  editor.includeByRule(INCLUSION_RULES.onlyRange(0, 2));
-  editor.includeByRule(rule);
+  ['keepOnly', [2, 9]],
+  ['include', [0, 1, 2, 9]],
+  ['exclude', [0, 1]],
+])('%s is one undo step', (action, included) => {
+  editor.keepOnly([0, 1, 2]);
+  editor[action]([9, 2]);
   expect(includedIndexes()).toEqual(included);
   editor.undo();
   expect(includedIndexes()).toEqual([0, 1, 2]);
+});
+
+test('steps of a move keep the size, stop at the border and are undone together', () => {
+  const before = editor.frames()[8];
+  for (const shift of [
+    [-1, 0],
+    [1, 0],
+    [0, 1],
+    [0, 999],
+  ])
+    editor.moveFrame(8, shift);
+  expect(editor.frames()[8]).toMatchObject({ left: 1, right: 33, top: 96, bottom: 128 });
+  editor.undo();
+  expect(editor.frames()[8]).toEqual(before);
+});
+
+test('undo and redo select the one frame that they change', () => {
+  editor.moveEdges(3, { top: 2 });
+  editor.setIncluded(7, false);
+  editor.exclude([20, 21]);
+  editor.select(0);
+  const selectedAfter = (step) => {
+    editor[step]();
+    return editor.state().selected;
+  };
+  const steps = ['undo', 'undo', 'undo', 'undo', 'redo', 'redo'];
+  expect(steps.map(selectedAfter)).toEqual([0, 7, 3, 3, 3, 7]);
+});
+
+describe('a new grid', () => {
+  beforeEach(() => {
+    editor.exclude([3, 4]);
+    editor.moveEdges(9, { top: 30 });
+    editor.addAnimations([{ name: 'walk', frames: [[8, 11]] }]);
+  });
+
+  test('with the same rows and columns keeps exclusions and animations', () => {
+    const { layout } = editor.state();
+    const next = { grid: { ...gridOf(4, 8), marginL: 8, frameW: 31 }, excluded: [[5, 5]] };
+    expect(lossesOf(layout, next)).toEqual({ edited: 1, excluded: 0, animations: 0 });
+    editor.applyLayout(next);
+    expect(editor.state().layout).toEqual({
+      ...layout,
+      grid: next.grid,
+      excluded: [[3, 5]],
+      edited: {},
+    });
+  });
+
+  test('with others loses them, until it is undone', () => {
+    const { layout } = editor.state();
+    const grid = gridOf(8, 4);
+    expect(lossesOf(layout, { grid })).toEqual({ edited: 1, excluded: 2, animations: 1 });
+    editor.applyLayout({ grid });
+    expect(editor.state().layout).toEqual({ grid, excluded: [], edited: {}, animations: [] });
+    editor.undo();
+    expect(editor.state().layout).toEqual(layout);
+  });
+});
+
+test('a grid entry as 1.0.0 stored it, with no animations, is undone and redone', () => {
+  const { layout } = editor.state();
+  const before = { grid: gridOf(1, 2), excluded: [[1, 1]], edited: {} };
+  const after = { grid: layout.grid, excluded: [], edited: {} };
+  const history = { entries: [{ seq: 1, kind: 'grid', before, after }], position: 1 };
+  const undone = undoEdit({ layout, history });
+  expect(undone.layout).toEqual({ ...before, animations: [] });
+  expect(redoEdit(undone).layout).toEqual(layout);
 });
 
 test.each([

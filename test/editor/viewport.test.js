@@ -1,4 +1,13 @@
-import { fitView, panView, revealView, toScreen, zoomView } from '../../src/utils/viewport.js';
+import { gripAt } from '../../src/components/canvas/grips.js';
+import {
+  closeView,
+  fitView,
+  panView,
+  readableView,
+  revealView,
+  toScreen,
+  zoomView,
+} from '../../src/utils/viewport.js';
 
 const area = { width: 390, height: 600 };
 const sheet = { width: 256, height: 128 };
@@ -31,8 +40,44 @@ test('revealing moves only for bounds that are out of view', () => {
     width: 64,
     height: 64,
   });
-  expect(toScreen(revealView({ ...view, zoom: 32 }, far, area), far)).toMatchObject({
+  const close = toScreen(revealView({ ...view, zoom: 32 }, far, area), far);
+  expect(close).toMatchObject({ x: 16, width: 1024 });
+});
+
+test('small art fits at a whole multiple when asked to', () => {
+  expect(fitView({ width: 48, height: 48, wholeZoom: true }, area).zoom).toBe(7);
+  expect(fitView({ width: 716, height: 48, wholeZoom: true }, area).zoom).toBe(0.5);
+});
+
+test('a sheet opens whole, but a long strip or a huge tile set readable and at its start', () => {
+  const character = { width: 832, height: 1344 };
+  expect(readableView(character, area, 64)).toEqual(fitView(character, area));
+  expect(readableView({ width: 40 * 48, height: 48 }, area, 48)).toEqual({
     x: 16,
-    width: 358,
+    y: 264,
+    zoom: 1.5,
   });
+  expect(readableView({ width: 1024, height: 1024 }, area, 16)).toEqual({
+    x: 16,
+    y: 60,
+    zoom: 1.75,
+  });
+});
+
+test('a close view centres a frame, except where that would show the outside of the sheet', () => {
+  const at = (bounds) => toScreen(closeView(sheet, area, bounds, 2), bounds);
+  const middle = at({ left: 96, top: 32, right: 128, bottom: 64 });
+  expect([middle.width, Math.round(middle.x)]).toEqual([179, 106]);
+  expect(at({ left: 0, top: 0, right: 32, bottom: 32 })).toMatchObject({ x: 16, y: 60 });
+});
+
+test.each([
+  ['beside the first corner', 1, [-15, -15], 'start'],
+  ['inside the last corner', 1, [36, 36], 'end'],
+  ['in the middle', 1, [20, 20], 'body'],
+  ['on the next frame', 1, [60, 10], null],
+  ['on a corner of a tiny frame', 0.5, [0, 0], null],
+])('a finger %s grips what it should', (_where, zoom, [x, y], grip) => {
+  const target = { bounds: { left: 0, top: 0, right: 40, bottom: 40 }, movable: true };
+  expect(gripAt(target, { x: 0, y: 0, zoom }, area, { x, y })).toBe(grip);
 });

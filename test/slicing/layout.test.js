@@ -1,4 +1,13 @@
-import { layoutOf, listFrames, pickFrame, resolveGrid } from '../../src/slicing/index.js';
+import fc from 'fast-check';
+import {
+  joinRuns,
+  listFrames,
+  resolveGrid,
+  runIndexes,
+  runsOf,
+  runsWithout,
+} from '../../src/slicing/index.js';
+import { boundsBetween, framesIn, tappedFrame } from '../../src/slicing/picking.js';
 import { bySize } from '../support/grids.js';
 
 const spec = bySize(10, 10, { margins: [2, 2, 0, 0], spacing: [2, 2] });
@@ -19,19 +28,46 @@ test.each([
   [1, 5, null],
   [39, 5, null],
   [-9, 15, null],
-])('a tap at (%d, %d) picks %p', (x, y, index) => {
-  expect(pickFrame(plain, { x, y }, null)).toBe(index);
+])('a tap at (%d, %d) selects %p', (x, y, index) => {
+  expect(tappedFrame(plain, { x, y }, null)).toBe(index);
 });
 
 test('tapping again goes through overlapping frames', () => {
-  const point = { x: 15, y: 5 };
-  expect([null, 1, 5].map((selected) => pickFrame(stretched, point, selected))).toEqual([1, 5, 1]);
+  const point = { x: 19, y: 7 };
+  expect([null, 1, 5].map((selected) => tappedFrame(stretched, point, selected))).toEqual([
+    1, 5, 1,
+  ]);
 });
 
 test('a frame that was moved is no longer in its cell', () => {
-  expect(pickFrame(stretched, { x: 27, y: 15 }, null)).toBeNull();
+  expect(tappedFrame(stretched, { x: 27, y: 15 }, null)).toBeNull();
 });
 
-test('a layout survives the trip through stored frames', () => {
-  expect(layoutOf(grid, listFrames(stretched))).toEqual(stretched);
+test('a rectangle picks exactly the frames that it touches', () => {
+  const coordinate = fc.integer({ min: -10, max: 90 }).map((half) => half / 2);
+  const point = fc.record({ x: coordinate, y: coordinate });
+  const property = fc.property(point, point, (a, b) => {
+    const { left, top, right, bottom } = boundsBetween(a, b);
+    const touched = listFrames(stretched).filter(
+      (frame) =>
+        frame.left <= right && left < frame.right && frame.top <= bottom && top < frame.bottom,
+    );
+    expect(runIndexes(framesIn(stretched, boundsBetween(a, b)))).toEqual(
+      touched.map(({ index }) => index),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('runs join and subtract as sets do, and each set has one form', () => {
+  const indexes = fc.array(fc.nat(30), { maxLength: 30 });
+  const sorted = (list) => [...new Set(list)].sort((x, y) => x - y);
+  const property = fc.property(indexes, indexes, (a, b) => {
+    expect(runIndexes(runsOf(a))).toEqual(sorted(a));
+    expect(joinRuns(runsOf(a), runsOf(b))).toEqual(runsOf(sorted([...a, ...b])));
+    expect(runsWithout(runsOf(a), runsOf(b))).toEqual(
+      runsOf(a.filter((index) => !b.includes(index))),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -1,50 +1,95 @@
 import { RobotoMono_500Medium } from '@expo-google-fonts/roboto-mono/500Medium';
 import { useFont } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
+import { PixelRatio } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
-import { useOpenProject } from '../../hooks/useKerf.js';
+import { useShallow } from 'zustand/react/shallow';
+import { useEditor, useOpenProject } from '../../hooks/useKerf.js';
 import { usePalette } from '../../hooks/useStyles.js';
-import { boundsAt, runsHold } from '../../slicing/index.js';
+import { editedFrames, layoutAfter } from '../../slicing/index.js';
+import { selectedFrame } from '../../stores/editorStore.js';
 import { toScreen } from '../../utils/viewport.js';
-import { drawChecker, drawPixels, recordPicture } from './drawing.js';
-import { drawEditedMark, drawIndexes, drawSelection, INDEX_FONT_SIZE } from './frameBadges.js';
-import { drawGrid, drawLoneFrame, makeCellMarks } from './gridShader.js';
-import { canvasInks } from './inks.js';
+import { drawCells, makeCellMarks } from './cells.js';
+import { drawChecker, drawPaths, drawPixels, pathOf, recordPicture } from './drawing.js';
+import { createEditedTracer, drawEditedFrames } from './editedFrames.js';
 import PictureCanvas from './PictureCanvas.js';
+import {
+  animationLabels,
+  drawHighlight,
+  drawIndexes,
+  drawLabels,
+  drawSelection,
+  packEdited,
+  TAG_FONT_SIZE,
+} from './tags.js';
 
-const ONE_CELL = { rows: 1, cols: 1 };
-const LONE_INCLUDED = makeCellMarks(ONE_CELL, [], []);
-const LONE_EXCLUDED = makeCellMarks(ONE_CELL, [[0, 0]], []);
+const PIXELS_PER_POINT = PixelRatio.get();
 
-function overlayOf({ grid, excluded, edited }) {
-  const indexes = Object.keys(edited).map(Number);
+/** The canvas's colours. Each line has a halo of the opposite tone, so it shows on any art. */
+function canvasInks(palette, draft) {
+  const [fore, back] = palette.dark
+    ? ['250, 250, 251', '0, 0, 0']
+    : ['27, 27, 31', '255, 255, 255'];
   return {
-    grid,
-    edited,
-    marks: makeCellMarks(grid, excluded, indexes),
-    lone: indexes.map((index) => ({
-      bounds: edited[index],
-      marks: runsHold(excluded, index) ? LONE_EXCLUDED : LONE_INCLUDED,
-    })),
+    highlight: palette.highlight,
+    onHighlight: palette.onHighlight,
+    pickedLine: '#FFB300',
+    pickedWash: 'rgba(255, 194, 51, 0.4)',
+    editedLine: draft ? '255, 179, 0' : '41, 163, 255',
+    tag: 'rgba(27, 27, 31, 0.75)',
+    onTag: '#FFFFFF',
+    label: palette.card,
+    onLabel: palette.ink,
+    line: draft ? '#FFB300' : `rgba(${fore}, 0.55)`,
+    leastStrength: draft ? 0.55 : 0,
+    halo: draft ? 'rgba(27, 27, 31, 0.3)' : `rgba(${back}, 0.35)`,
+    outside: `rgba(18, 18, 21, ${draft ? 0.38 : 0.2})`,
+    leftover: `rgba(255, 150, 40, ${draft ? 0.35 : 0.2})`,
+    veil: palette.dark ? 'rgba(24, 24, 28, 0.55)' : 'rgba(205, 205, 212, 0.55)',
+    hatch: `rgba(${fore}, 0.28)`,
+    cutLine: '#F0282F',
+    cutWash: 'rgba(240, 40, 47, 0.45)',
   };
 }
 
-/** The sheet under a `layout`, which is null while a `draft` is invalid. */
-export default function SheetCanvas({ viewport, layout, selected, draft, cutsArt }) {
+/** What is drawn of a layout, as a few Skia objects: a worklet copies whatever else it captures. */
+function useOverlay(layout, picked) {
+  const [traceEdited] = useState(createEditedTracer);
+  const tags = useMemo(
+    () => layout && { packed: packEdited(layout), labels: animationLabels(layout) },
+    [layout],
+  );
+  return useMemo(() => {
+    if (!layout) return null;
+    const { grid, excluded } = layout;
+    const marks = makeCellMarks(grid, excluded, picked, editedFrames(layout).runs);
+    return { grid, marks, paths: traceEdited(layout, picked), ...tags };
+  }, [layout, picked, tags, traceEdited]);
+}
+
+/**
+ * The sheet under the project's frames, or under the grid in `review`, whose layout is null while it
+ * is invalid. `marquee` is a shared value: the bounds that a finger is dragging out, or null.
+ */
+export default memo(function SheetCanvas({ viewport, review, marquee }) {
   const { sheet } = useOpenProject();
   const { image, width, height } = sheet;
   const overview = sheet.overview();
   const { view, area } = viewport;
   const palette = usePalette();
   const { checker } = palette;
-  const font = useFont(RobotoMono_500Medium, INDEX_FONT_SIZE);
+  const font = useFont(RobotoMono_500Medium, TAG_FONT_SIZE);
 
-  const inks = useMemo(() => canvasInks(palette, { draft, cutsArt }), [palette, draft, cutsArt]);
-  const overlay = useMemo(() => layout && overlayOf(layout), [layout]);
-  const selection = useMemo(
-    () => (selected === null ? null : boundsAt(layout, selected)),
-    [layout, selected],
-  );
+  const draft = Boolean(review);
+  const inks = useMemo(() => canvasInks(palette, draft), [palette, draft]);
+  const saved = useEditor((state) => state.layout);
+  const proposed = review?.layout;
+  const after = useMemo(() => proposed && layoutAfter(saved, proposed), [saved, proposed]);
+  const picked = useEditor((state) => state.picked);
+  const overlay = useOverlay(draft ? after : saved, picked);
+  const selection = useEditor(useShallow((state) => (draft ? null : selectedFrame(state))));
+  const cutList = review?.cuts;
+  const cuts = useMemo(() => pathOf(cutList ?? []), [cutList]);
 
   const picture = useDerivedValue(() =>
     recordPicture((canvas, paint) => {
@@ -52,21 +97,29 @@ export default function SheetCanvas({ viewport, layout, selected, draft, cutsArt
       if (at.zoom === 0) return;
       const whole = { left: 0, top: 0, right: width, bottom: height };
       drawChecker(canvas, toScreen(at, whole), checker);
-      const shown =
-        overview && width * at.zoom <= overview.width ? overview : { image, width, height };
+      const fromAfar = overview && width * at.zoom * PIXELS_PER_POINT <= overview.width;
+      const shown = fromAfar ? overview : { image, width, height };
       const shownBounds = { ...whole, right: shown.width, bottom: shown.height };
       drawPixels(canvas, shown.image, shownBounds, toScreen(at, whole));
       if (!overlay) return;
 
-      drawGrid(canvas, at, whole, overlay.grid, overlay.marks, inks);
-      for (const { bounds, marks } of overlay.lone) {
-        drawLoneFrame(canvas, at, bounds, marks, { ...inks, line: inks.edited });
-        drawEditedMark(canvas, paint, toScreen(at, bounds), inks);
+      const { grid } = overlay;
+      drawCells(canvas, at, whole, grid, overlay.marks, inks);
+      drawEditedFrames(canvas, at, grid, overlay.paths, inks);
+      if (cuts) {
+        drawPaths(canvas, at, [cuts], { color: inks.cutWash });
+        drawPaths(canvas, at, [cuts], { color: inks.cutLine, width: 2 });
       }
-      if (font && !draft) drawIndexes(canvas, paint, font, at, area.get(), overlay, inks);
-      if (selection) drawSelection(canvas, paint, font, selected, toScreen(at, selection), inks);
+      if (font && !draft) {
+        drawIndexes(canvas, paint, font, at, area.get(), grid, overlay.packed, inks);
+        drawLabels(canvas, paint, font, at, area.get(), overlay.labels, inks);
+      }
+      if (selection) {
+        drawSelection(canvas, paint, font, selection.index, toScreen(at, selection), inks);
+      }
+      if (marquee.get()) drawHighlight(canvas, paint, toScreen(at, marquee.get()), 1, inks);
     }),
   );
 
   return <PictureCanvas picture={picture} />;
-}
+});

@@ -4,10 +4,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS } from '../../constants/tokens.js';
 import { LOW_AREA } from '../../utils/viewport.js';
 import Card from '../Card.js';
+import { useCanvasGesture } from './useCanvasGesture.js';
 import ZoomChip from './ZoomChip.js';
 
 /** The part of a canvas that is in view. It takes the gestures, and holds zoom and one more `chip`. */
-export default function TouchArea({ viewport, label, chip, children }) {
+export default function TouchArea({ viewport, label, chip, children, ...touches }) {
+  const gesture = useCanvasGesture(viewport, touches);
   const [low, setLow] = useState(false);
 
   function measure({ nativeEvent: { layout } }) {
@@ -19,7 +21,7 @@ export default function TouchArea({ viewport, label, chip, children }) {
 
   return (
     <View style={styles.area} onLayout={measure}>
-      <GestureDetector gesture={viewport.gesture}>
+      <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} style={styles.area} />
       </GestureDetector>
       {children}
@@ -29,7 +31,7 @@ export default function TouchArea({ viewport, label, chip, children }) {
         </Card>
       )}
       <Card floating style={[styles.chip, styles.right]}>
-        <ZoomChip viewport={viewport} />
+        <ZoomChip viewport={viewport} roomy={!low} />
       </Card>
     </View>
   );

@@ -1,4 +1,4 @@
-import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, PaintStyle, Skia } from '@shopify/react-native-skia';
 
 const CHECKER_SQUARE = 8;
 
@@ -53,4 +53,36 @@ export function drawPixels(canvas, image, bounds, rect) {
   const { left, top, right, bottom } = bounds;
   const source = { x: left, y: top, width: right - left, height: bottom - top };
   canvas.drawImageRectOptions(image, source, rect, FilterMode.Nearest, MipmapMode.None);
+}
+
+/** One path of rectangles, in the sheet's pixels, or null for none. */
+export function pathOf(boundsList) {
+  if (boundsList.length === 0) return null;
+  const builder = Skia.PathBuilder.Make();
+  for (const { left, top, right, bottom } of boundsList) {
+    builder.addRect({ x: left, y: top, width: right - left, height: bottom - top });
+  }
+  const path = builder.detach();
+  builder.dispose();
+  return path;
+}
+
+/** Fills paths of the sheet with a `color` or `shader`, or strokes them `width` points wide. */
+export function drawPaths(canvas, view, paths, { color, shader, width }) {
+  'worklet';
+  const paint = Skia.Paint();
+  if (shader) paint.setShader(shader);
+  else paint.setColor(Skia.Color(color));
+  if (width) {
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(width / view.zoom);
+  }
+  paint.setAntiAlias(false);
+  canvas.save();
+  canvas.translate(view.x, view.y);
+  canvas.scale(view.zoom, view.zoom);
+  for (const path of paths) canvas.drawPath(path, paint);
+  canvas.restore();
+  paint.dispose();
+  shader?.dispose();
 }

@@ -1,95 +1,85 @@
-import { useMemo } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { fitView, panView, revealView, zoomView } from '../../utils/viewport.js';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
+import { fitView, isInView, panView, revealView, zoomView } from '../../utils/viewport.js';
 
-const TAP_SLOP = 10;
+const EASE = { duration: 240, easing: Easing.out(Easing.cubic) };
+const NO_AREA = { width: 0, height: 0 };
+const NO_VIEW = { x: 0, y: 0, zoom: 0 };
 
 /**
- * Zoom and pan for content of the given size, kept on the UI thread. `onTap` gets a point of the
- * content. `keptBounds()` names what should stay in view through resizing and the zoom buttons.
+ * Zoom and pan for content of the given size, kept on the UI thread. Until the user moves it, the view
+ * follows an aim, `(content, area) => view`, as when a panel takes some of the area.
+ * `keptBounds()` names what should stay in view through resizing and the zoom buttons.
  */
-export function useViewport({ width, height, onTap, keptBounds }) {
-  const view = useSharedValue({ x: 0, y: 0, zoom: 0 });
-  const area = useSharedValue({ width: 0, height: 0 });
-  // Until the user moves it, the view follows the area, as when a panel opens.
-  const fitted = useSharedValue(true);
-  const fingers = useSharedValue({ x: 0, y: 0 });
-  const tapped = useStableCallback((point) => onTap?.(point));
+export function useViewport({ width, height, wholeZoom = false, firstAim = fitView, keptBounds }) {
+  const view = useSharedValue(NO_VIEW);
+  const area = useSharedValue(NO_AREA);
+  const touched = useSharedValue(false);
+  // A shared value that was just set from here still reads as the old one, or as a step of its easing.
+  const latest = useRef({ aim: firstAim, goal: NO_VIEW, area: NO_AREA, easesUntil: 0 });
   const kept = useStableCallback(() => keptBounds?.());
 
-  return useMemo(() => {
-    const content = { width, height };
+  const viewport = useMemo(() => {
+    const content = { width, height, wholeZoom };
 
-    const moveTo = (next) => {
-      'worklet';
-      fitted.set(false);
-      view.set(next);
-    };
+    const aim = () => (touched.get() ? null : latest.current.aim);
+    const goal = () => (touched.get() ? view.get() : latest.current.goal);
 
-    const pan = Gesture.Pan()
-      .averageTouches(true)
-      .onChange((event) => {
-        'worklet';
-        moveTo(panView(view.get(), event.changeX, event.changeY, content, area.get()));
-      });
-
-    // The pinch's own focal point is measured from a different corner on each platform.
-    const pinch = Gesture.Pinch()
-      .onTouchesMove(({ allTouches: [first, second] }) => {
-        'worklet';
-        if (second) fingers.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
-      })
-      .onChange((event) => {
-        'worklet';
-        // The pinch goes on after one finger is lifted.
-        if (event.numberOfPointers < 2) return;
-        moveTo(zoomView(view.get(), event.scaleChange, fingers.get(), content, area.get()));
-      });
-
-    const tap = Gesture.Tap()
-      .maxDistance(TAP_SLOP)
-      .onEnd((event, succeeded) => {
-        'worklet';
-        const { x, y, zoom } = view.get();
-        if (succeeded) scheduleOnRN(tapped, { x: (event.x - x) / zoom, y: (event.y - y) / zoom });
-      });
-
-    function resized(next) {
-      if (fitted.get()) return fitView(content, next);
-      const [dx, dy] = ['width', 'height'].map((side) => (next[side] - area.get()[side]) / 2);
-      const centred = panView(view.get(), dx, dy, content, next);
-      return kept() ? revealView(centred, kept(), next) : centred;
+    function go(nextAim, next, eased) {
+      const easesUntil = eased ? Date.now() + EASE.duration : 0;
+      Object.assign(latest.current, { aim: nextAim, goal: next, easesUntil });
+      touched.set(false);
+      if (latest.current.area !== NO_AREA) view.set(eased ? withTiming(next, EASE) : next);
     }
 
+    const follow = (nextAim, eased) => go(nextAim, nextAim(content, latest.current.area), eased);
+    const reveal = (bounds) => go(null, revealView(goal(), bounds, latest.current.area), true);
+    const revealing = (from) => (kept() ? revealView(from, kept(), latest.current.area) : from);
+
     return {
+      content,
       view,
       area,
-      gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+      touched,
+      aim,
+      follow,
+      reveal,
+      fit: (eased) => follow(fitView, eased),
 
-      resize(next) {
-        view.set(resized(next));
-        area.set(next);
+      /** The view once it has come to rest, and the area. */
+      resting: () => ({ view: goal(), area: latest.current.area }),
+
+      /** An aim that leads back to the present view. */
+      bookmark() {
+        const here = goal();
+        return aim() ?? ((_, size) => panView(here, 0, 0, content, size));
       },
 
-      fit() {
-        fitted.set(true);
-        view.set(fitView(content, area.get()));
+      resize(next) {
+        const { area: old, easesUntil } = latest.current;
+        const eased = Date.now() < easesUntil;
+        latest.current.area = next;
+        area.set(next);
+        if (aim()) return follow(aim(), eased);
+        const [dx, dy] = ['width', 'height'].map((side) => (next[side] - old[side]) / 2);
+        return go(null, revealing(panView(goal(), dx, dy, content, next)), eased);
       },
 
       zoomBy(factor) {
-        const size = area.get();
+        const size = latest.current.area;
         const centre = { x: size.width / 2, y: size.height / 2 };
-        const zoomed = zoomView(view.get(), factor, centre, content, size);
-        const revealed = kept() && revealView(zoomed, kept(), size);
-        moveTo(revealed?.zoom === zoomed.zoom ? revealed : zoomed);
+        go(null, revealing(zoomView(goal(), factor, centre, content, size)));
       },
 
-      reveal(bounds) {
-        if (!fitted.get()) view.set(revealView(view.get(), bounds, area.get()));
+      /** Unlike `reveal`, it leaves bounds that are partly in view where they are. */
+      bringIn(bounds) {
+        if (!isInView(goal(), bounds, latest.current.area)) reveal(bounds);
       },
     };
-  }, [width, height, view, area, fitted, fingers, tapped, kept]);
+  }, [width, height, wholeZoom, view, area, touched, kept]);
+
+  useLayoutEffect(() => viewport.follow(viewport.aim() ?? fitView), [viewport]);
+
+  return viewport;
 }

@@ -14,7 +14,7 @@ const LOW_STAGE = 420;
  */
 export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
   const styles = useStyles(stylesFor);
-  const beside = useScreenShape().wide;
+  const beside = useScreenShape().sideways;
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);
   const cramped = height * (beside ? 1 : PANEL_SHARE) < ROOMY_PANEL;

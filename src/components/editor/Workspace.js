@@ -1,84 +1,111 @@
-import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { useBackButton } from './useBackButton.js';
-import { useGridFlow } from '../grid/useGridFlow.js';
-import { useEditorActions, useTranslator, useOpenProject } from '../../hooks/useKerf.js';
-import { useViewport } from '../canvas/useViewport.js';
-import { boundsAt, dragFirstCell, firstCell, pickFrame } from '../../slicing/index.js';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
+import { useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
+import { firstCell, runsOf, runsWithout } from '../../slicing/index.js';
+import { allFrames } from '../../slicing/picking.js';
 import CornerHandles from '../canvas/CornerHandles.js';
+import SheetCanvas from '../canvas/SheetCanvas.js';
 import TouchArea from '../canvas/TouchArea.js';
-import FramePanel from '../frame/FramePanel.js';
-import FrameHandles from '../frame/FrameHandles.js';
-import GridPanel from '../grid/GridPanel.js';
-import EditorCanvas from './EditorCanvas.js';
 import GridOffer from '../grid/GridOffer.js';
-import HistoryButtons from './HistoryButtons.js';
+import GridPanel from '../grid/GridPanel.js';
+import { useGridFlow } from '../grid/useGridFlow.js';
+import PickPanel from '../pick/PickPanel.js';
+import FramePanel from './FramePanel.js';
 import StageLayout from './StageLayout.js';
-import ToolPill from './ToolPill.js';
+import Toolbar, { HistoryButtons } from './Toolbar.js';
+import { useEditorTouches } from './useEditorTouches.js';
+import { useEditorView } from './useEditorView.js';
+
+// A narrower toolbar cannot hold seven targets, so Undo and Redo stand on the canvas.
+const FULL_TOOLBAR = 360;
+
+/** While `onBack` is given, Android's Back calls it and stays on the screen. */
+function useBackButton(onBack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}
 
 /** The Editor under its header. The Grid panel is open for as long as there is a draft. */
 export default function Workspace() {
   const t = useTranslator();
   const { editor, sheet } = useOpenProject();
-  const { select, endGesture } = useEditorActions();
-  const [framePanelOpen, setFramePanelOpen] = useState(false);
-  const flow = useGridFlow({ paused: framePanelOpen });
-  const { draft, review } = flow;
+  const { select, pick, endGesture } = useEditorActions();
+  const narrow = useWindowDimensions().width < FULL_TOOLBAR;
+  const [tool, setTool] = useState(null);
 
-  const closePanel = useCallback(() => {
+  const flow = useGridFlow({ paused: tool !== null });
+  const { draft, review } = flow;
+  const panel = draft ? 'grid' : tool;
+  const handles = useMemo(() => draft && firstCell(sheet, draft), [sheet, draft]);
+
+  const camera = useEditorView({ flow, handles });
+  const { viewport } = camera;
+  const touches = useEditorTouches({ panel, flow, handles, onDoubleTap: camera.toggleZoom });
+
+  const closePanel = useStableCallback(() => {
     Keyboard.dismiss();
     endGesture();
-    setFramePanelOpen(false);
-  }, [endGesture]);
-  useBackButton(draft ? flow.close : framePanelOpen && closePanel);
-
-  const viewport = useViewport({
-    width: sheet.width,
-    height: sheet.height,
-    onTap(point) {
-      const { layout, selected } = editor.getState();
-      const picked = pickFrame(layout, point, selected);
-      Keyboard.dismiss();
-      if (!review && (picked !== null || !framePanelOpen)) select(picked);
-    },
-    keptBounds() {
-      const { layout, selected } = editor.getState();
-      return framePanelOpen && boundsAt(layout, selected);
-    },
+    if (panel === 'grid') flow.close();
+    if (panel === 'frame') camera.leaveFrame();
+    if (panel === 'pick') pick([]);
+    setTool(null);
   });
+  useBackButton(panel && closePanel);
 
-  function openFramePanel() {
-    select(editor.getState().selected ?? 0);
-    setFramePanelOpen(true);
+  function openFrame() {
+    const { layout, selected } = editor.getState();
+    const firstIncluded = runsWithout(allFrames(layout), layout.excluded)[0]?.[0];
+    select(selected ?? firstIncluded ?? 0);
+    camera.enterFrame();
+    setTool('frame');
   }
 
-  const gridPanel = (placement) => <GridPanel {...placement} flow={flow} />;
-  const framePanel = (placement) => (
-    <FramePanel {...placement} onReveal={viewport.reveal} onClose={closePanel} />
-  );
+  function openPick() {
+    const { selected } = editor.getState();
+    pick(runsOf(selected === null ? [] : [selected]));
+    setTool('pick');
+  }
 
-  const offer = flow.offer && <GridOffer flow={flow} />;
+  const panels = {
+    grid: (props) => <GridPanel {...props} flow={flow} />,
+    frame: (props) => <FramePanel {...props} onStep={camera.followFrame} />,
+    pick: (props) => <PickPanel {...props} onShow={viewport.bringIn} />,
+  };
 
   return (
     <StageLayout
-      canvas={<EditorCanvas viewport={viewport} review={review} />}
+      canvas={<SheetCanvas viewport={viewport} review={review} marquee={touches.marquee} />}
       area={
         <TouchArea
           viewport={viewport}
           label={t('editor.canvas')}
-          chip={framePanelOpen && <HistoryButtons />}
+          chip={(tool || (narrow && !draft)) && <HistoryButtons />}
+          {...touches}
         >
-          {framePanelOpen && <FrameHandles view={viewport.view} />}
-          <CornerHandles
-            view={viewport.view}
-            bounds={draft && firstCell(sheet, draft)}
-            onDrag={(edges) => flow.dragTo(dragFirstCell(sheet, draft, edges))}
-          />
+          <CornerHandles view={viewport.view} target={touches.target} />
         </TouchArea>
       }
-      panel={draft ? gridPanel : framePanelOpen && framePanel}
-      offer={offer}
-      toolbar={<ToolPill calm={flow.calm} onGrid={flow.open} onFrame={openFramePanel} />}
+      panel={panel && ((placement) => panels[panel]({ ...placement, onClose: closePanel }))}
+      offer={flow.offer && <GridOffer flow={flow} />}
+      toolbar={
+        <Toolbar
+          withHistory={!narrow}
+          calm={flow.calm}
+          onGrid={() => flow.open()}
+          onFrame={openFrame}
+          onPick={openPick}
+        />
+      }
     />
   );
 }

@@ -1,0 +1,67 @@
+import { Skia } from '@shopify/react-native-skia';
+import { cellCount, editedFrames, runFlags } from '../../slicing/index.js';
+import { HAIRLINE, HATCHING, lineWeights } from './cells.js';
+import { colorUniform, drawPaths, pathOf } from './drawing.js';
+
+// Draws the frames that have bounds of their own, which may be all 4,096.
+
+const BATCH = 256;
+
+const HATCH = Skia.RuntimeEffect.Make(`
+  ${HATCHING}
+  uniform float zoom;
+
+  half4 main(float2 point) {
+    return half4(hatching(point * zoom));
+  }
+`);
+
+/** Turns a list of bounds into a few paths, and makes again only those whose bounds have changed. */
+function createBatcher() {
+  let batches = [];
+  return (lists) => {
+    batches = lists.map((list, place) => {
+      const old = batches[place];
+      const same =
+        old?.list.length === list.length && list.every((one, at) => one === old.list[at]);
+      return same ? old : { list, path: pathOf(list) };
+    });
+    return batches.flatMap(({ path }) => path ?? []);
+  };
+}
+
+/** Returns a function from a layout and its picked runs to what `drawEditedFrames` takes. */
+export function createEditedTracer() {
+  const batchers = [createBatcher(), createBatcher(), createBatcher()];
+  return (layout, pickedRuns) => {
+    const { indexes, bounds } = editedFrames(layout);
+    const count = cellCount(layout.grid);
+    const [all, excluded, picked] = [[[0, count]], layout.excluded, pickedRuns].map(
+      (runs, kind) => {
+        const flags = runFlags(runs, count);
+        const lists = Array.from({ length: Math.ceil(count / BATCH) }, () => []);
+        for (let place = 0; runs.length > 0 && place < indexes.length; place++) {
+          if (flags[indexes[place]]) lists[Math.floor(indexes[place] / BATCH)].push(bounds[place]);
+        }
+        return batchers[kind](lists);
+      },
+    );
+    return { all, excluded, picked };
+  };
+}
+
+export function drawEditedFrames(canvas, view, grid, paths, inks) {
+  'worklet';
+  if (paths.all.length === 0) return;
+  const { strength, pickedWidth } = lineWeights(grid, view.zoom);
+  const uniforms = [inks.veil, inks.hatch].flatMap(colorUniform).concat(view.zoom);
+  drawPaths(canvas, view, paths.excluded, { shader: HATCH.makeShader(uniforms) });
+  if (strength === 1)
+    drawPaths(canvas, view, paths.all, { color: inks.halo, width: 3.5 * HAIRLINE });
+  drawPaths(canvas, view, paths.all, {
+    color: `rgba(${inks.editedLine}, ${Math.max(strength, inks.leastStrength)})`,
+    width: strength === 1 ? 1.5 * HAIRLINE : HAIRLINE,
+  });
+  drawPaths(canvas, view, paths.picked, { color: inks.pickedWash });
+  drawPaths(canvas, view, paths.picked, { color: inks.pickedLine, width: pickedWidth * 1.5 });
+}

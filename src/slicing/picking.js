@@ -1,0 +1,114 @@
+import { clamp } from '../utils/clamp.js';
+import { animatedRuns } from './animations.js';
+import { holdsArt } from './art/index.js';
+import { AXES } from './axes.js';
+import { cellCount } from './grid.js';
+import { boundsAt, editedFrames } from './layout.js';
+import { joinRuns, runIndexes, runsOf, runsWithout } from './runs.js';
+
+// Ways to choose frames. Several frames are always runs of their indexes.
+
+/** The first and last cell of one axis that `region` reaches. With none, first is past last. */
+function cellsReached(grid, region, { start, end, before, size, spacing, count }) {
+  const pitch = grid[size] + grid[spacing];
+  const first = Math.floor((region[start] - grid[before] + grid[spacing]) / pitch);
+  const last = Math.floor((region[end] - grid[before]) / pitch);
+  return [clamp(first, 0, grid[count]), clamp(last, -1, grid[count] - 1)];
+}
+
+export const boundsBetween = (a, b) => ({
+  left: Math.min(a.x, b.x),
+  top: Math.min(a.y, b.y),
+  right: Math.max(a.x, b.x),
+  bottom: Math.max(a.y, b.y),
+});
+
+/** The frames that a region of the sheet touches. */
+export function framesIn(layout, region) {
+  const { grid } = layout;
+  const { left, top, right, bottom } = region;
+  const [cols, rows] = AXES.map((axis) => cellsReached(grid, region, axis));
+  const cells = [];
+  for (let row = rows[0]; row <= rows[1] && cols[0] <= cols[1]; row++) {
+    cells.push(cols.map((col) => row * grid.cols + col));
+  }
+
+  const edited = editedFrames(layout);
+  const touched = edited.indexes.filter((_, place) => {
+    const bounds = edited.bounds[place];
+    return (
+      bounds.left <= right && left < bounds.right && bounds.top <= bottom && top < bounds.bottom
+    );
+  });
+  return joinRuns(runsWithout(cells, edited.runs), runsOf(touched));
+}
+
+const framesAt = (layout, point) => runIndexes(framesIn(layout, boundsBetween(point, point)));
+
+/** Of the frames under a point, the index of the one whose middle is nearest, or null. */
+export function nearestFrame(layout, point) {
+  const distance = (index) => {
+    const { left, top, right, bottom } = boundsAt(layout, index);
+    return Math.hypot((left + right) / 2 - point.x, (top + bottom) / 2 - point.y);
+  };
+  return framesAt(layout, point).sort((a, b) => distance(a) - distance(b))[0] ?? null;
+}
+
+/** The index that a tap selects, or null. Where frames overlap, each tap gives the next. */
+export function tappedFrame(layout, point, selected) {
+  const hits = framesAt(layout, point);
+  const place = hits.indexOf(selected);
+  return place < 0 ? nearestFrame(layout, point) : hits[(place + 1) % hits.length];
+}
+
+export const allFrames = (layout) => [[0, cellCount(layout.grid) - 1]];
+
+export const framesWithArt = (map, layout, runs) =>
+  runsOf(runIndexes(runs).filter((index) => holdsArt(map, boundsAt(layout, index))));
+
+export const framesWithoutArt = (map, layout) =>
+  runsWithout(allFrames(layout), framesWithArt(map, layout, allFrames(layout)));
+
+// A line is a row or a column.
+const LINES = {
+  row: {
+    count: ({ rows }) => rows,
+    through: ({ cols }, index) => Math.floor(index / cols),
+    cells: ({ cols }, row) => [[row * cols, (row + 1) * cols - 1]],
+  },
+  column: {
+    count: ({ cols }) => cols,
+    through: ({ cols }, index) => index % cols,
+    cells: ({ rows, cols }, col) =>
+      runsOf(Array.from({ length: rows }, (_, row) => row * cols + col)),
+  },
+};
+
+const linesOf = (grid, kind, runs) => [
+  ...new Set(runIndexes(runs).map((index) => LINES[kind].through(grid, index))),
+];
+
+/** The frames with art in each 'row' or 'column' that has one of `runs`. */
+export function linesThrough(map, layout, kind, runs) {
+  const { grid } = layout;
+  const whole = joinRuns(
+    linesOf(grid, kind, runs).flatMap((line) => LINES[kind].cells(grid, line)),
+  );
+  return framesWithArt(map, layout, whole);
+}
+
+/**
+ * An animation's name and frames for each 'row' or 'column' that has included art `within` some runs.
+ * An animation that already lies along one is left as it is.
+ */
+export function groupsByLine(map, layout, kind, within = allFrames(layout)) {
+  const { grid, excluded, animations } = layout;
+  const { count, cells } = LINES[kind];
+  const settled = animations.filter(({ frames }) => linesOf(grid, kind, frames).length === 1);
+  const skipped = joinRuns(excluded, animatedRuns(settled), runsWithout(allFrames(layout), within));
+  const groupAt = (_, line) => ({
+    name: kind + String(line + 1).padStart(String(count(grid)).length, '0'),
+    frames: framesWithArt(map, layout, runsWithout(cells(grid, line), skipped)),
+  });
+  return Array.from({ length: count(grid) }, groupAt).filter(({ frames }) => frames.length > 0);
+}
