@@ -50,6 +50,8 @@ export default {
     },
   },
   plugins: [
+    // iOS 27 stops an app without scenes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // Both languages read left to right, whatever the phone's own language does.
     ['expo-localization', { supportedLocales: ['en', 'ru'], supportsRTL: false }],
     [

@@ -19,7 +19,7 @@ export default function withNoDocumentsBackup(config) {
     mod.modResults.contents = CodeGenerator.mergeContents({
       src: mod.modResults.contents,
       newSrc: EXCLUDE_DOCUMENTS,
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
       offset: 0,
       tag: 'no-documents-backup',
       comment: '//',

@@ -2,7 +2,12 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
-import { androidBackupProblems, iosProblems, permissionProblems } from './nativeProblems.js';
+import {
+  androidBackupProblems,
+  iosProblems,
+  permissionProblems,
+  sceneProblems,
+} from './nativeProblems.js';
 import { ROOT, runCheck, runExpo } from './runCheck.js';
 
 const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'plugins', 'src/constants'];
@@ -39,9 +44,18 @@ function releaseManifests(gradleProjects) {
   return Promise.all(files.map(async (file) => ({ file, ...(await readXml(file)) })));
 }
 
-await runCheck('Release builds get no permission, and system backups are off.', async (copy) => {
+const PASSED = 'iOS launches in a scene, release builds get no permission, and backups are off.';
+
+await runCheck(PASSED, async (copy) => {
   prebuild(copy);
   const app = path.join(copy, 'android/app');
+  const ios = {
+    appDelegate: read(copy, 'ios/Kerf/AppDelegate.swift'),
+    infoPlist: read(copy, 'ios/Kerf/Info.plist'),
+    entitlements: read(copy, 'ios/Kerf/Kerf.entitlements'),
+    sqliteModule: read(ROOT, 'node_modules/expo-sqlite/ios/SQLiteModule.swift'),
+    sceneDelegate: read(ROOT, 'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+  };
   return [
     ...(await permissionProblems({
       app: await releaseManifests([app]),
@@ -51,11 +65,7 @@ await runCheck('Release builds get no permission, and system backups are off.', 
       ...(await readXml(app, 'src/main/AndroidManifest.xml')),
       readResource: (name) => readXml(app, `src/main/res/${name}.xml`),
     })),
-    ...iosProblems({
-      appDelegate: read(copy, 'ios/Kerf/AppDelegate.swift'),
-      infoPlist: read(copy, 'ios/Kerf/Info.plist'),
-      entitlements: read(copy, 'ios/Kerf/Kerf.entitlements'),
-      sqliteModule: read(ROOT, 'node_modules/expo-sqlite/ios/SQLiteModule.swift'),
-    }),
+    ...iosProblems(ios),
+    ...sceneProblems(ios),
   ];
 });

@@ -7,8 +7,11 @@ const DATA_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
 const IOS_ACCESS_KEY =
   /UsageDescription$|^(UIFileSharingEnabled|UIBackgroundModes|NSBonjourServices)$/;
-const LAUNCH_CODE = /didFinishLaunchingWithOptions.*?startReactNative/s;
+const LAUNCH_CODE = /didFinishLaunchingWithOptions.*?return super\.application/s;
 const EXCLUSION = /\.documentDirectory.*isExcludedFromBackup = true.*\.setResourceValues\(/s;
+const SCENE_CLASS =
+  /UIApplicationSceneManifest<.*UISceneDelegateClassName<\/key>\s*<string>(.*?)</s;
+const SERVES_SCENES = /class AppDelegate:.*ExpoReactNativeFactoryProvider/;
 const DATABASE_IN_DOCUMENTS = 'documentDirectory?.appendingPathComponent("SQLite")';
 
 const permissionsIn = ({ file, manifest }) =>
@@ -52,11 +55,25 @@ export async function androidBackupProblems({ manifest, readResource }) {
 
 const keysOf = (plist) => [...plist.matchAll(/<key>(.*?)<\/key>/g)].map(([, key]) => key);
 
+const codeOf = (swift) => swift.replace(/\/\/.*/g, '');
+
+/** Built with Xcode 27, an app launches only through a scene. `sceneDelegate` is Expo's source. */
+export function sceneProblems({ appDelegate, infoPlist, sceneDelegate }) {
+  const [, className] = infoPlist.match(SCENE_CLASS) ?? [];
+  if (!className) return ['iOS declares no scene, so iOS 27 stops the app at launch.'];
+  const code = codeOf(appDelegate);
+  return [
+    !sceneDelegate.includes(`@objc(${className})`) && `Expo has no scene delegate ${className}.`,
+    !SERVES_SCENES.test(code) && 'The app delegate gives its scene no React Native to start.',
+    code.includes('startReactNative') && 'The app delegate starts React Native outside its scene.',
+  ].filter(Boolean);
+}
+
 export function iosProblems({ appDelegate, infoPlist, entitlements, sqliteModule }) {
   const requests = keysOf(infoPlist).filter((key) => IOS_ACCESS_KEY.test(key));
   const problems = [...requests, ...keysOf(entitlements)].map((key) => `iOS declares ${key}.`);
 
-  const launch = appDelegate.replace(/\/\/.*/g, '').match(LAUNCH_CODE)?.[0] ?? '';
+  const launch = codeOf(appDelegate).match(LAUNCH_CODE)?.[0] ?? '';
   if (!EXCLUSION.test(launch)) problems.push('iOS backs up Documents.');
   if (!sqliteModule.includes(DATABASE_IN_DOCUMENTS)) {
     problems.push('iOS keeps the database outside Documents, where backups reach it.');

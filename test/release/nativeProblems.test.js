@@ -3,6 +3,7 @@ import {
   androidBackupProblems,
   iosProblems,
   permissionProblems,
+  sceneProblems,
 } from '../../scripts/release/nativeProblems.js';
 
 describe('Android permissions', () => {
@@ -73,7 +74,8 @@ describe('iOS', () => {
   const EXCLUDE = `var documents = url(for: .documentDirectory)
     values.isExcludedFromBackup = true
     try documents.setResourceValues(values)`;
-  const launching = (code) => `didFinishLaunchingWithOptions {\n${code}\nstartReactNative() }`;
+  const launching = (code) =>
+    `didFinishLaunchingWithOptions {\n${code}\nreturn super.application() }`;
   const PRIVATE = {
     appDelegate: launching(EXCLUDE),
     infoPlist: '<key>CFBundleName</key>',
@@ -95,5 +97,27 @@ describe('iOS', () => {
     ['database outside Documents', { sqliteModule: 'library.appendingPathComponent("SQLite")' }],
   ])('finds "%s", case %#', (problem, change) => {
     expect(iosProblems({ ...PRIVATE, ...change })).toEqual([expect.stringContaining(problem)]);
+  });
+});
+
+describe('iOS scenes', () => {
+  const LAUNCHES = {
+    appDelegate: 'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {',
+    infoPlist: `<key>UIApplicationSceneManifest</key>
+      <key>UISceneDelegateClassName</key> <string>EXScene</string>`,
+    sceneDelegate: '@objc(EXScene)',
+  };
+
+  test('a project with a scene passes', () => {
+    expect(sceneProblems(LAUNCHES)).toEqual([]);
+  });
+
+  test.each([
+    ['declares no scene', { infoPlist: '<key>CFBundleName</key>' }],
+    ['no scene delegate EXScene', { sceneDelegate: '@objc(Renamed)' }],
+    ['no React Native to start', { appDelegate: 'class AppDelegate: ExpoAppDelegate {' }],
+    ['outside its scene', { appDelegate: `${LAUNCHES.appDelegate} factory.startReactNative()` }],
+  ])('finds "%s"', (problem, change) => {
+    expect(sceneProblems({ ...LAUNCHES, ...change })).toEqual([expect.stringContaining(problem)]);
   });
 });
