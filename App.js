@@ -1,16 +1,24 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { QuestionDialog } from './src/components/DialogCard.js';
+import { UnderOverlays } from './src/components/Overlay.js';
 import AppFrame from './src/components/shell/AppFrame.js';
-import CrashGuard from './src/components/shell/CrashGuard.js';
-import QuestionDialog from './src/components/shell/QuestionDialog.js';
-import UnderOverlays from './src/components/shell/UnderOverlays.js';
 import { KerfContext } from './src/context/KerfContext.js';
 import { useStartup } from './src/hooks/useStartup.js';
 import ScreenStack from './src/screens/ScreenStack.js';
 import FailureScreen from './src/screens/FailureScreen.js';
 import { createSettingsStore } from './src/stores/settingsStore.js';
+import { recordError, recordUncaughtErrors } from './src/utils/recordError.js';
 
+recordUncaughtErrors();
 SplashScreen.preventAutoHideAsync();
+
+const recordCrash = (error) => recordError(error, 'drawing a screen');
+
+const showCrash = ({ error, resetErrorBoundary }) => (
+  <FailureScreen kind="crash" error={error} onRetry={resetErrorBoundary} />
+);
 
 export default function App({ platform }) {
   const [settingsStore] = useState(createSettingsStore);
@@ -21,12 +29,12 @@ export default function App({ platform }) {
       {settled && error && <FailureScreen kind="database" error={error} onRetry={retry} />}
       {settled && kerf && (
         <KerfContext value={kerf}>
-          <CrashGuard fallback={(recover) => <FailureScreen kind="crash" onRetry={recover} />}>
+          <ErrorBoundary fallbackRender={showCrash} onError={recordCrash}>
             <UnderOverlays>
               <ScreenStack />
             </UnderOverlays>
             <QuestionDialog />
-          </CrashGuard>
+          </ErrorBoundary>
         </KerfContext>
       )}
     </AppFrame>

@@ -1,8 +1,24 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenShape } from '../hooks/useScreenShape.js';
+import { usePalette } from '../hooks/useStyles.js';
 import AppText, { useAnnouncement } from './AppText.js';
 import IconTile from './IconTile.js';
-import KerfMark from './KerfMark.js';
+
+const TILE = 48;
+const TILE_GAP = 6;
+
+function KerfMark() {
+  const palette = usePalette();
+  const tile = [styles.tile, { backgroundColor: palette.ink }];
+  return (
+    <View aria-hidden style={styles.mark}>
+      <View style={tile} />
+      <View style={[styles.tile, styles.lifted, { backgroundColor: palette.highlight }]} />
+      <View style={tile} />
+      <View style={tile} />
+    </View>
+  );
+}
 
 /** Fills a screen that has one thing to say. Its children are what to do next. */
 export default function BlankSlate({ icon, tone, title, message, children }) {
@@ -32,11 +48,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 24,
-    paddingHorizontal: 24,
+    padding: 24,
     paddingBottom: 40,
   },
   sideways: { flexDirection: 'row', gap: 48, paddingBottom: 16 },
   words: { width: '100%', maxWidth: 320, gap: 8 },
   text: { textAlign: 'center' },
   message: { marginBottom: 16 },
+  mark: { width: 2 * TILE + TILE_GAP + 1, flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  tile: { width: TILE, height: TILE, borderRadius: 11 },
+  lifted: { transform: [{ translateX: 9 }, { translateY: -9 }, { rotate: '10deg' }] },
 });

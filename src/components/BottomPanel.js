@@ -2,23 +2,23 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EDGE, RADIUS } from '../constants/tokens.js';
+import { EDGE, RADIUS, READABLE_WIDTH } from '../constants/tokens.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { useStableCallback } from '../hooks/useStableCallback.js';
-import AppText from './AppText.js';
+import AppText, { LiveText } from './AppText.js';
 import FormScroller from './FormScroller.js';
 import RoundButton from './RoundButton.js';
 
 const SWIPE_TO_CLOSE = 48;
 
 /**
- * The bottom sheet: a title with an `accessory`, a `notice`, a body that scrolls and a `footer`.
+ * The bottom panel: a title with an `accessory`, a `notice`, a body that scrolls and a `footer`.
  * The notice grows upwards, so the body holds still under a finger.
- * `beside` stands the sheet next to the canvas. When `cramped`, all of it scrolls.
+ * `beside` stands it next to the canvas. When `cramped`, all of it scrolls.
  */
 export default function BottomPanel(props) {
-  const { title, accessory, notice, footer, beside, cramped, onClose, children } = props;
+  const { title, subtitle, accessory, notice, footer, beside, cramped, onClose, children } = props;
   const t = useTranslator();
   const styles = useStyles(stylesFor);
   const { bottom } = useSafeAreaInsets();
@@ -36,16 +36,22 @@ export default function BottomPanel(props) {
         <View style={[styles.handle, beside && styles.noHandle]} />
         <View style={styles.head}>
           <RoundButton icon="close" fill="well" label={t('common.close')} onPress={onClose} />
-          <AppText
-            role="heading"
-            aria-level={2}
-            kind="header"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <View style={styles.titles}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              kind="header"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </AppText>
+            {subtitle && (
+              <LiveText kind="detail" tone="muted">
+                {subtitle}
+              </LiveText>
+            )}
+          </View>
           {accessory}
         </View>
         {notice && <View style={styles.notice}>{notice}</View>}
@@ -75,6 +81,9 @@ const stylesFor = (palette) =>
   StyleSheet.create({
     panel: {
       flexShrink: 1,
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: READABLE_WIDTH,
       borderTopLeftRadius: RADIUS.panel,
       borderTopRightRadius: RADIUS.panel,
       backgroundColor: palette.card,
@@ -92,7 +101,7 @@ const stylesFor = (palette) =>
     },
     noHandle: { opacity: 0 },
     head: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
-    title: { flex: 1 },
+    titles: { flex: 1 },
     notice: { paddingVertical: 4 },
     body: { gap: 6, paddingTop: 2 },
     foot: { paddingTop: 8 },

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/tokens.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADIUS, TYPE_SCALE } from '../constants/tokens.js';
 import { usePalette } from '../hooks/useStyles.js';
 import AppText, { useAnnouncement } from './AppText.js';
 import Icon from './Icon.js';
-import PillChip from './PillChip.js';
+import WideButton from './WideButton.js';
 
 const MOODS = {
   good: {
@@ -16,39 +16,39 @@ const MOODS = {
   bad: { icon: 'alert-circle', tone: 'bad', fill: 'wash' },
 };
 
-/** A remark on the state of things, with the `action` ({ label, onPress }) that mends it. */
-export default function Callout({ text, mood = 'neutral', action, style }) {
+/**
+ * A remark on the state of things, with the `action` ({ label, onPress }) that mends it.
+ * With `lines` it keeps the height of that many, whatever it says.
+ */
+export default function Callout({ text, mood = 'neutral', action, lines, style }) {
   const palette = usePalette();
   const { icon, tone, fill, wording } = MOODS[mood];
+  const { fontScale } = useWindowDimensions();
+  const height = lines && Math.ceil(lines * TYPE_SCALE.detail.lineHeight * fontScale) + 14;
   return (
     <View
       role="status"
       {...useAnnouncement(text)}
-      style={[styles.callout, { backgroundColor: palette[fill] }, style]}
+      style={[styles.callout, { height, backgroundColor: palette[fill] }, style]}
     >
       <Icon name={icon} tone={tone} />
-      <AppText kind="detail" {...wording} style={styles.text}>
+      <AppText kind="detail" {...wording} numberOfLines={lines} style={styles.text}>
         {text}
       </AppText>
-      {action && (
-        <View style={styles.action}>
-          <PillChip {...action} />
-        </View>
-      )}
+      {action && <WideButton variant="inset" lines={lines} {...action} style={styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   callout: {
-    minHeight: 48,
+    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingLeft: 10,
-    paddingRight: 6,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.field,
   },
   text: { flex: 1, marginVertical: 6 },
-  action: { maxWidth: '44%', marginVertical: 2 },
+  action: { maxWidth: 144, marginVertical: 3, marginRight: -7, borderRadius: RADIUS.field - 3 },
 });

@@ -1,10 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 import { RADIUS } from '../constants/tokens.js';
 import { useStyles } from '../hooks/useStyles.js';
 
-export default function Card({ floating, style, ...props }) {
+// Paper's Card would overwrite the `index` and `total` props of its direct children.
+const Untouched = ({ children }) => children;
+
+/** `style` places the card and lays out its children, as a View's does. */
+export default function Card({ floating, style, children, ...props }) {
   const styles = useStyles(stylesFor);
-  return <View {...props} style={[styles.card, floating && styles.floating, style]} />;
+  const { flexDirection, alignItems, gap, ...frame } = StyleSheet.flatten(style) ?? {};
+  return (
+    <PaperCard
+      {...props}
+      mode="contained"
+      style={[styles.card, floating && styles.floating, frame]}
+      contentStyle={{ flexDirection, alignItems, gap }}
+    >
+      <Untouched>{children}</Untouched>
+    </PaperCard>
+  );
 }
 
 const stylesFor = (palette) =>

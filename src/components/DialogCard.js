@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { EDGE, RADIUS } from '../constants/tokens.js';
-import { useTranslator } from '../hooks/useKerf.js';
+import { Dialog } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { EDGE, TYPE_SCALE } from '../constants/tokens.js';
+import { useKerf, useTranslator } from '../hooks/useKerf.js';
 import AppText from './AppText.js';
-import Card from './Card.js';
+import { DetailsText } from './ErrorDetails.js';
 import FormScroller from './FormScroller.js';
 import Overlay from './Overlay.js';
 import WideButton from './WideButton.js';
@@ -13,51 +15,57 @@ import WideButton from './WideButton.js';
  */
 export default function DialogCard({ title, actions = [], dismissLabel, onDismiss, children }) {
   const t = useTranslator();
-  const dismiss = {
-    label: dismissLabel ?? t('common.cancel'),
-    variant: 'quiet',
-    onPress: onDismiss,
-  };
-  const buttons = onDismiss ? [...actions, dismiss] : actions;
+  const label = dismissLabel ?? t('common.cancel');
+  const buttons = actions.concat(onDismiss ? { label, variant: 'quiet', onPress: onDismiss } : []);
 
   return (
-    <Overlay
-      dismissable={false}
-      dismissableBackButton
-      contentContainerStyle={styles.holder}
-      style={styles.screen}
-      onDismiss={onDismiss}
-    >
-      <Card floating role="dialog" aria-modal aria-label={title} style={styles.card}>
+    <Overlay title={title} maxWidth={358} onDismiss={onDismiss}>
+      <View role="dialog" aria-modal aria-label={title} style={styles.card}>
         <FormScroller contentStyle={styles.content}>
-          <AppText role="heading" aria-level={2} kind="header">
+          <Dialog.Title aria-level={2} style={styles.title}>
             {title}
-          </AppText>
+          </Dialog.Title>
           {children}
-          {buttons.length > 0 && (
-            <View style={[styles.buttons, buttons.length === 2 && styles.pair]}>
-              {buttons.map(({ sharesRow, ...button }) => (
-                <WideButton
-                  key={button.label}
-                  {...button}
-                  style={[styles.button, buttons.length > 2 && !sharesRow && styles.ownRow]}
-                />
-              ))}
-            </View>
-          )}
+          <Dialog.Actions style={[styles.buttons, buttons.length === 2 && styles.pair]}>
+            {buttons.map(({ sharesRow, ...button }) => (
+              <WideButton
+                key={button.label}
+                {...button}
+                style={[styles.button, buttons.length > 2 && !sharesRow && styles.ownRow]}
+              />
+            ))}
+          </Dialog.Actions>
         </FormScroller>
-      </Card>
+      </View>
     </Overlay>
   );
 }
 
+/** Shows the question that `ask` was given. */
+export function QuestionDialog() {
+  const { question, answer } = useStore(useKerf().questionStore);
+  if (!question) return null;
+
+  const { title, message, details, answers = [], dismissLabel } = question;
+  return (
+    <DialogCard
+      title={title}
+      actions={answers.map(({ value, ...button }) => ({ ...button, onPress: () => answer(value) }))}
+      dismissLabel={dismissLabel}
+      onDismiss={() => answer(null)}
+    >
+      <AppText tone="secondInk">{message}</AppText>
+      {details && <DetailsText>{details}</DetailsText>}
+    </DialogCard>
+  );
+}
+
 const styles = StyleSheet.create({
-  screen: { alignItems: 'center', padding: 8 },
-  holder: { width: '100%', maxWidth: 358, maxHeight: '100%', borderRadius: RADIUS.panel },
-  card: { flexShrink: 1, borderRadius: RADIUS.panel },
-  content: { gap: 12, paddingTop: 20, paddingBottom: EDGE },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
+  card: { flexShrink: 1 },
+  content: { gap: 12, paddingBottom: EDGE },
+  title: { ...TYPE_SCALE.header, marginTop: 20, marginBottom: 0, marginHorizontal: 0 },
+  buttons: { flexWrap: 'wrap', gap: 8, marginTop: 4, paddingHorizontal: 0, paddingBottom: 0 },
   pair: { flexDirection: 'row-reverse' },
   ownRow: { width: '100%' },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1, flexShrink: 1, marginRight: 0 },
 });

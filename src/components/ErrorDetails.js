@@ -22,18 +22,8 @@ export function DetailsText({ children }) {
 function FoldedDetails({ children }) {
   const t = useTranslator();
   const [open, setOpen] = useState(false);
-  return (
-    <>
-      <WideButton
-        variant="link"
-        icon={open ? 'chevron-up' : 'chevron-down'}
-        label={t('common.details')}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-      />
-      {open && <DetailsText>{children}</DetailsText>}
-    </>
-  );
+  if (open) return <DetailsText>{children}</DetailsText>;
+  return <WideButton variant="link" label={t('common.details')} onPress={() => setOpen(true)} />;
 }
 
 /** Goes under a failure's message. It shows nothing where the message says all that is known. */

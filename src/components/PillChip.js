@@ -1,23 +1,27 @@
-import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/tokens.js';
+import { StyleSheet } from 'react-native';
+import { Chip } from 'react-native-paper';
+import { RADIUS, TYPE_SCALE } from '../constants/tokens.js';
 import { useStyles } from '../hooks/useStyles.js';
-import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Tappable from './Tappable.js';
 
-/** A button, or a checkbox if `checked` is given. */
+/** A button, or a checkbox if `checked` is given. Its target is taller than the chip in it. */
 export default function PillChip({ label, icon, checked, ...props }) {
   const styles = useStyles(stylesFor);
-  const tone = checked ? 'onHighlight' : 'ink';
   const state = checked !== undefined && { role: 'checkbox', 'aria-checked': checked };
+  const mark = checked ? { name: icon, tone: 'onHighlight' } : { name: `${icon}-outline` };
   return (
-    <Tappable {...state} {...props} style={styles.target}>
-      <View style={[styles.chip, checked && styles.checked]}>
-        {icon && <Icon name={checked ? icon : `${icon}-outline`} size={15} tone={tone} />}
-        <AppText kind="control" tone={tone} style={styles.label}>
-          {label}
-        </AppText>
-      </View>
+    <Tappable aria-label={label} {...state} {...props} style={styles.target}>
+      <Chip
+        aria-hidden
+        accessibilityRole="none"
+        compact
+        icon={icon && (() => <Icon {...mark} size={15} style={styles.icon} />)}
+        style={[styles.chip, checked && styles.checked]}
+        textStyle={[styles.label, checked && styles.checkedLabel]}
+      >
+        {label}
+      </Chip>
     </Tappable>
   );
 }
@@ -25,18 +29,9 @@ export default function PillChip({ label, icon, checked, ...props }) {
 const stylesFor = (palette) =>
   StyleSheet.create({
     target: { alignItems: 'stretch', maxWidth: '100%', borderRadius: RADIUS.panel },
-    chip: {
-      minHeight: 36,
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 6,
-      paddingHorizontal: 12,
-      borderRadius: RADIUS.panel,
-      borderWidth: 1,
-      borderColor: palette.line,
-      backgroundColor: palette.card,
-    },
+    chip: { borderRadius: RADIUS.panel, borderColor: palette.line, backgroundColor: palette.card },
     checked: { borderColor: palette.highlight, backgroundColor: palette.highlight },
-    label: { flexShrink: 1, textAlign: 'center' },
+    icon: { marginLeft: 4 },
+    label: { ...TYPE_SCALE.control, marginVertical: 8, color: palette.ink },
+    checkedLabel: { color: palette.onHighlight },
   });

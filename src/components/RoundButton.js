@@ -1,20 +1,43 @@
-import { RADIUS } from '../constants/tokens.js';
+import { StyleSheet } from 'react-native';
+import { FAB, IconButton } from 'react-native-paper';
+import { EDGE, RADIUS, TOUCH } from '../constants/tokens.js';
+import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { usePalette } from '../hooks/useStyles.js';
 import Icon from './Icon.js';
-import Tappable from './Tappable.js';
 
 /** An icon button. With `fill` it is a disc of that palette colour. */
-export default function RoundButton({ icon, label, fill, tone, size, iconSize, ...props }) {
+export default function RoundButton(props) {
+  const { icon, label, fill, tone = 'ink', size = TOUCH, iconSize = 20, style, ...rest } = props;
   const palette = usePalette();
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette[fill],
-  };
   return (
-    <Tappable {...props} aria-label={label} style={disc}>
-      <Icon name={icon} size={iconSize} tone={tone} />
-    </Tappable>
+    <IconButton
+      {...rest}
+      accessibilityLabel={label}
+      icon={({ color }) => <Icon name={icon} size={iconSize} color={color} />}
+      iconColor={palette[tone]}
+      hitSlop={0}
+      style={[styles.disc, { width: size, height: size, backgroundColor: palette[fill] }, style]}
+      onPress={useDeliberatePress(props)}
+    />
   );
 }
+
+/** A list's main action, afloat in the corner of its page. */
+export function FloatingButton({ icon, label, onPress }) {
+  return (
+    <FAB
+      icon={icon}
+      accessibilityLabel={label}
+      mode="flat"
+      animated={false}
+      customSize={58}
+      style={[styles.disc, styles.corner, { boxShadow: usePalette().glowShadow }]}
+      onPress={useDeliberatePress({ onPress })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { margin: 0, borderRadius: RADIUS.pill },
+  corner: { position: 'absolute', right: EDGE, bottom: EDGE },
+});

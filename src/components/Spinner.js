@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useTranslator } from '../hooks/useKerf.js';
 import { usePalette } from '../hooks/useStyles.js';
 

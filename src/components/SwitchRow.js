@@ -1,35 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { RADIUS } from '../constants/tokens.js';
-import { useStyles } from '../hooks/useStyles.js';
-import AppText from './AppText.js';
-import Tappable from './Tappable.js';
+import { usePalette } from '../hooks/useStyles.js';
+import ListRow from './ListRow.js';
 
-/** A switch whose whole row is the target. */
-export default function SwitchRow({ label, value, onChange }) {
-  const styles = useStyles(stylesFor);
+/** A switch whose whole row is the target. Its children stand before the label. */
+export default function SwitchRow({ label, value, onChange, children, ...props }) {
+  const palette = usePalette();
+  const track = value ? palette.highlight : palette.line;
+  const thumb = value ? palette.onHighlight : palette.muted;
+  const colors = { color: thumb, thumbColor: thumb, trackColor: { true: track, false: track } };
   return (
-    <Tappable
+    <ListRow
+      {...props}
       role="switch"
       aria-checked={value}
-      style={styles.row}
+      leading={children}
+      title={label}
+      trailing={
+        <View aria-hidden inert style={[styles.track, { backgroundColor: track }]}>
+          <Switch value={value} {...colors} />
+        </View>
+      }
       onPress={() => onChange(!value)}
-    >
-      <AppText kind="row" style={styles.label}>
-        {label}
-      </AppText>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.knob, value && styles.knobOn]} />
-      </View>
-    </Tappable>
+    />
   );
 }
 
-const stylesFor = (palette) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', gap: 8, borderRadius: RADIUS.field },
-    label: { flex: 1 },
-    track: { width: 52, padding: 4, borderRadius: RADIUS.pill, backgroundColor: palette.line },
-    trackOn: { alignItems: 'flex-end', backgroundColor: palette.highlight },
-    knob: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: palette.muted },
-    knobOn: { backgroundColor: palette.onHighlight },
-  });
+const styles = StyleSheet.create({
+  track: { padding: 4, borderRadius: RADIUS.pill, pointerEvents: 'none' },
+});

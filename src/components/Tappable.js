@@ -3,17 +3,15 @@ import { TouchableRipple } from 'react-native-paper';
 import { TOUCH } from '../constants/tokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 
-/** The base of every control: large enough for a thumb, and it shows that it was pressed. */
-export default function Tappable({ style, disabled, onPress, children, ...props }) {
-  const press = useDeliberatePress(onPress);
+/** Makes anything a control: large enough for a thumb, and it shows that it was pressed. */
+export default function Tappable({ style, children, ...props }) {
   return (
     <TouchableRipple
       borderless
       role="button"
-      disabled={disabled}
-      style={[styles.target, disabled && styles.disabled, style]}
-      onPress={press}
       {...props}
+      style={[styles.target, props.disabled && styles.disabled, style]}
+      onPress={useDeliberatePress(props)}
     >
       <>{children}</>
     </TouchableRipple>

@@ -3,8 +3,7 @@ import { TOUCH } from '../constants/tokens.js';
 import { usePalette } from '../hooks/useStyles.js';
 
 /** A slider of whole numbers. `valueText` is how a screen reader says the value: "12 fps". */
-export default function ValueSlider(props) {
-  const { label, value, valueText, min, max, style, onChange, onSettle } = props;
+export default function ValueSlider({ label, value, valueText, min, max, ...props }) {
   const palette = usePalette();
   return (
     <Slider
@@ -20,9 +19,10 @@ export default function ValueSlider(props) {
       minimumTrackTintColor={palette.highlight}
       maximumTrackTintColor={palette.line}
       thumbTintColor={palette.highlight}
-      style={[{ height: TOUCH }, style]}
-      onValueChange={onChange}
-      onSlidingComplete={onSettle}
+      style={[{ height: TOUCH }, props.disabled && { opacity: 0.4 }, props.style]}
+      disabled={props.disabled}
+      onValueChange={props.onChange}
+      onSlidingComplete={props.onSettle}
     />
   );
 }

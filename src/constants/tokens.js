@@ -68,6 +68,7 @@ export const TYPE_SCALE = {
   row: { fontFamily: TYPEFACES.bold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: TYPEFACES.medium, fontSize: 14, lineHeight: 21 },
   control: { fontFamily: TYPEFACES.semibold, fontSize: 13, lineHeight: 18 },
+  smallControl: { fontFamily: TYPEFACES.semibold, fontSize: 12, lineHeight: 15 },
   detail: { fontFamily: TYPEFACES.medium, fontSize: 12, lineHeight: 17 },
   caption: { fontFamily: TYPEFACES.semibold, fontSize: 11, lineHeight: 14 },
   section: {

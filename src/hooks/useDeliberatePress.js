@@ -1,23 +1,42 @@
-import { useState } from 'react';
+import { useId, useLayoutEffect, useRef } from 'react';
 
-const DOUBLE_TAP_MS = 300;
-const DOUBLE_TAP_SLOP = 12;
+const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_SLOP = 20;
 
-let lastPress = null;
+// The latest run of quick taps on one spot. It belongs to the first control that it presses.
+let run = null;
 
-/** Drops the second half of a double tap when it lands on a control that the first half put there. */
-export function useDeliberatePress(onPress) {
-  const [pressBeforeMount] = useState(() => lastPress);
-  return (event) => notePress(event?.nativeEvent, pressBeforeMount) && onPress();
+const onRun = ({ pageX, pageY } = {}) =>
+  run !== null && Math.hypot(pageX - run.pageX, pageY - run.pageY) < DOUBLE_TAP_SLOP;
+
+/** The root view shows this every touch. Times are the touches' own: handlers may run late. */
+export function noteTouch({ nativeEvent: touch }) {
+  const { pageX, pageY, timestamp } = touch;
+  const repeats = onRun(touch) && timestamp - run.timestamp < DOUBLE_TAP_MS;
+  run = Object.assign(repeats ? run : {}, { pageX, pageY, timestamp });
+  return false;
 }
 
-/** Returns whether the press counts. */
-function notePress({ pageX, pageY } = {}, suspect) {
-  const time = Date.now();
-  lastPress = { time, pageX, pageY };
-  const repeats =
-    suspect &&
-    time - suspect.time < DOUBLE_TAP_MS &&
-    Math.hypot(pageX - suspect.pageX, pageY - suspect.pageY) < DOUBLE_TAP_SLOP;
-  return !repeats;
+/** For taps that no control takes: whether the latest touch only repeats a press of one. */
+export const repeatsPress = () => Boolean(run?.owner);
+
+/**
+ * Drops a press that was meant for something else: the rest of a double tap that began on another
+ * control, or a tap that began before this one was there and enabled. Controls with one `family`
+ * count as one.
+ */
+export function useDeliberatePress({ onPress, disabled, family }) {
+  const id = useId();
+  const runBeforeReady = useRef(null);
+  useLayoutEffect(() => {
+    runBeforeReady.current = run;
+  }, [disabled]);
+
+  return (event) => claim(event?.nativeEvent, family ?? id, runBeforeReady.current) && onPress();
+}
+
+function claim(press, control, barredRun) {
+  if (!onRun(press)) return true;
+  run.owner ??= control;
+  return run.owner === control && run !== barredRun;
 }

@@ -8,6 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { startKerf } from '../stores/startKerf.js';
+import { keepErrorLog, recordError } from '../utils/recordError.js';
 
 const FONT_FILES = {
   Montserrat_500Medium,
@@ -24,11 +25,16 @@ export function useStartup(platform, settingsStore) {
   const opening = !kerf && !error;
   const settled = (fontsLoaded || Boolean(fontError)) && !opening;
 
+  useEffect(() => keepErrorLog(platform.files), [platform]);
+
   useEffect(() => {
     if (!opening) return;
     startKerf(platform, settingsStore).then(
       (started) => setOutcome({ kerf: started }),
-      (failure) => setOutcome({ error: failure }),
+      (failure) => {
+        recordError(failure, 'starting');
+        setOutcome({ error: failure });
+      },
     );
   }, [opening, platform, settingsStore]);
 

@@ -27,7 +27,8 @@ export function createTranslator(locale) {
 
 export function describeFailure(t, error, otherwise = 'refusals.unexpected') {
   if (!(error instanceof Refusal)) return t(otherwise);
-  const { cause, ...values } = error.values;
+  const { cause, detail, ...values } = error.values;
   if (cause) values.cause = t(`causes.${cause}`, values);
-  return t(`refusals.${error.code}`, values);
+  const message = t(`refusals.${error.code}`, values);
+  return detail ? `${message} ${t(`refusalDetails.${detail}`, values)}` : message;
 }

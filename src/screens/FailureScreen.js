@@ -1,4 +1,5 @@
 import BlankSlate from '../components/BlankSlate.js';
+import ErrorDetails from '../components/ErrorDetails.js';
 import Page from '../components/Page.js';
 import WideButton from '../components/WideButton.js';
 import { useTranslator } from '../hooks/useKerf.js';
@@ -16,6 +17,7 @@ export default function FailureScreen({ kind, error, onRetry }) {
         message={describeFailure(t, error, `failure.${kind}.message`)}
       >
         <WideButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
+        <ErrorDetails error={error} />
       </BlankSlate>
     </Page>
   );

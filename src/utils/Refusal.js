@@ -7,3 +7,6 @@ export class Refusal extends Error {
     this.values = values;
   }
 }
+
+/** A rejection handler that names what failed, and keeps the error as its cause. */
+export const refuse = (code) => (cause) => Promise.reject(new Refusal(code, {}, { cause }));

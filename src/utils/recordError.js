@@ -56,24 +56,41 @@ export function recordError(error, where) {
 
 export const clearErrorLog = () => errorLogStore.setState({ entries: [] });
 
-/** Brings in the entries of earlier runs and stores each change. Resolves to what stops that. */
-export async function keepErrorLog(files) {
-  // A log that cannot be written stays in memory: recording that would only write again.
-  const save = ({ entries }) =>
-    files.write(ERROR_LOG_FILE, new TextEncoder().encode(JSON.stringify(entries))).catch(() => {});
+async function readEntries(files) {
+  if (!(await files.list()).includes(ERROR_LOG_FILE)) return [];
+  const text = new TextDecoder().decode(await files.read(ERROR_LOG_FILE));
+  return storedEntries.parse(JSON.parse(text));
+}
 
-  let earlier = [];
-  try {
-    if ((await files.list()).includes(ERROR_LOG_FILE)) {
-      const text = new TextDecoder().decode(await files.read(ERROR_LOG_FILE));
-      earlier = storedEntries.parse(JSON.parse(text));
-    }
-  } catch (error) {
-    recordError(error, 'reading the error log');
+let stored = Promise.resolve();
+
+/** Brings in the entries of earlier runs, and stores each change. Returns what stops that. */
+export function keepErrorLog(files) {
+  let written = [];
+  async function write() {
+    const { entries } = errorLogStore.getState();
+    if (entries === written || entries.length + written.length === 0) return;
+    await files.write(ERROR_LOG_FILE, new TextEncoder().encode(JSON.stringify(entries)));
+    written = entries;
   }
 
-  const unsaved = errorLogStore.getState().entries;
-  addEntries([...unsaved, ...earlier]);
-  if (unsaved.length > 0) save(errorLogStore.getState());
-  return errorLogStore.subscribe(save);
+  stored = readEntries(files).then(
+    (earlier) => addEntries([...errorLogStore.getState().entries, ...(written = earlier)]),
+    (error) => recordError(error, 'reading the error log'),
+  );
+  // A log that cannot be written stays in memory: recording that would only write again.
+  return errorLogStore.subscribe(() => (stored = stored.then(write).catch(() => {})));
+}
+
+/** Records what nothing caught. A fatal error ends the app, so that waits for the log. */
+export function recordUncaughtErrors({ ErrorUtils, HermesInternal } = globalThis) {
+  const passOn = ErrorUtils?.getGlobalHandler();
+  ErrorUtils?.setGlobalHandler((error, fatal) => {
+    recordError(error, 'uncaught error');
+    stored.then(() => passOn(error, fatal));
+  });
+  HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => recordError(error, 'unhandled rejection'),
+  });
 }

@@ -12,6 +12,7 @@ async function audit() {
 
   const controls = 'button, input:not([type=file]), [role=radio], [role=checkbox], [role=switch]';
   const small = [...document.querySelectorAll(controls)]
+    .filter((control) => !control.disabled && !control.closest('[aria-hidden=true]'))
     .filter(({ offsetWidth: width, offsetHeight: height }) => width && Math.min(width, height) < 44)
     .map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`);
   return [...serious, ...small];

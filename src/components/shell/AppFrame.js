@@ -9,8 +9,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { PAPER_THEMES } from '../../constants/paperTheme.js';
 import { TranslatorContext } from '../../context/KerfContext.js';
+import { noteTouch } from '../../hooks/useDeliberatePress.js';
 import { createTranslator, resolveLanguage } from '../../i18n/translator.js';
+import Icon from '../Icon.js';
 import NoticeHost from './NoticeHost.js';
+
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
 /** Gives everything inside it the theme, the language and room above the keyboard. */
 export default function AppFrame({ settingsStore, children }) {
@@ -29,14 +33,16 @@ export default function AppFrame({ settingsStore, children }) {
 
   // The window never shrinks for the keyboard, so the whole app does, dialogs included.
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaProvider>
           <TranslatorContext value={t}>
-            <PaperProvider theme={theme}>{children}</PaperProvider>
+            <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+              {children}
+            </PaperProvider>
             {/* Notices wear the opposite theme, to stand out from the cards under them. */}
-            <ThemeProvider theme={theme.dark ? PAPER_THEMES.light : PAPER_THEMES.dark}>
+            <ThemeProvider theme={PAPER_THEMES[theme.dark ? 'light' : 'dark']}>
               <NoticeHost />
             </ThemeProvider>
           </TranslatorContext>

@@ -1,48 +1,74 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { EDGE } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import AppText from '../AppText.js';
+import { useNoticeRoom } from '../../hooks/useNotices.js';
+import AppText, { useAnnouncement } from '../AppText.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
 import RoundButton from '../RoundButton.js';
+import Tappable from '../Tappable.js';
 
-// Notices hang under the header, so that they never cover Back.
-const HEADER_HEIGHT = 64;
+const MARKS = {
+  success: { icon: 'checkmark-circle', tone: 'good' },
+  info: { icon: 'information-circle', tone: 'secondInk' },
+  error: { icon: 'alert-circle', tone: 'bad' },
+};
 
-function Notice({ icon, tone, props, isVisible, hide }) {
+const takeRoom = (height) => useNoticeRoom.setState({ height });
+
+function Notice({ icon, tone, word, onDetails }) {
   const t = useTranslator();
-  if (!isVisible) return null;
+  const { left, width } = useNoticeRoom();
+  const hide = () => Toast.hide();
+  useEffect(() => () => takeRoom(0), []);
+
+  function openDetails() {
+    hide();
+    onDetails();
+  }
+
+  const text = <AppText kind="detail">{word(t)}</AppText>;
   return (
-    <View style={styles.frame}>
-      <Card floating role="alert" aria-live="polite" style={styles.notice}>
-        <Icon name={icon} tone={tone} />
-        <AppText style={styles.text}>{props.word(t)}</AppText>
-        <RoundButton
-          icon="close"
-          tone="muted"
-          label={t('common.hideNotice')}
-          onPress={() => hide()}
-        />
+    <View
+      style={[styles.frame, { left, width }]}
+      onLayout={({ nativeEvent }) => takeRoom(nativeEvent.layout.height)}
+    >
+      <Card role="alert" {...useAnnouncement(word(t))} style={styles.notice}>
+        <Icon name={icon} size={18} tone={tone} />
+        {onDetails ? (
+          <Tappable style={styles.words} onPress={openDetails}>
+            {text}
+            <AppText kind="control" tone="onWash">
+              {t('common.details')}
+            </AppText>
+          </Tappable>
+        ) : (
+          <View style={styles.words}>{text}</View>
+        )}
+        <RoundButton icon="close" tone="muted" label={t('common.hideNotice')} onPress={hide} />
       </Card>
     </View>
   );
 }
 
-const NOTICE_KINDS = {
-  success: (toast) => <Notice {...toast} icon="checkmark-circle" tone="good" />,
-  info: (toast) => <Notice {...toast} icon="information-circle" tone="secondInk" />,
-  error: (toast) => <Notice {...toast} icon="alert-circle" tone="bad" />,
-};
+const draw = ({ isVisible, type, props }) => isVisible && <Notice {...props} {...MARKS[type]} />;
+const NOTICE_KINDS = { success: draw, info: draw, error: draw };
 
 export default function NoticeHost() {
-  const insets = useSafeAreaInsets();
-  return <Toast config={NOTICE_KINDS} topOffset={insets.top + HEADER_HEIGHT} />;
+  return <Toast config={NOTICE_KINDS} topOffset={useSafeAreaInsets().top} />;
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 480, paddingHorizontal: EDGE },
-  notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 2 },
-  text: { flex: 1, marginLeft: 10, marginVertical: 12 },
+  frame: { alignSelf: 'flex-start', maxWidth: 520, paddingVertical: 4 },
+  notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10 },
+  words: {
+    flex: 1,
+    minHeight: 50,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingLeft: 8,
+    paddingVertical: 6,
+  },
 });

@@ -1,7 +1,6 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-// Android's own text field would cancel the scrub as soon as it is touched.
-import { GestureDetector, TextInput } from 'react-native-gesture-handler';
+import { useRef, useState } from 'react';
+import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles, usePalette } from '../../hooks/useStyles.js';
@@ -22,7 +21,10 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
   const t = useTranslator();
   const palette = usePalette();
   const styles = useStyles(stylesFor);
+  const input = useRef(null);
   const [focused, setFocused] = useState(false);
+  // Android's text field would take the touch that begins a scrub.
+  const shielded = Platform.OS === 'android' && !focused;
   const current = Number.isNaN(number.value) ? number.min : number.value;
   const settle = () => onSettle?.();
   const { limit, moveTo, ...typing } = useTypedNumber({ ...number, onSettle: settle });
@@ -34,6 +36,7 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
     <StepButton
       icon={icon}
       label={t(key, { label })}
+      style={styles.underLabel}
       onStep={() => moveTo(current + step)}
       onSettle={settle}
     />
@@ -58,29 +61,37 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
           </AppText>
         </View>
         {stepButton('remove', 'common.decrease', -1)}
-        <TextInput
-          aria-label={label}
-          aria-invalid={invalid}
-          value={typing.text}
-          readOnly={scrubbing}
-          inputMode="numeric"
-          returnKeyType="done"
-          inputAccessoryViewButtonLabel={t('common.done')}
-          keyboardAppearance={palette.dark ? 'dark' : 'light'}
-          maxLength={5}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          disableFullscreenUI
-          selectTextOnFocus
-          style={styles.input}
-          onKeyPress={typing.pressKey}
-          onChangeText={typing.type}
-          onSubmitEditing={typing.finish}
-          onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            typing.finish();
-          }}
-        />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={[styles.field, shielded && styles.shield]}
+          onPress={() => input.current.focus()}
+        >
+          <TextInput
+            ref={input}
+            aria-label={label}
+            aria-invalid={invalid}
+            value={typing.text}
+            readOnly={scrubbing}
+            inputMode="numeric"
+            returnKeyType="done"
+            inputAccessoryViewButtonLabel={t('common.done')}
+            keyboardAppearance={palette.dark ? 'dark' : 'light'}
+            maxLength={5}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            disableFullscreenUI
+            selectTextOnFocus
+            style={[styles.input, styles.underLabel]}
+            onKeyPress={typing.pressKey}
+            onChangeText={typing.type}
+            onSubmitEditing={typing.finish}
+            onFocus={() => setFocused(true)}
+            onBlur={() => {
+              setFocused(false);
+              typing.finish();
+            }}
+          />
+        </Pressable>
         {stepButton('add', 'common.increase', 1)}
       </View>
     </GestureDetector>
@@ -111,11 +122,12 @@ const stylesFor = (palette) =>
       gap: 3,
       pointerEvents: 'none',
     },
+    underLabel: { paddingTop: 16 },
+    field: { flex: 1, minWidth: TOUCH },
+    shield: { pointerEvents: 'box-only' },
     input: {
       flex: 1,
-      minWidth: TOUCH,
       padding: 0,
-      paddingTop: 16,
       outlineWidth: 0,
       outlineStyle: 'solid',
       textAlign: 'center',

@@ -8,7 +8,7 @@ const HOLD_MS = 350;
 const REPEAT_MS = 70;
 
 /** Steps once for a tap, and keeps stepping while held. */
-export default function StepButton({ icon, label, onStep, onSettle }) {
+export default function StepButton({ icon, label, style, onStep, onSettle }) {
   const [held, setHeld] = useState(false);
   const repeat = useEffectEvent(onStep);
 
@@ -37,7 +37,7 @@ export default function StepButton({ icon, label, onStep, onSettle }) {
     <Tappable
       aria-label={label}
       delayLongPress={HOLD_MS}
-      style={styles.button}
+      style={[styles.button, style]}
       onPress={tap}
       onLongPress={hold}
       onPressOut={release}
@@ -47,4 +47,4 @@ export default function StepButton({ icon, label, onStep, onSettle }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { paddingTop: 16, borderRadius: RADIUS.field } });
+const styles = StyleSheet.create({ button: { borderRadius: RADIUS.field } });
