@@ -1,28 +1,28 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { isCancellation } from '../utils/pacer.js';
 import { useKerf } from './useKerf.js';
 import { useNotices } from './useNotices.js';
 
-/** Runs one job at a time, so that a double tap starts nothing twice, and shows its failure. */
+/** `run(job, key)` shows a job's failure, and drops it while another with that key is running. */
 export function useJob() {
   const notices = useNotices();
-  const running = useRef(false);
+  const [running] = useState(() => new Set());
   const [busy, setBusy] = useState(false);
 
   const run = useCallback(
-    async (job) => {
-      if (running.current) return;
-      running.current = true;
+    async (job, key) => {
+      if (running.has(key)) return;
+      running.add(key);
       setBusy(true);
       try {
         await job();
       } catch (error) {
         if (!isCancellation(error)) notices.failure(error);
       }
-      running.current = false;
-      setBusy(false);
+      running.delete(key);
+      setBusy(running.size > 0);
     },
-    [notices],
+    [notices, running],
   );
 
   return { run, busy };
@@ -33,7 +33,7 @@ export function useLibraryJob() {
   const { library, projectListStore } = useKerf();
   const { run, busy } = useJob();
   const runOnLibrary = useCallback(
-    (job) => run(() => job(library).finally(projectListStore.getState().refresh)),
+    (job, key) => run(() => job(library).finally(projectListStore.getState().refresh), key),
     [run, library, projectListStore],
   );
   return { run: runOnLibrary, busy };
