@@ -1,26 +1,23 @@
-import { useState } from 'react';
 import ExportForm from '../components/export/ExportForm.js';
 import ExportOutcome from '../components/export/ExportOutcome.js';
+import { useExportJob } from '../components/export/useExportJob.js';
 import Page from '../components/Page.js';
 import TopBar from '../components/TopBar.js';
-import { useExportJob } from '../components/export/useExportJob.js';
 import { useGoBack } from '../hooks/useGoBack.js';
-import { useTranslator, useProject } from '../hooks/useKerf.js';
+import { useProject, useTranslator } from '../hooks/useKerf.js';
 
 export default function ExportScreen() {
   const t = useTranslator();
   const goBack = useGoBack();
-  const project = useProject();
-  const [stem, setStem] = useState(project.name);
   const exporting = useExportJob();
 
   return (
     <Page>
-      <TopBar title={t('tools.export')} subtitle={project.name} />
-      {['idle', 'running'].includes(exporting.job.state) ? (
-        <ExportForm stem={stem} onStemChange={setStem} exporting={exporting} />
+      <TopBar title={t('tools.export')} subtitle={useProject().name} />
+      {exporting.result ? (
+        <ExportOutcome result={exporting.result} onAgain={exporting.reset} onLeave={goBack} />
       ) : (
-        <ExportOutcome job={exporting.job} onAgain={exporting.reset} onLeave={goBack} />
+        <ExportForm exporting={exporting} />
       )}
     </Page>
   );

@@ -1,49 +1,138 @@
+import { z } from 'zod';
+import { MAX_FRAMES } from '../constants/limits.js';
 import { DESCRIPTOR_NAME, DESCRIPTOR_VERSION } from './exportPlan.js';
-import { isFrameOf, foldedName, withEnding } from './fileNames.js';
+import { animationPrefixes, foldedName, frameName, parseFrameName } from './fileNames.js';
 
-/** The folder's entries that stand in the way: of each planned frame, and of the descriptor. */
-export function findCollisions(plan, entries) {
-  const byKey = new Map();
-  const named = (name) => byKey.get(foldedName(name)) ?? [];
-  for (const entry of entries) byKey.set(foldedName(entry.name), [...named(entry.name), entry]);
-  return { frames: plan.files.map(({ name }) => named(name)), descriptors: named(DESCRIPTOR_NAME) };
+/*
+ * A folder has one sprites.json, and none while an export is under way. What that cannot tell is
+ * in the folder's record, which the app keeps:
+ *   projectId   the project whose export last finished there
+ *   owners      [prefix, stem] pairs, folded: knight_walk may be a stem, or an animation of knight
+ *   unfinished  ranges of the frames that stopped exports left
+ */
+export const BLANK_RECORD = { projectId: null, owners: [], unfinished: [] };
+
+const descriptorSchema = z.object({
+  version: z.literal(DESCRIPTOR_VERSION),
+  image: z.looseObject({}).catch({}),
+  frames: z.array(z.object({ file: z.string() })),
+  animations: z
+    .array(z.object({ name: z.string() }))
+    .max(MAX_FRAMES)
+    .catch([]),
+});
+
+/** The frames among `names`, as ranges of consecutive numbers: `{ prefix, digits, from, to }`. */
+export function frameRanges(names) {
+  const frames = names.map(parseFrameName).filter(Boolean);
+  const byPrefix = (a, b) => Number(a.prefix > b.prefix) - Number(a.prefix < b.prefix);
+  frames.sort((a, b) => byPrefix(a, b) || a.digits - b.digits || a.number - b.number);
+  const ranges = [];
+  for (const { prefix, digits, number } of frames) {
+    const last = ranges.at(-1);
+    if (last?.prefix === prefix && last.digits === digits && number <= last.to + 1)
+      last.to = number;
+    else ranges.push({ prefix, digits, from: number, to: number });
+  }
+  return ranges;
 }
 
-/** `earlier` is whatever the folder's sprites.json holds. Another tool's file lists nothing. */
-function listedFiles(earlier) {
-  if (earlier?.version !== DESCRIPTOR_VERSION || !Array.isArray(earlier.frames)) return [];
-  const names = earlier.frames.map((frame) => frame?.file);
-  return names.every((name) => typeof name === 'string') ? names : [];
+const namesIn = ({ prefix, digits, from, to }) =>
+  Array.from({ length: to - from + 1 }, (_, step) => frameName(prefix, from + step, digits));
+
+/** Names as `{ text, count }`, with a range of frames as one: "knight_008.png … knight_031.png". */
+export const abridgeNames = (names) => [
+  ...frameRanges(names).map(({ prefix, digits, from, to }) => ({
+    text: [...new Set([from, to])].map((end) => frameName(prefix, end, digits)).join(' … '),
+    count: to - from + 1,
+  })),
+  ...names.filter((name) => !parseFrameName(name)).map((text) => ({ text, count: 1 })),
+];
+
+export const isDescriptor = ({ name }) => name.toLowerCase() === DESCRIPTOR_NAME;
+
+const prefixOf = (name) => foldedName(parseFrameName(name)?.prefix ?? '');
+
+/** What the folder's sprites.json lists, and whose it is. Another tool's file lists nothing. */
+function readListing(plan, json, record, projectId) {
+  const { image, frames = [], animations = [] } = descriptorSchema.safeParse(json).data ?? {};
+  const names = frames.map(({ file }) => file.normalize('NFC'));
+  const listed = [...new Set(names.map(prefixOf))];
+  const animated = animationPrefixes(
+    plan.stem,
+    animations.map(({ name }) => name),
+  );
+  const underStem = new Set([plan.stem, ...animated].map(foldedName));
+  const prefixes = listed.filter((prefix) => underStem.has(prefix));
+  const isSameSource = () =>
+    record.projectId
+      ? record.projectId === projectId
+      : Object.entries(plan.descriptor.image).every(([key, value]) => image[key] === value);
+  const isOwn = listed.length > 0 && prefixes.length === listed.length && isSameSource();
+  return { names: new Set(names), prefixes, isOwn };
 }
 
-/** Frames of the earlier export that bear this stem and that no new frame replaces. */
-export function findStaleFrames(plan, entries, earlier) {
+/**
+ * Sorts a folder's entries by what an export does to them. `json` is what its sprites.json holds.
+ *   descriptors  go first; `isForeign` if they describe anything but this export
+ *   replaced[n]  give way to planned file n
+ *   earlier      this stem's frames: listed, recorded as unfinished, or in a numbered run from zero
+ *   stale        those of `earlier` that no planned file replaces, the highest number first
+ *   others       frames of other stems, which stay
+ */
+export function findConflicts(plan, entries, { json, record, projectId }) {
+  const listing = readListing(plan, json, record, projectId);
+  const stem = foldedName(plan.stem);
+  const prefixes = new Set([
+    ...plan.prefixes.map(foldedName),
+    ...listing.prefixes,
+    ...record.owners.filter(([, owner]) => owner === stem).map(([prefix]) => prefix),
+  ]);
+
+  const places = new Map(plan.files.map(({ name }, place) => [foldedName(name), place]));
+  const replaced = plan.files.map(() => []);
+  for (const entry of entries) replaced[places.get(foldedName(entry.name))]?.push(entry);
+
   // Case counts here: on a disk that tells cases apart, a look-alike is someone else's file.
-  const listed = new Set(listedFiles(earlier).map((name) => name.normalize('NFC')));
-  const planned = new Set(plan.files.map(({ name }) => foldedName(name)));
-  return entries.filter(
-    ({ name, isFolder }) =>
-      !isFolder &&
-      listed.has(name.normalize('NFC')) &&
-      !planned.has(foldedName(name)) &&
-      isFrameOf(plan.stem, name),
-  );
+  const files = entries.filter(({ isFolder }) => !isFolder);
+  const runs = frameRanges(files.map(({ name }) => name)).filter(({ from }) => from === 0);
+  const known = new Set([...listing.names, ...[...runs, ...record.unfinished].flatMap(namesIn)]);
+  const [earlier, others] = [[], []];
+  for (const file of files.filter(({ name }) => known.has(name.normalize('NFC')))) {
+    const prefix = prefixOf(file.name);
+    if (prefix) (prefixes.has(prefix) ? earlier : others).push(file);
+  }
+
+  const inTheWay = new Set(replaced.flat());
+  const descriptors = entries.filter(isDescriptor);
+  return {
+    descriptors,
+    isForeign: json !== undefined && !listing.isOwn,
+    isListed: ({ name }) => listing.names.has(name.normalize('NFC')),
+    prefixes,
+    replaced,
+    earlier,
+    stale: earlier.filter((file) => !inTheWay.has(file)).sort((a, b) => (a.name < b.name ? 1 : -1)),
+    others,
+  };
 }
 
-/** Whether the earlier descriptor is of the same sheet under the same stem. */
-export function describesSameExport(plan, earlier) {
-  const names = listedFiles(earlier);
-  return (
-    names.length > 0 &&
-    names.every((name) => isFrameOf(plan.stem, name)) &&
-    Object.entries(plan.descriptor.image).every(([key, value]) => earlier.image?.[key] === value)
-  );
+/** A record in which this stem owns `prefixes`, and no longer what `conflicts` found of it. */
+function withStem(record, { stem }, conflicts, prefixes, unfinished) {
+  const isAnothers = (prefix) => !conflicts.prefixes.has(foldedName(prefix));
+  return {
+    ...record,
+    owners: [
+      ...record.owners.filter(([prefix]) => isAnothers(prefix)),
+      ...[...prefixes].map((prefix) => [prefix, stem].map(foldedName)),
+    ],
+    unfinished: [...record.unfinished.filter(({ prefix }) => isAnothers(prefix)), ...unfinished],
+  };
 }
 
-/** "knight", or else "knight (2)" and so on: the first name that no entry bears. */
-export function freeFolderName(stem, entries) {
-  const taken = new Set(entries.map(({ name }) => foldedName(name)));
-  let name = stem;
-  for (let copy = 2; taken.has(foldedName(name)); copy += 1) name = withEnding(stem, ` (${copy})`);
-  return name;
-}
+/** The record of a folder that holds `names` of this stem, and no descriptor of them. */
+export const unfinishedRecord = (record, plan, conflicts, names) =>
+  withStem(record, plan, conflicts, conflicts.prefixes, frameRanges(names));
+
+export const finishedRecord = (record, plan, conflicts, projectId) =>
+  withStem({ ...record, projectId }, plan, conflicts, plan.prefixes, []);

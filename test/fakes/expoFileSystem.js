@@ -4,7 +4,12 @@ import { createPhone } from './expoFileSystemPhone.js';
 
 const actual = jest.requireActual('expo-file-system');
 
-const EXTENSIONS = { 'image/png': '.png', 'application/json': '.json', 'text/plain': '.txt' };
+const EXTENSIONS = {
+  'image/png': '.png',
+  'application/json': '.json',
+  'application/octet-stream': '',
+  'text/plain': '.txt',
+};
 // Far below a real heap, so that a test need not build a file of hundreds of megabytes.
 export const JAVA_HEAP_BYTES = 40 * 1024 * 1024;
 
@@ -43,7 +48,7 @@ function createChild(directory, asked, bytes) {
   const parent = reach(directory);
   if (phone.isFull(parent)) {
     // iOS ignores the result of making a file.
-    if (phone.isIos && bytes) return actual.Paths.join(directory, asked);
+    if (phone.isIos && bytes) return join([directory, asked]);
     throw new Error('No space left on device');
   }
 
@@ -64,13 +69,22 @@ function createChild(directory, asked, bytes) {
   return phone.uriOf(phone.put(parent, name, bytes));
 }
 
+// Parsing URLs would take most of a test's time.
+const joined = new Map();
+
+function join(parts) {
+  const key = JSON.stringify(parts);
+  if (!joined.has(key)) joined.set(key, actual.Paths.join(...parts));
+  return joined.get(key);
+}
+
 class Item {
   constructor(...parts) {
-    this.uri = actual.Paths.join(...parts);
+    this.uri = join(parts);
   }
 
   get name() {
-    return actual.Paths.basename(this.uri);
+    return decodeURIComponent(this.uri).replace(/\/$/, '').split('/').pop();
   }
 
   /** Takes a folder with all that it holds, even when called on a File. */

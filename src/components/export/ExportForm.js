@@ -1,60 +1,75 @@
 import { useMemo } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/tokens.js';
-import { useEditor, useTranslator } from '../../hooks/useKerf.js';
-import { useIncludedFrames } from '../../hooks/useFrames.js';
-import { planExport } from '../../slicing/index.js';
+import { useAppSettings } from '../../hooks/useAppSettings.js';
+import { useEditor, useProject, useTranslator } from '../../hooks/useKerf.js';
+import { pathOf, subfolderOf } from '../../services/export/place.js';
+import { planExport } from '../../slicing/exportPlan.js';
 import AppText from '../AppText.js';
 import FormScroller from '../FormScroller.js';
 import NothingIncluded from '../NothingIncluded.js';
 import PageSection from '../PageSection.js';
+import RemoveBackground from '../preview/RemoveBackground.js';
 import WideButton from '../WideButton.js';
 import DescriptorPreview from './DescriptorPreview.js';
 import ExportProgress from './ExportProgress.js';
-import ExportSummary from './ExportSummary.js';
 import FileNameCard from './FileNameCard.js';
+import FolderCard from './FolderCard.js';
+import FramesCard from './FramesCard.js';
 
-export default function ExportForm({
-  stem,
-  onStemChange,
-  exporting: { job, busy, start, cancel },
-}) {
+export default function ExportForm({ exporting }) {
   const t = useTranslator();
-  const project = useEditor((state) => state.project);
-  const frames = useIncludedFrames();
-  const plan = useMemo(() => planExport(project, frames, stem), [project, frames, stem]);
+  const project = useProject();
+  const layout = useEditor((state) => state.layout);
+  const [{ hasExported }] = useAppSettings();
+  const plan = useMemo(() => planExport(project, layout), [project, layout]);
+  const { place, progress, busy } = exporting;
+  const path = pathOf(place?.name, subfolderOf(place, plan.stem)?.name);
+  const toPlace = t(path ? 'export.startIn' : 'export.startInChosen', { path });
 
   function begin() {
     Keyboard.dismiss();
-    start({ project, frames, stem });
+    exporting.start();
   }
 
   return (
     <>
-      {frames.length === 0 ? (
+      {plan.files.length === 0 ? (
         <NothingIncluded />
       ) : (
         <FormScroller fill contentStyle={styles.sections}>
-          <ExportSummary frames={frames} />
+          <FramesCard files={plan.files} />
+          <RemoveBackground disabled={busy} />
           <PageSection title={t('export.fileNames')}>
-            <FileNameCard stem={stem} plan={plan} locked={busy} onChange={onStemChange} />
+            <FileNameCard plan={plan} locked={busy} />
           </PageSection>
-          <PageSection title={t('export.descriptor')}>
-            <DescriptorPreview descriptor={plan.descriptor} />
-          </PageSection>
-          <AppText kind="detail" tone="muted" style={styles.hint}>
-            {t('export.folderHint')}
-          </AppText>
+          {place && (
+            <PageSection title={t('export.folder')}>
+              <FolderCard
+                path={path}
+                inSubfolder={Boolean(place.inSubfolder)}
+                locked={busy}
+                onChange={exporting.changeFolder}
+                onSubfolder={exporting.setInSubfolder}
+              />
+            </PageSection>
+          )}
+          <DescriptorPreview descriptor={plan.descriptor} />
+          {!hasExported && Platform.OS !== 'ios' && (
+            <AppText kind="detail" tone="muted" style={styles.hint}>
+              {t('export.folderHint')}
+            </AppText>
+          )}
         </FormScroller>
       )}
       <View style={styles.footer}>
-        {job.state === 'running' ? (
-          <ExportProgress job={job} onCancel={cancel} />
+        {progress ? (
+          <ExportProgress progress={progress} onCancel={exporting.cancel} />
         ) : (
           <WideButton
             icon="folder-open-outline"
-            label={t('export.start')}
-            disabled={busy || frames.length === 0}
+            label={place ? toPlace : t('export.start')}
+            disabled={busy || plan.files.length === 0}
             onPress={begin}
           />
         )}

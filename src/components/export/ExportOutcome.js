@@ -1,36 +1,30 @@
 import { useTranslator } from '../../hooks/useKerf.js';
-import { describeFailure } from '../../i18n/translator.js';
 import BlankSlate from '../BlankSlate.js';
+import ErrorDetails from '../ErrorDetails.js';
 import WideButton from '../WideButton.js';
+import { describeResult } from './wording.js';
 
-export default function ExportOutcome({ job, onAgain, onLeave }) {
+const LOOKS = {
+  done: { icon: 'checkmark-circle', tone: 'good' },
+  cancelled: { icon: 'stop-circle-outline' },
+  failed: { icon: 'alert-circle-outline', tone: 'bad' },
+};
+
+export default function ExportOutcome({ result, onAgain, onLeave }) {
   const t = useTranslator();
-  const { state, done, total, folderName, error } = job;
+  const leave = { label: t('common.toEditor'), onPress: onLeave };
+  const again = { label: t('export.again'), onPress: onAgain };
+  const [first, second] = result.state === 'done' ? [leave, again] : [again, leave];
 
-  if (state === 'done') {
-    return (
-      <BlankSlate
-        icon="checkmark-circle"
-        tone="good"
-        title={t('export.done', { count: done })}
-        message={t(folderName ? 'export.doneIn' : 'export.doneInChosen', { folderName })}
-      >
-        <WideButton label={t('common.toEditor')} onPress={onLeave} />
-        <WideButton variant="link" label={t('export.again')} onPress={onAgain} />
-      </BlankSlate>
-    );
-  }
-
-  const written = t('export.written', { done, count: total });
   return (
     <BlankSlate
-      icon={error ? 'alert-circle-outline' : 'stop-circle-outline'}
-      tone={error && 'bad'}
-      title={t(`export.${state}`)}
-      message={error ? `${describeFailure(t, error)}\n\n${written}` : written}
+      {...LOOKS[result.state]}
+      title={t(`export.${result.state}`, { count: result.done })}
+      message={describeResult(t, result)}
     >
-      <WideButton label={t('export.again')} onPress={onAgain} />
-      <WideButton variant="link" label={t('common.toEditor')} onPress={onLeave} />
+      <WideButton {...first} />
+      <WideButton {...second} variant="link" />
+      <ErrorDetails error={result.error} />
     </BlankSlate>
   );
 }

@@ -1,23 +1,38 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../hooks/useKerf.js';
-import AppText from '../AppText.js';
+import AppText, { LiveText } from '../AppText.js';
 import Card from '../Card.js';
 import ProgressTrack from '../ProgressTrack.js';
+import Spinner from '../Spinner.js';
 import WideButton from '../WideButton.js';
 
-export default function ExportProgress({ job: { done, total }, onCancel }) {
+// The stretch of the bar that each counted step fills.
+const STRETCHES = { cutting: [0, 0.4], writing: [0.4, 0.95], removing: [0.95, 1] };
+
+export default function ExportProgress({ progress: { step, done, total }, onCancel }) {
   const t = useTranslator();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const label = done === 0 ? t('export.reading') : t('export.progress', { done, total });
+  const label = t(`export.${step}`, { done, total });
+  const [from, to] = STRETCHES[step] ?? [];
 
   return (
     <Card floating style={styles.card}>
-      <AppText kind="row">{label}</AppText>
-      <ProgressTrack label={label} share={done / total} />
+      {total > 0 ? (
+        <AppText kind="row">{label}</AppText>
+      ) : (
+        <View style={styles.waiting}>
+          <LiveText kind="row">{label}</LiveText>
+          <Spinner />
+        </View>
+      )}
+      <ProgressTrack label={label} share={total > 0 ? from + ((to - from) * done) / total : 0} />
       <WideButton variant="quiet" label={t('common.cancel')} onPress={onCancel} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 12, padding: 16 } });
+const styles = StyleSheet.create({
+  card: { gap: 12, padding: 16 },
+  waiting: { flexDirection: 'row', justifyContent: 'space-between' },
+});

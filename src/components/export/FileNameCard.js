@@ -1,12 +1,33 @@
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTranslator } from '../../hooks/useKerf.js';
+import { useEditorActions, useProject, useTranslator } from '../../hooks/useKerf.js';
+import { cleanStem } from '../../slicing/fileNames.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import TextWell from '../TextWell.js';
+import { fewNames } from './wording.js';
 
-export default function FileNameCard({ stem, plan, locked, onChange }) {
+export default function FileNameCard({ plan, locked }) {
   const t = useTranslator();
-  const ends = new Set([plan.files[0].name, plan.files.at(-1).name]);
+  const { name, exportStem } = useProject();
+  const { setFields } = useEditorActions();
+  const [typed, setTyped] = useState(exportStem ?? name);
+  const names = useMemo(
+    () =>
+      fewNames(
+        t,
+        plan.files.map((file) => file.name),
+      ),
+    [t, plan],
+  );
+
+  function change(text) {
+    setTyped(text);
+    // Without a stem of its own, a project's files follow its name.
+    const stem = cleanStem(text);
+    setFields({ exportStem: stem && stem !== cleanStem(name) ? stem : null });
+  }
+
   return (
     <Card style={styles.card}>
       <TextWell
@@ -14,12 +35,12 @@ export default function FileNameCard({ stem, plan, locked, onChange }) {
         icon="pencil-outline"
         label={t('export.stem')}
         placeholder={plan.stem}
-        value={stem}
+        value={typed}
         readOnly={locked}
-        onChangeText={onChange}
+        onChangeText={change}
       />
       <AppText kind="code" tone="muted" style={styles.names}>
-        {[...ends].join(' … ')}
+        {names.join('\n')}
       </AppText>
     </Card>
   );

@@ -1,57 +1,93 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useAppSettings } from '../../hooks/useAppSettings.js';
 import { useJob } from '../../hooks/useJob.js';
-import { useAsk, useKerf, useTranslator } from '../../hooks/useKerf.js';
+import {
+  useAsk,
+  useEditor,
+  useEditorActions,
+  useKerf,
+  useOpenProject,
+  useProject,
+  useTranslator,
+} from '../../hooks/useKerf.js';
+import { movedTo, placeFor } from '../../services/export/place.js';
+import { stemOf } from '../../slicing/exportPlan.js';
+import { overwriteQuestion } from './wording.js';
 
-const IDLE = { state: 'idle' };
-
-/** `job.state` is 'idle', 'running', 'done', 'cancelled' or 'failed'. */
+/** The open project's export: where it goes, its `progress` while it runs, and then its `result`. */
 export function useExportJob() {
   const t = useTranslator();
   const ask = useAsk();
-  const navigation = useNavigation();
-  const { exporter } = useKerf();
+  const { exporter, files } = useKerf();
+  const { sheet } = useOpenProject();
+  const project = useProject();
+  const layout = useEditor((state) => state.layout);
+  const { setFields } = useEditorActions();
+  const [settings, changeSettings] = useAppSettings();
   const { run, busy } = useJob();
-  const [job, setJob] = useState(IDLE);
+  const [{ progress, result }, setJob] = useState({});
   const controller = useRef(null);
+  const place = placeFor(project, settings);
 
   const cancel = () => controller.current?.abort();
   useEffect(() => cancel, []);
 
-  usePreventRemove(job.state === 'running', async ({ data }) => {
-    const leave = await ask({
+  // Stopping stays on the screen, whose result says what the folder was left with.
+  usePreventRemove(Boolean(progress), async () => {
+    const question = {
       title: t('export.leaveTitle'),
-      message: t('export.leaveMessage'),
-      answers: [{ label: t('export.leave'), variant: 'danger', value: true }],
+      message: t('export.stopMessage'),
+      answers: [{ label: t('export.stop'), variant: 'danger', value: true }],
       dismissLabel: t('export.stay'),
-    });
-    if (leave) navigation.dispatch(data.action);
+    };
+    if (await ask(question, { signal: controller.current.signal })) cancel();
   });
 
-  async function confirm({ replaced, stale, foreignDescriptor, subfolder }) {
-    const facts = [
-      replaced > 0 && t('collision.replaced', { count: replaced }),
-      stale > 0 && t('collision.stale', { count: stale }),
-      foreignDescriptor && t('collision.foreign'),
-    ];
-    const answer = await ask({
-      title: t('collision.title'),
-      message: `${facts.filter(Boolean).join(' ')}\n\n${t('collision.orSubfolder', { subfolder })}`,
-      answers: [
-        { label: t('collision.overwrite'), variant: 'danger', value: 'overwrite' },
-        { label: t('collision.subfolder'), value: 'subfolder' },
-      ],
-    });
-    return answer ?? 'cancel';
+  function remember(exportFolder) {
+    setFields({ exportFolder });
+    changeSettings({ lastFolder: { uri: exportFolder.uri, name: exportFolder.name } });
   }
 
-  const start = (request) =>
+  const changeFolder = () =>
+    run(async () => {
+      const folder = await files.pickFolder(place.uri);
+      if (folder) remember(movedTo(place, folder, stemOf(project)));
+    });
+
+  function setInSubfolder(inSubfolder) {
+    setFields({ exportFolder: { ...place, inSubfolder } });
+    changeSettings({ useSubfolders: inSubfolder });
+  }
+
+  const start = () =>
     run(async () => {
       controller.current = new AbortController();
       const { signal } = controller.current;
-      const onProgress = (progress) => setJob({ state: 'running', ...progress });
-      setJob((await exporter.run({ ...request, signal, confirm, onProgress })) ?? IDLE);
+
+      async function confirm(question) {
+        setJob({});
+        const answer = await ask(overwriteQuestion(t, question), { signal });
+        if (answer === 'subfolder' && question.isForeign) changeSettings({ useSubfolders: true });
+        return answer;
+      }
+
+      const ended = await exporter.run({
+        project,
+        layout,
+        sheet,
+        place,
+        signal,
+        confirm,
+        onPlace: remember,
+        onProgress: (report) => setJob({ progress: report }),
+      });
+      // Nothing is left to stop, and this withdraws the question whether to.
+      cancel();
+      setJob({ result: ended });
+      if (ended?.state === 'done' && !settings.hasExported) changeSettings({ hasExported: true });
     });
 
-  return { job, busy, start, cancel, reset: () => setJob(IDLE) };
+  const reset = () => setJob({});
+  return { place, progress, result, busy, changeFolder, setInSubfolder, start, cancel, reset };
 }

@@ -1,17 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Refusal } from '../../utils/Refusal.js';
+import { refuse } from '../../utils/Refusal.js';
 import { showOnePicker } from './fileService.js';
 
 async function pick(type, multiple) {
-  try {
-    const result = await showOnePicker(() =>
-      getDocumentAsync({ type, multiple, copyToCacheDirectory: true, base64: false }),
-    );
-    if (!result || result.canceled) return [];
-    return result.assets.map(({ uri, name }) => ({ uri, name: name.normalize('NFC') }));
-  } catch (cause) {
-    throw new Refusal('pickFailed', {}, { cause });
-  }
+  const result = await showOnePicker(() =>
+    getDocumentAsync({ type, multiple, copyToCacheDirectory: true, base64: false }),
+  ).catch(refuse('pickFailed'));
+  if (!result || result.canceled) return [];
+  return result.assets.map(({ uri, name }) => ({ uri, name: name.normalize('NFC') }));
 }
 
 /**

@@ -1,69 +1,103 @@
+import { cutoutFor } from '../../slicing/cutout/index.js';
 import { planExport } from '../../slicing/exportPlan.js';
-import { isCancellation } from '../../utils/pacer.js';
-import { Refusal } from '../../utils/Refusal.js';
+import { createPacer, isCancellation } from '../../utils/pacer.js';
+import { recordError } from '../../utils/recordError.js';
+import { Refusal, refuse } from '../../utils/Refusal.js';
+import { createTaskQueue } from '../../utils/taskQueue.js';
 import { chooseDestination } from './destination.js';
-import { writeExport } from './writeExport.js';
+import { movedTo, pathOf, placeOf } from './place.js';
+import { createRecords } from './records.js';
+import { clearStaging, stageFrames } from './staging.js';
+import { createWriter, UNTOUCHED } from './writer.js';
 
-const PAINT_MS = 32;
 const PROGRESS_MS = 100;
 
-// A disk can abort a read or a write too, which is no Cancel.
-const userCancelled = (error, signal) => signal?.aborted && isCancellation(error);
-
-const asRefusal = (cause, code) =>
-  cause instanceof Refusal ? cause : new Refusal(code, {}, { cause });
+/** Passes on the start of each step, and otherwise ten reports a second. */
+function throttled(onProgress, now) {
+  let last = {};
+  return (step, done = 0, total = 0) => {
+    if (step === last.step && now() - last.time < PROGRESS_MS) return;
+    last = { step, time: now() };
+    onProgress?.({ step, done, total });
+  };
+}
 
 /**
- * `run` picks a folder and writes the included frames there, then sprites.json. It never rejects:
- * it gives null if the user backs out, or else `{ state, done, total, folderName, error? }`.
- * `done` counts whole PNGs, `error` is a Refusal, and a provider may hide `folderName` (null).
+ * `run({ project, layout, sheet, place, signal, confirm, onPlace, onProgress })` exports to `place`
+ * (see place.js), or to a folder that the user picks if that is null or out of reach. It never
+ * rejects: it gives null if the user backs out, or else `{ state, total, path, error? }` with what
+ * the folder holds (see writer.js). `onPlace` hears the place to remember.
  */
 export function createExporter({ files, cropper, now = Date.now }) {
-  async function* cutFrames(project, plan, signal) {
-    const cells = plan.files.map(({ bounds }) => bounds);
-    try {
-      yield* cropper.cut(project.sourceUri, cells, { signal });
-    } catch (error) {
-      throw userCancelled(error, signal) ? error : asRefusal(error, 'imageUnreadable');
-    }
+  const records = createRecords(files);
+  // There is one staging area. It is cleared after each export, and now, in case the app was killed.
+  const inTurn = createTaskQueue();
+  inTurn(() => clearStaging(files.staging));
+
+  async function openPlace(place) {
+    const remembered = place && (await files.reopenFolder(place.uri));
+    return remembered ?? files.pickFolder(place?.uri);
   }
 
-  async function run({ project, frames, stem, signal, confirm, onProgress }) {
-    const plan = planExport(project, frames, stem);
-    const job = { done: 0, total: plan.files.length, folderName: null };
-    if (job.total === 0) return null;
+  /** A full disk and a lost folder fail alike, but the second can be seen afterwards. */
+  async function explain(error, folder) {
+    if (error?.code !== 'writeFailed') return error;
+    const [{ value: reached }] = await Promise.allSettled([files.reopenFolder(folder.uri)]);
+    return reached === null ? new Refusal('folderGone', {}, { cause: error.cause }) : error;
+  }
 
-    let reportedAt;
-    function report() {
-      reportedAt = now();
-      onProgress?.({ done: job.done, total: job.total });
-    }
-    function onFolder(folder) {
-      job.folderName = folder.name;
-    }
-    function onFrame() {
-      job.done += 1;
-      if (now() - reportedAt >= PROGRESS_MS) report();
+  async function run({ project, layout, sheet, signal, confirm, onPlace, onProgress, ...request }) {
+    const pace = createPacer(signal);
+    const onStep = throttled(onProgress, now);
+    let result = { total: 0, path: '' };
+    let folder;
+    let writer;
+
+    // Listing and decoding block, so their words get a chance to appear first.
+    function announce(step) {
+      onStep(step);
+      return createPacer(signal, 0)();
     }
 
     try {
-      const picked = await files.pickFolder();
-      if (!picked) return null;
-      onFolder(picked);
-      const destination = await chooseDestination(picked, plan, { confirm, now });
+      const plan = planExport(project, layout);
+      result.total = plan.files.length;
+      folder =
+        result.total > 0 && (await openPlace(request.place).catch(refuse('folderUnreadable')));
+      if (!folder) return null;
+
+      await announce('checking');
+      const place = movedTo(request.place, folder, plan.stem);
+      const ask = (question) => pace().then(() => confirm(question));
+      const job = { files, records, plan, place, projectId: project.id, confirm: ask, now };
+      const destination = await chooseDestination(folder, job);
       if (!destination) return null;
+      const { subfolder } = destination;
+      onPlace?.(placeOf(place, destination, plan.stem));
+      result.path = pathOf(folder.name, subfolder);
+      writer = createWriter(job, destination);
 
-      report();
-      // Decoding may block, so the progress bar gets its chance to appear first.
-      await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
-      const cut = cutFrames(project, plan, signal);
-      await writeExport(plan, cut, destination, { signal, onFolder, onFrame });
-      return { state: 'done', ...job };
+      await announce('reading');
+      const cutout = await cutoutFor(sheet, project, { signal });
+      const cells = plan.files.map(({ bounds }) => bounds);
+      const cut = cropper.cut(project.sourceUri, cells, { signal, cutout, sheet });
+      const staged = await stageFrames(files.staging, cut, cells.length, { pace, onStep });
+
+      await pace();
+      folder =
+        destination.folder ?? (await folder.createFolder(subfolder).catch(refuse('writeFailed')));
+      if (!destination.folder) onPlace?.(placeOf(place, { ...destination, folder }, plan.stem));
+      await writer.write(folder, staged, { pace, onStep });
+      result.state = 'done';
     } catch (error) {
-      if (userCancelled(error, signal)) return { state: 'cancelled', ...job };
-      return { state: 'failed', ...job, error: asRefusal(error, 'writeFailed') };
+      // A disk can abort a read or a write too, which is no Cancel.
+      if (signal?.aborted && isCancellation(error)) result.state = 'cancelled';
+      else result = { ...result, state: 'failed', error: await explain(error, folder) };
+      recordError(result.error ?? error, 'exporting');
     }
+    await clearStaging(files.staging);
+    return { ...result, ...(writer?.contents() ?? UNTOUCHED) };
   }
 
-  return { run };
+  return { run: (request) => inTurn(() => run(request)) };
 }

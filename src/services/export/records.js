@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { BLANK_RECORD } from '../../slicing/exportConflicts.js';
+import { recordError } from '../../utils/recordError.js';
+
+// A private file, which can be made to reach the disk before an export touches a folder.
+const RECORDS_FILE = 'exports.json';
+
+const MAX_FOLDERS = 200;
+
+const range = z.object({ prefix: z.string(), digits: z.int(), from: z.int(), to: z.int() });
+
+const storedRecords = z.array(
+  z.object({
+    uri: z.string(),
+    projectId: z.string().nullable(),
+    owners: z.array(z.tuple([z.string(), z.string()])),
+    unfinished: z.array(range),
+  }),
+);
+
+/** The records (see exportConflicts.js) of the folders that were last exported to, by URI. */
+export function createRecords(files) {
+  async function readAll() {
+    try {
+      if (!(await files.list()).includes(RECORDS_FILE)) return [];
+      const text = new TextDecoder().decode(await files.read(RECORDS_FILE));
+      return storedRecords.parse(JSON.parse(text));
+    } catch (error) {
+      recordError(error, 'reading the records of exports');
+      return [];
+    }
+  }
+
+  return {
+    read: async (uri) => (await readAll()).find((record) => record.uri === uri) ?? BLANK_RECORD,
+
+    async write(uri, record) {
+      const others = (await readAll()).filter((other) => other.uri !== uri);
+      const json = JSON.stringify([{ ...record, uri }, ...others].slice(0, MAX_FOLDERS));
+      await files.write(RECORDS_FILE, new TextEncoder().encode(json));
+    },
+  };
+}
