@@ -1,5 +1,5 @@
 import { cellBounds, cellCount } from './grid.js';
-import { joinRuns, runFlags, runsHold, runsOf, runsSize, runsWhere } from './runs.js';
+import { joinRuns, runFlags, runsHold, runsOf, runsSize } from './runs.js';
 
 /*
  * A layout is a project's frames as a grid with its exceptions:
@@ -68,31 +68,4 @@ export function lossesOf(layout, next) {
     excluded: keeps ? 0 : runsSize(layout.excluded),
     animations: keeps ? 0 : layout.animations.length,
   };
-}
-
-export function layoutOf(grid, frames) {
-  const edited = {};
-  for (const frame of frames) {
-    const { index, left, top, right, bottom } = frame;
-    if (frame.edited || !sameBounds(frame, cellBounds(grid, index))) {
-      edited[index] = { left, top, right, bottom };
-    }
-  }
-  const excluded = runsWhere(frames.length, (index) => !frames[index].included);
-  return { ...plainLayout(grid), excluded, edited };
-}
-
-/** The frames of `next` that differ from those of `previous`. */
-export function changedFrames(previous, next) {
-  if (previous?.grid !== next.grid) return listFrames(next);
-  const [was, is] = [previous, next].map(({ excluded, grid }) =>
-    runFlags(excluded, cellCount(grid)),
-  );
-  const changed = [];
-  is.forEach((excluded, index) => {
-    if (excluded !== was[index] || previous.edited[index] !== next.edited[index]) {
-      changed.push(describeFrame(next, index, excluded));
-    }
-  });
-  return changed;
 }

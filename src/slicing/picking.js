@@ -101,7 +101,7 @@ export function linesThrough(map, layout, kind, runs) {
  * An animation's name and frames for each 'row' or 'column' that has included art `within` some runs.
  * An animation that already lies along one is left as it is.
  */
-export function groupsByLine(map, layout, kind, within = allFrames(layout)) {
+export function groupsByLine(map, layout, kind, within) {
   const { grid, excluded, animations } = layout;
   const { count, cells } = LINES[kind];
   const settled = animations.filter(({ frames }) => linesOf(grid, kind, frames).length === 1);

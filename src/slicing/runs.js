@@ -1,16 +1,5 @@
 // A set of frame indexes as sorted [first, last] runs, which keeps history entries small.
 
-export function runsWhere(count, isMember) {
-  const runs = [];
-  let open = null;
-  for (let index = 0; index < count; index++) {
-    if (!isMember(index)) open = null;
-    else if (open) open[1] = index;
-    else runs.push((open = [index, index]));
-  }
-  return runs;
-}
-
 /** One byte for each index: 1 inside a run, 0 outside. */
 export function runFlags(runs, count) {
   const flags = new Uint8Array(count);

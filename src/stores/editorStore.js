@@ -40,13 +40,13 @@ export function createEditorStore({ autosave, now = Date.now, ...opened }) {
   let gesture = null;
 
   return createStore((set, get) => {
-    function commit(changes, projectPatch) {
+    function commit(changes, fields = { updatedAt: now() }) {
       const { project, layout, history, selected, picked } = get();
       const previous = { project, layout, history };
       const next = {
         ...previous,
         ...changes,
-        project: { ...project, ...projectPatch, updatedAt: now() },
+        project: { ...project, ...fields },
       };
       const { grid } = next.layout;
       set({
@@ -146,13 +146,15 @@ export function createEditorStore({ autosave, now = Date.now, ...opened }) {
         }, gestureKey);
       },
 
-      setFps(wanted) {
-        const fps = allowedFps(wanted);
-        if (fps !== get().project.fps) commit({}, { fps });
+      setFps: (fps) => actions.setFields({ fps: allowedFps(fps) }),
+      setFields(fields) {
+        const changed = Object.keys(fields).filter((name) => fields[name] !== get().project[name]);
+        // Remembering where an export went is not an edit.
+        const isEdit = changed.some((name) => name !== 'exportFolder');
+        if (changed.length > 0) commit({}, isEdit ? { ...fields, updatedAt: now() } : fields);
       },
-      setFields: (fields) => commit({}, fields),
     };
 
-    return { ...opened.snapshot, ...opened, selected: null, picked: NONE, dragged: null, actions };
+    return { ...opened, selected: null, picked: NONE, dragged: null, actions };
   });
 }

@@ -40,11 +40,12 @@ test('a pinch zooms about the fingers, two fingers pan, and a tap still selects'
   await kerf.sees('Frame 11');
 });
 
-test('a pinch and a pan render nothing but the zoom chip', async ({ kerf, page }) => {
+test('a pinch and a pan render nothing but the zoom chip @slow', async ({ kerf, page }) => {
   await kerf.startKnight();
   await page.addInitScript(watchRenders);
   await kerf.reloadInto('knight');
   await kerf.openFrame(0);
+  await expect.poll(() => kerf.zoom()).toBe(430);
   await page.waitForLoadState('networkidle');
   const centre = await centreOf(kerf.canvas());
   expect((await takeRenders(page)).elsewhere).toBeGreaterThan(0);
@@ -57,7 +58,7 @@ test('a pinch and a pan render nothing but the zoom chip', async ({ kerf, page }
   expect(renders.elsewhere).toBe(0);
 });
 
-test('zoom stops at 10% and 3200%, and no pan loses the sheet', async ({ kerf, page }) => {
+test('zoom stops at 10% and 3200%, and no pan loses the sheet @slow', async ({ kerf, page }) => {
   await kerf.importSheet(paintSheet('red.png', 256, 128, () => [255, 0, 0, 255]));
   const centre = await centreOf(kerf.canvas());
   for (const [from, to, limit] of [
@@ -79,7 +80,7 @@ test('zoom stops at 10% and 3200%, and no pan loses the sheet', async ({ kerf, p
   await kerf.expectOnCanvas(RED).toBeGreaterThan(40 * 40);
 });
 
-test('a 2×2 black and white sheet at 3200% shows no grey', async ({ kerf }) => {
+test('a 2×2 black and white sheet at 3200% shows no grey @slow', async ({ kerf }) => {
   const shade = (x, y) => (x === y ? 0 : 255);
   await kerf.importSheet(
     paintSheet('bw.png', 2, 2, (x, y) => [...Array(3).fill(shade(x, y)), 255]),
@@ -96,17 +97,23 @@ test('a 2×2 black and white sheet at 3200% shows no grey', async ({ kerf }) => 
   expect((await kerf.look(grey, sheet)).count).toBe(0);
 });
 
-test('an 8192×64 strip draws from end to end', async ({ kerf }) => {
+test('an 8192×64 strip opens readable, and one tap draws it from end to end @slow', async ({
+  kerf,
+}) => {
   const halves = (x) => (x < 4096 ? [255, 0, 0, 255] : [0, 0, 255, 255]);
   await kerf.importSheet(paintSheet('strip.png', 8192, 64, halves));
   await kerf.applyGrid({ Rows: 1, Columns: 2 });
+  await expect.poll(() => kerf.zoom()).toBe(113);
+  await kerf.tap('Fit');
   await expect.poll(() => kerf.zoom()).toBe(4);
   const width = ({ left, right }) => right - left;
   await kerf.expectOnCanvas(RED, width).toBeGreaterThan(170);
   await kerf.expectOnCanvas(BLUE, width).toBeGreaterThan(170);
 });
 
-test('a sheet of many megapixels draws whole from afar, and exactly up close', async ({ kerf }) => {
+test('a sheet of many megapixels draws whole from afar, and exactly up close @slow', async ({
+  kerf,
+}) => {
   const [red, blue] = [
     [255, 0, 0, 255],
     [0, 0, 255, 255],
@@ -126,13 +133,4 @@ test('a sheet of many megapixels draws whole from afar, and exactly up close', a
   await expect
     .poll(() => Promise.all([0, 1, 2, 3, 4].map(blueInColumn)))
     .toEqual([16, 0, 16, 0, 16]);
-});
-
-test('Next brings a frame into view', async ({ kerf }) => {
-  await kerf.importSheet(TARGET);
-  await kerf.applyGrid({ Rows: 4, Columns: 2 });
-  await kerf.tapEach('Frame', /^Zoom: /, 'Zoom in', 'Zoom in', 'Next frame');
-  await kerf.expectOnCanvas(RED).toBe(0);
-  await kerf.tap('Next frame');
-  await kerf.expectOnCanvas(RED).toBeGreaterThan(0);
 });

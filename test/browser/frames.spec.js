@@ -1,22 +1,11 @@
 import { breakDatabase } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
-import { spriteSheet } from './support/sheets.js';
+import { paintSheet } from './support/sheets.js';
 import { drag } from './support/touch.js';
 
-test('one walk cycle comes out of a 13×21 character sheet in at most 12 taps', async ({ kerf }) => {
-  const lengths = [7, 8, 9, 6, 13, 6];
-  const filled = (row, col) => col < lengths[Math.floor(row / 4)];
-  await kerf.importSheet(spriteSheet('hero.png', { rows: 21, cols: 13, size: 64, filled }));
-  await kerf.tapEach('Apply', kerf.canvas(), 'Frame', 'Only this row', 'Exclude empty');
-  await kerf.sees('832×1344 · 9/273 frames');
-  await kerf.tap('Close');
+const includeSwitch = (kerf) => kerf.role('switch', 'Include in export');
 
-  const { frames } = JSON.parse((await kerf.exportFrames()).get('sprites.json'));
-  expect(frames.map(({ x }) => x / 64)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8]);
-  expect(kerf.taps).toBeLessThanOrEqual(12);
-});
-
-test('a hold, a scrub, a typed number and a handle drag are one undo step each', async ({
+test('a hold, a scrub, a typed number and a handle drag are one undo step each @slow', async ({
   kerf,
 }) => {
   const right = kerf.field('Right');
@@ -36,7 +25,7 @@ test('a hold, a scrub, a typed number and a handle drag are one undo step each',
   ]) {
     await gesture();
     await grown();
-    await kerf.sees('Edited');
+    await expect(kerf.button('Reset to grid')).toBeEnabled();
     await kerf.tap('Undo');
     await kerf.expectFields({ Right: 32, Bottom: 32 });
   }
@@ -46,37 +35,63 @@ test('a hold, a scrub, a typed number and a handle drag are one undo step each',
   await kerf.sees('256×128 · 32/32 frames');
 });
 
-test('a column, a range and all frames are included at once', async ({ kerf }) => {
+test('a number that is being deleted is never saved, and undo selects its frame @slow', async ({
+  kerf,
+}) => {
   await kerf.startKnight();
-  await kerf.tapEach('Frame', 'Only this column');
-  await kerf.sees('256×128 · 4/32 frames');
+  await kerf.openFrame(3);
+  await kerf.field('Right').tap();
+  for (const key of ['End', 'Backspace', 'Backspace', 'Backspace'])
+    await kerf.field('Right').press(key);
+  await kerf.reloadInto('knight');
+  await kerf.openFrame(3);
+  await kerf.expectFields({ Right: 128 });
 
-  await kerf.tap('Range…');
-  await kerf.fill({ 'From frame': 5, 'To frame': 32 });
-  await kerf.sees('Frames are numbered from 0 to 31.');
-  await expect(kerf.button('Keep only these')).toBeDisabled();
-  await kerf.fill({ 'To frame': 14 });
-  await kerf.tap('Keep only these');
-  await kerf.sees('256×128 · 10/32 frames');
+  await kerf.fill({ Right: 999 });
+  await kerf.sees('At most 256');
+  await kerf.tapEach('Next frame', 'Next frame', 'Undo');
+  await kerf.sees('Frame 3');
+  await kerf.expectFields({ Right: 128 });
+  await kerf.tapEach('Previous frame', 'Redo');
+  await kerf.expectFields({ Left: 96, Right: 256 });
+});
 
-  await kerf.tap('All');
-  await kerf.sees('256×128 · 32/32 frames');
+test('one tap trims the blank border that all frames share @slow', async ({ kerf }) => {
+  // Each body is 34×52, and a pixel further right than the last.
+  const inBody = (x, y) => {
+    const across = (x % 200) - 80 - Math.floor(x / 200);
+    return across >= 0 && across < 34 && y >= 70 && y < 122;
+  };
+  await kerf.importSheet(
+    paintSheet('idle.png', 800, 200, (x, y) => [200, y, 60, inBody(x, y) ? 255 : 0]),
+  );
+  await kerf.applyGrid({ Rows: 1, Columns: 4 });
+  await kerf.tapEach('Frame', 'Trim blank edges');
+  await kerf.sees('Width 37 · Height 52');
+  await kerf.tap('Trim blank edges');
+  await kerf.sees('The included frames share no blank edge.');
+  await kerf.tap('Close');
+
+  const { frames } = JSON.parse((await kerf.exportFrames()).get('sprites.json'));
+  expect(frames.map(({ x, y, w, h }) => [x, y, w, h])).toEqual(
+    [80, 280, 480, 680].map((x) => [x, 70, 37, 52]),
+  );
 });
 
 test('a failed save shows a banner, and is retried until it lands', async ({ kerf, page }) => {
   await kerf.startKnight();
   await kerf.sees('Saved');
   await breakDatabase(page, true);
-  await kerf.tapEach('Frame', 'Only this row');
+  await kerf.tapEach('Frame', includeSwitch(kerf));
   await kerf.sees(/^Your latest changes aren’t saved yet/);
   await kerf.sees('Not saved');
 
   await breakDatabase(page, false);
   await kerf.reloadInto('knight');
-  await kerf.sees('256×128 · 8/32 frames');
+  await kerf.sees('256×128 · 31/32 frames');
 });
 
-test('going to the background saves without waiting for a timer', async ({ kerf, page }) => {
+test('going to the background saves without waiting for a timer @slow', async ({ kerf, page }) => {
   await kerf.startKnight();
   await kerf.tap('Frame');
   await kerf.sees('Saved');
@@ -84,7 +99,7 @@ test('going to the background saves without waiting for a timer', async ({ kerf,
     const { setTimeout } = window;
     window.setTimeout = (task, delay) => (delay >= 500 ? 0 : setTimeout(task, delay));
   });
-  await kerf.tap('Only this row');
+  await kerf.tap(includeSwitch(kerf));
   await kerf.sees('Saving…');
 
   await page.evaluate(() => {
@@ -92,10 +107,10 @@ test('going to the background saves without waiting for a timer', async ({ kerf,
     document.dispatchEvent(new Event('visibilitychange'));
   });
   await kerf.reloadInto('knight');
-  await kerf.sees('256×128 · 8/32 frames');
+  await kerf.sees('256×128 · 31/32 frames');
 });
 
-test('when the keyboard takes its room, the field and some canvas stay in view', async ({
+test('when the keyboard takes its room, the field and some canvas stay in view @slow', async ({
   kerf,
   page,
 }) => {
@@ -105,4 +120,17 @@ test('when the keyboard takes its room, the field and some canvas stay in view',
   await page.setViewportSize({ width: 320, height: 310 });
   await expect(kerf.field('Spacing Y')).toBeInViewport({ ratio: 1 });
   expect((await kerf.canvas().boundingBox()).height).toBeGreaterThan(60);
+});
+
+test('a panel stands under the canvas on an upright tablet, and beside it in landscape @slow', async ({
+  kerf,
+  page,
+}) => {
+  await kerf.startKnight();
+  await kerf.tap('Frame');
+  const canvasWidth = async () => (await kerf.canvas().boundingBox()).width;
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect.poll(canvasWidth).toBe(820);
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect.poll(canvasWidth).toBe(1180 - 390);
 });

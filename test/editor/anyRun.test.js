@@ -36,11 +36,11 @@ test('any run of edits is undone, redone and saved exactly, whatever writes fail
   const property = fc.asyncProperty(runs, async (run) => {
     const session = await openEditor();
     const { editor, disk, stored } = session;
-    const original = editor.frames();
+    const original = editor.state().layout;
 
     for (const [name, frame, n] of run) {
       await STEPS[name](session, frame % cellCount(editor.state().layout.grid), n);
-      if (disk.status === 'saved') expect((await stored()).frames).toEqual(editor.frames());
+      if (disk.status === 'saved') expect((await stored()).layout).toEqual(editor.state().layout);
     }
     disk.failure = null;
     await jest.advanceTimersByTimeAsync(10_000);
@@ -48,13 +48,13 @@ test('any run of edits is undone, redone and saved exactly, whatever writes fail
 
     const restarted = await session.reopen();
     const { history } = editor.state();
-    expect(restarted.frames()).toEqual(editor.frames());
+    expect(restarted.state().layout).toEqual(editor.state().layout);
     expect(restarted.state().history).toEqual(history);
 
     while (canUndo(restarted.state().history)) restarted.undo();
-    expect(restarted.frames()).toEqual(original);
+    expect(restarted.state().layout).toEqual(original);
     for (let step = 0; step < history.position; step++) restarted.redo();
-    expect(restarted.frames()).toEqual(editor.frames());
+    expect(restarted.state().layout).toEqual(editor.state().layout);
     expect(canRedo(restarted.state().history)).toBe(canRedo(history));
     jest.clearAllTimers();
   });

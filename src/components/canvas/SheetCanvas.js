@@ -34,14 +34,14 @@ function canvasInks(palette, draft) {
     highlight: palette.highlight,
     onHighlight: palette.onHighlight,
     pickedLine: '#FFB300',
-    pickedWash: 'rgba(255, 194, 51, 0.4)',
+    pickedWash: 'rgba(255, 194, 51, 0.28)',
     editedLine: draft ? '255, 179, 0' : '41, 163, 255',
     tag: 'rgba(27, 27, 31, 0.75)',
     onTag: '#FFFFFF',
     label: palette.card,
     onLabel: palette.ink,
     line: draft ? '#FFB300' : `rgba(${fore}, 0.55)`,
-    leastStrength: draft ? 0.55 : 0,
+    leastStrength: draft ? 0.85 : 0,
     halo: draft ? 'rgba(27, 27, 31, 0.3)' : `rgba(${back}, 0.35)`,
     outside: `rgba(18, 18, 21, ${draft ? 0.38 : 0.2})`,
     leftover: `rgba(255, 150, 40, ${draft ? 0.35 : 0.2})`,
@@ -71,7 +71,7 @@ function useOverlay(layout, picked) {
  * The sheet under the project's frames, or under the grid in `review`, whose layout is null while it
  * is invalid. `marquee` is a shared value: the bounds that a finger is dragging out, or null.
  */
-export default memo(function SheetCanvas({ viewport, review, marquee }) {
+export default memo(function SheetCanvas({ viewport, review, marquee, withHandles }) {
   const { sheet } = useOpenProject();
   const { image, width, height } = sheet;
   const overview = sheet.overview();
@@ -115,7 +115,9 @@ export default memo(function SheetCanvas({ viewport, review, marquee }) {
         drawLabels(canvas, paint, font, at, area.get(), overlay.labels, inks);
       }
       if (selection) {
-        drawSelection(canvas, paint, font, selection.index, toScreen(at, selection), inks);
+        // The number stands clear of the first handle.
+        const tag = `${withHandles ? '  ' : ''}${selection.index}`;
+        drawSelection(canvas, paint, font, tag, toScreen(at, selection), inks);
       }
       if (marquee.get()) drawHighlight(canvas, paint, toScreen(at, marquee.get()), 1, inks);
     }),

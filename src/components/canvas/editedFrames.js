@@ -59,7 +59,7 @@ export function drawEditedFrames(canvas, view, grid, paths, inks) {
   if (strength === 1)
     drawPaths(canvas, view, paths.all, { color: inks.halo, width: 3.5 * HAIRLINE });
   drawPaths(canvas, view, paths.all, {
-    color: `rgba(${inks.editedLine}, ${Math.max(strength, inks.leastStrength)})`,
+    color: `rgba(${inks.editedLine}, ${Math.min(1, Math.max(2 * strength, inks.leastStrength))})`,
     width: strength === 1 ? 1.5 * HAIRLINE : HAIRLINE,
   });
   drawPaths(canvas, view, paths.picked, { color: inks.pickedWash });

@@ -131,7 +131,7 @@ export function drawLabels(canvas, paint, font, view, area, labels, inks) {
 export function drawHighlight(canvas, paint, rect, width, inks) {
   'worklet';
   paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeWidth(width + 2);
+  paint.setStrokeWidth(width * 1.8);
   paint.setColor(Skia.Color(inks.onHighlight));
   canvas.drawRect(rect, paint);
   paint.setStrokeWidth(width);
@@ -140,7 +140,7 @@ export function drawHighlight(canvas, paint, rect, width, inks) {
   paint.setStyle(PaintStyle.Fill);
 }
 
-export function drawSelection(canvas, paint, font, index, rect, inks) {
+export function drawSelection(canvas, paint, font, tag, rect, inks) {
   'worklet';
   const roomy = hasRoom(rect);
   // The line of a small frame lies outside it, and leaves its art in sight.
@@ -149,5 +149,5 @@ export function drawSelection(canvas, paint, font, index, rect, inks) {
   const outline = { x: x - rim, y: y - rim, width: width + 2 * rim, height: height + 2 * rim };
   drawHighlight(canvas, paint, outline, roomy ? 2.5 : 2, inks);
   const colors = { ground: Skia.Color(inks.highlight), text: Skia.Color(inks.onHighlight) };
-  if (font && roomy) drawTag(canvas, paint, font, String(index), rect, colors);
+  if (font && roomy) drawTag(canvas, paint, font, tag, rect, colors);
 }

@@ -84,7 +84,14 @@ export default function Workspace() {
 
   return (
     <StageLayout
-      canvas={<SheetCanvas viewport={viewport} review={review} marquee={touches.marquee} />}
+      canvas={
+        <SheetCanvas
+          viewport={viewport}
+          review={review}
+          marquee={touches.marquee}
+          withHandles={panel === 'frame'}
+        />
+      }
       area={
         <TouchArea
           viewport={viewport}

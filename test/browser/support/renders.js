@@ -5,10 +5,12 @@ export function watchRenders() {
 
   const firstElement = (fiber) =>
     fiber && (fiber.stateNode instanceof Element ? fiber.stateNode : firstElement(fiber.child));
+  const firstControl = (fiber, element = firstElement(fiber)) =>
+    element?.ariaLabel ? element : element?.querySelector('[aria-label]');
 
   function count(fiber) {
     if (fiber.flags & DID_RENDER) {
-      const inChip = firstElement(fiber)?.ariaLabel?.startsWith('Zoom');
+      const inChip = /^(Zoom|Fit)/.test(firstControl(fiber)?.ariaLabel);
       window.renders[inChip ? 'zoomChip' : 'elsewhere'] += 1;
     } else if (fiber.child !== fiber.alternate?.child) {
       for (let child = fiber.child; child; child = child.sibling) count(child);

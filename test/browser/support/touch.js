@@ -1,3 +1,6 @@
+import { expect } from '@playwright/test';
+import { fitView } from '../../../src/utils/viewport.js';
+
 const STEPS = 12;
 // A finger that lifts while moving starts a fling, and Chromium swallows the tap that ends one.
 const REST_MS = 120;
@@ -9,24 +12,44 @@ export async function centreOf(locator) {
 
 export const moved = ({ x, y }, dx, dy) => ({ x: x + dx, y: y + dy });
 
-/** Real touches. Each stroke is one finger's [from, to]. `beforeLift` runs with the fingers down. */
-export async function stroke(page, strokes, { steps = STEPS, beforeLift } = {}) {
+/** Real touches. `act` gets `touch(points)`, which puts, moves or lifts fingers until they are there. */
+export async function withFingers(page, act) {
   const session = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const fingersAt = (share) =>
-    strokes.map(([from, to], id) => ({
-      id,
-      ...moved(from, (to.x - from.x) * share, (to.y - from.y) * share),
-    }));
-
-  await send('touchStart', fingersAt(0));
-  for (let step = 1; step <= steps; step++) await send('touchMove', fingersAt(step / steps));
-  await beforeLift?.();
-  await page.waitForTimeout(REST_MS);
-  await send('touchEnd', []);
+  let down = 0;
+  await act((points) => {
+    const change = points.length > down ? 'touchStart' : 'touchMove';
+    down = points.length;
+    return session.send('Input.dispatchTouchEvent', {
+      type: down === 0 ? 'touchEnd' : change,
+      touchPoints: points.map(({ x, y }, id) => ({ id, x, y })),
+    });
+  });
   await session.detach();
 }
+
+/** Moves fingers that are down. Each stroke is one finger's [from, to]. */
+export async function slide(touch, strokes, steps = STEPS) {
+  for (let step = 1; step <= steps; step++) {
+    const share = step / steps;
+    await touch(
+      strokes.map(([from, to]) => moved(from, (to.x - from.x) * share, (to.y - from.y) * share)),
+    );
+  }
+}
+
+export async function lift(page, touch) {
+  await page.waitForTimeout(REST_MS);
+  await touch([]);
+}
+
+/** Puts fingers down, slides them and lifts them. `beforeLift` runs with the fingers down. */
+export const stroke = (page, strokes, { steps, beforeLift } = {}) =>
+  withFingers(page, async (touch) => {
+    await touch(strokes.map(([from]) => from));
+    await slide(touch, strokes, steps);
+    await beforeLift?.();
+    await lift(page, touch);
+  });
 
 export async function drag(locator, dx, dy, options) {
   const from = await centreOf(locator);
@@ -40,3 +63,26 @@ export const pinch = (page, centre, from, to, options) =>
     [-0.5, 0.5].map((side) => [moved(centre, side * from, 0), moved(centre, side * to, 0)]),
     options,
   );
+
+/** Returns `at(row, col)`: the middle of that cell on the screen, while the whole sheet is fitted. */
+export async function fittedCells(kerf, { width, height, rows, cols }) {
+  let area;
+  const isFitted = async () => {
+    area = await kerf.canvas().boundingBox();
+    return (await kerf.zoom()) === Math.round(fitView({ width, height }, area).zoom * 100);
+  };
+  await expect.poll(isFitted, { timeout: 20_000 }).toBe(true);
+  const { x, y, zoom } = fitView({ width, height }, area);
+  return (row, col) =>
+    moved(area, x + ((col + 0.5) * width * zoom) / cols, y + ((row + 0.5) * height * zoom) / rows);
+}
+
+/** A tap on the canvas, counted like any other. */
+export function tapAt(kerf, { x, y }) {
+  kerf.taps += 1;
+  return kerf.page.touchscreen.tap(x, y);
+}
+
+/** Both taps are sent at once, so that a busy page cannot put a pause between them. */
+export const doubleTap = (page, point) =>
+  withFingers(page, (touch) => Promise.all([[point], [], [point], []].map(touch)));

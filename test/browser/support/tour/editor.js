@@ -6,11 +6,14 @@ export async function tourEditor({ kerf, say, tap, stop }) {
   await kerf.field(say('fields.top')).fill('4');
   await kerf.field(say('fields.top')).press('Enter');
   await stop('frame', 'save.saved');
-  await tap('batch.range');
-  await stop('frame-range', 'range.title');
+  await tap('common.close', 'tools.pick', 'pick.row', 'pick.byNumber');
+  await stop('pick', 'pick.count');
+  await tap('pick.none', 'animations.per.row');
+  await stop('pick-animations', 'animations.keepOnly');
+  await tap('tools.undo');
 
   await breakDatabase(kerf.page, true);
-  await tap('common.cancel', 'batch.none', 'common.close', 'zoom.level');
+  await tap('pick.all', 'pick.exclude', 'common.close', 'zoom.level');
   await stop('editor-save-failed', 'save.banner');
   await breakDatabase(kerf.page, false);
   await kerf.sees(say('save.saved'));
