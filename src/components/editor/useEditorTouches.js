@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { repeatsPress } from '../../hooks/useDeliberatePress.js';
 import { useOpenProject } from '../../hooks/useKerf.js';
 import {
   boundsAt,
@@ -111,6 +112,7 @@ export function useEditorTouches({ panel, flow, handles, onDoubleTap }) {
   }
 
   function onTap(point, repeated) {
+    if (repeatsPress()) return;
     const { layout, selected, picked, actions } = editor.getState();
     const shown = flow.review ? flow.review.layout : layout;
     const index = shown && nearestFrame(shown, point);

@@ -2,6 +2,7 @@ import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EDGE, RADIUS } from '../../constants/tokens.js';
 import { useEditor, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { usePalette } from '../../hooks/useStyles.js';
 import { MAX_ANIMATION_NAME } from '../../slicing/animations.js';
 import AnimationTiles from '../preview/AnimationTiles.js';
 import RoundButton from '../RoundButton.js';
@@ -9,7 +10,7 @@ import Tappable from '../Tappable.js';
 import TextWell from '../TextWell.js';
 
 const TILE = 48;
-const PITCH = 208;
+const PITCH = 228;
 // Each block has one canvas, and only the blocks near the screen are mounted.
 const BLOCK = 4;
 
@@ -18,6 +19,7 @@ function AnimationItem({ animation, place, focused, onFocused, onPick }) {
   const t = useTranslator();
   const { editor } = useOpenProject();
   const { changeAnimation, removeAnimation, endGesture } = editor.getState().actions;
+  const { well } = usePalette();
   const [typed, setTyped] = useState(null);
   const field = useRef(null);
   const { name, frames } = animation;
@@ -45,26 +47,26 @@ function AnimationItem({ animation, place, focused, onFocused, onPick }) {
         style={styles.tile}
         onPress={() => onPick(frames)}
       />
-      <TextWell
-        ref={field}
-        mono
-        selectTextOnFocus
-        label={t('animations.name', { number: place + 1 })}
-        value={typed?.name === name ? typed.text : name}
-        maxLength={MAX_ANIMATION_NAME}
-        style={styles.name}
-        trailing={
-          <RoundButton
-            icon="trash-outline"
-            iconSize={18}
-            tone="muted"
-            label={t('animations.remove', { name })}
-            onPress={() => removeAnimation(place)}
-          />
-        }
-        onChangeText={type}
-        onBlur={finish}
-      />
+      <View style={[styles.well, { backgroundColor: well }]}>
+        <TextWell
+          ref={field}
+          mono
+          selectTextOnFocus
+          label={t('animations.name', { number: place + 1 })}
+          value={typed?.name === name ? typed.text : name}
+          maxLength={MAX_ANIMATION_NAME}
+          style={styles.name}
+          onChangeText={type}
+          onBlur={finish}
+        />
+        <RoundButton
+          icon="trash-outline"
+          iconSize={18}
+          tone="muted"
+          label={t('animations.remove', { name })}
+          onPress={() => removeAnimation(place)}
+        />
+      </View>
     </View>
   );
 }
@@ -140,5 +142,6 @@ const styles = StyleSheet.create({
     paddingRight: EDGE,
   },
   tile: { width: TILE, height: TILE, borderRadius: RADIUS.field },
-  name: { flex: 1, minHeight: TILE },
+  well: { flex: 1, flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field },
+  name: { flex: 1, minWidth: 0, height: TILE },
 });
