@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { version } from '../../package.json';
+import { ErrorLogSection } from '../components/ErrorDetails.js';
 import FormScroller from '../components/FormScroller.js';
 import Page from '../components/Page.js';
 import PageSection from '../components/PageSection.js';
@@ -57,6 +58,7 @@ export default function AppSettingsScreen() {
             detail={t('settings.privacy')}
           />
         </PageSection>
+        <ErrorLogSection />
       </FormScroller>
       {backup.picked && (
         <RestoreDialog

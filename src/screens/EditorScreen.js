@@ -1,15 +1,14 @@
 import EditorHeader from '../components/editor/EditorHeader.js';
 import UnopenedProject from '../components/editor/UnopenedProject.js';
-import OpenProjectGate from '../components/editor/OpenProjectGate.js';
+import OpenProjectGate, { useKeepOpen } from '../components/editor/OpenProjectGate.js';
 import Workspace from '../components/editor/Workspace.js';
 import Page from '../components/Page.js';
-import { useKeepOpen } from '../components/editor/useKeepOpen.js';
 
 export default function EditorScreen({ route }) {
   const { id, name } = route.params;
   const reopen = useKeepOpen(id);
-  const unopened = (openProject) => (
-    <UnopenedProject openProject={openProject} name={name} onReopen={reopen} />
+  const unopened = ({ status, error }) => (
+    <UnopenedProject id={id} name={name} status={status} error={error} onReopen={reopen} />
   );
 
   return (

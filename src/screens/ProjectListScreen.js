@@ -1,25 +1,29 @@
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import BlankSlate from '../components/BlankSlate.js';
 import Page from '../components/Page.js';
 import AddButton from '../components/projects/AddButton.js';
-import ImportProgress from '../components/projects/ImportProgress.js';
 import ProjectBrowser from '../components/projects/ProjectBrowser.js';
+import { useImageJobs } from '../components/projects/useImageJobs.js';
 import RoundButton from '../components/RoundButton.js';
 import TopBar from '../components/TopBar.js';
 import WideButton from '../components/WideButton.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
-import { useSheetImport } from '../components/projects/useSheetImport.js';
 import FailureScreen from './FailureScreen.js';
+
+// Each of two cards then has a phone's width.
+const TWO_COLUMNS_FROM = 700;
 
 export default function ProjectListScreen({ navigation }) {
   const t = useTranslator();
   const { projects, error, refresh } = useStore(useKerf().projectListStore);
+  const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
   const open = ({ id, name }) => navigation.navigate('Editor', { id, name });
-  const importing = useSheetImport({ onImported: open });
+  const imageJobs = useImageJobs({ onReady: open });
 
-  if (error) return <FailureScreen kind="database" error={error} onRetry={() => refresh()} />;
+  if (error) return <FailureScreen kind="database" error={error} onRetry={refresh} />;
   return (
-    <Page>
+    <Page wide={columns > 1}>
       <TopBar large title={t('projects.title')}>
         <RoundButton
           icon="settings-outline"
@@ -30,18 +34,20 @@ export default function ProjectListScreen({ navigation }) {
       </TopBar>
       {projects.length > 0 ? (
         <>
-          <ProjectBrowser projects={projects} onOpen={open} />
-          <AddButton onPress={importing.pick} />
+          <ProjectBrowser columns={columns} imageJobs={imageJobs} onOpen={open} />
+          <AddButton onPress={imageJobs.importSheet} />
         </>
       ) : (
         <BlankSlate title={t('projects.empty')} message={t('projects.emptyHint')}>
-          <WideButton icon="image-outline" label={t('import.action')} onPress={importing.pick} />
-          <WideButton variant="link" label={t('import.sample')} onPress={importing.trySample} />
+          <WideButton
+            icon="image-outline"
+            label={t('import.action')}
+            onPress={imageJobs.importSheet}
+          />
+          <WideButton variant="link" label={t('import.sample')} onPress={imageJobs.importSample} />
         </BlankSlate>
       )}
-      {importing.progress !== null && (
-        <ImportProgress share={importing.progress} onCancel={importing.cancel} />
-      )}
+      {imageJobs.dialog}
     </Page>
   );
 }

@@ -5,11 +5,12 @@ import { recordError } from '../utils/recordError.js';
 import { createTaskQueue } from '../utils/taskQueue.js';
 import { createEditorStore } from './editorStore.js';
 
-const CLOSED = { id: null, status: 'closed', error: null, editor: null, sheet: null, art: null };
+const CLOSED = { status: 'closed', error: null, editor: null, sheet: null, art: null };
 
 /**
  * The one open project, shared by the Editor, Preview and Export. `status` is 'closed', 'missing',
- * 'failed' or 'ready'. Opening and closing take turns, so two sheets are never open at once.
+ * 'unreadable' (both of its image), 'failed' or 'ready'. Opening and closing take turns, so two
+ * sheets are never open at once.
  */
 export function createOpenProjectStore({ library, autosave, onCardChanged }) {
   const enqueue = createTaskQueue();
@@ -17,17 +18,17 @@ export function createOpenProjectStore({ library, autosave, onCardChanged }) {
   let held = CLOSED;
   let visit = null;
 
+  const failure = (status) => (error) => {
+    recordError(error, 'opening a project');
+    return { status, error };
+  };
+
   async function load(id) {
-    try {
-      const { imageMissing, ...state } = await library.open(id);
-      if (imageMissing) return { status: 'missing' };
-      const editor = createEditorStore({ ...state, snapshot: state, autosave });
-      const sheet = await library.openSheet(state.project.sourceUri);
-      return { status: 'ready', editor, sheet, art: createSheetArt(sheet) };
-    } catch (error) {
-      recordError(error, 'opening a project');
-      return { status: 'failed', error };
-    }
+    const { imageMissing, ...state } = await library.open(id);
+    if (imageMissing) return { status: 'missing' };
+    const editor = createEditorStore({ ...state, snapshot: state, autosave });
+    const ready = (sheet) => ({ status: 'ready', editor, sheet, art: createSheetArt(sheet) });
+    return library.openSheet(state.project.sourceUri).then(ready, failure('unreadable'));
   }
 
   async function drawCover({ editor, sheet, art }) {
@@ -57,7 +58,7 @@ export function createOpenProjectStore({ library, autosave, onCardChanged }) {
       // Nobody should wait while the last sheet is still being read for its cover.
       held.art?.stop();
       return enqueue(async () => {
-        if (visit === own) held = { ...CLOSED, id, ...(await load(id)) };
+        if (visit === own) held = { ...CLOSED, ...(await load(id).catch(failure('failed'))) };
         if (visit === own) set(held);
       });
     },

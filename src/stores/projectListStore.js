@@ -2,23 +2,25 @@ import { createStore } from 'zustand';
 import { recordError } from '../utils/recordError.js';
 import { createTaskQueue } from '../utils/taskQueue.js';
 
-/** `projects` is null until the first load. `arrivals` are ids that the list has yet to bring into view. */
+/** `projects` is null until the first load. `arrivals` are the ids to be brought into view. */
 export function createProjectListStore({ library }) {
   const enqueue = createTaskQueue();
   return createStore((set) => ({
     projects: null,
     error: null,
-    arrivals: null,
+    search: '',
+    arrivals: new Set(),
 
-    async refresh(arrivals) {
+    setSearch: (search) => set({ search }),
+    reveal: (ids) => set({ arrivals: new Set(ids) }),
+
+    async refresh() {
       try {
-        set({ projects: await enqueue(library.list), error: null, ...(arrivals && { arrivals }) });
+        set({ projects: await enqueue(library.list), error: null });
       } catch (error) {
         recordError(error, 'listing the projects');
         set({ error });
       }
     },
-
-    forgetArrivals: () => set({ arrivals: null }),
   }));
 }

@@ -8,7 +8,7 @@ import { createOpenProjectStore } from './openProjectStore.js';
 
 /** Opens the database, and builds the jobs and stores on what the platform hands in. */
 export async function startKerf(platform, settingsStore) {
-  const { openRepository, files, picker, crypto, imaging } = platform;
+  const { openRepository, files, imaging } = platform;
   const repository = await openRepository();
   await settingsStore.getState().connect(repository);
 
@@ -17,7 +17,7 @@ export async function startKerf(platform, settingsStore) {
     repository,
     onStatus: (status) => saveStore.setState({ status }),
   });
-  const library = createLibrary({ repository, files, picker, crypto, imaging, autosave });
+  const library = createLibrary({ ...platform, repository, autosave });
   const projectListStore = createProjectListStore({ library });
   const { refresh } = projectListStore.getState();
   await refresh();

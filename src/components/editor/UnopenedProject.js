@@ -1,27 +1,35 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useKerf, useTranslator } from '../../hooks/useKerf.js';
-import { useRelink } from '../projects/useRelink.js';
 import { describeFailure } from '../../i18n/translator.js';
 import BlankSlate from '../BlankSlate.js';
+import ErrorDetails from '../ErrorDetails.js';
+import { useImageJobs } from '../projects/useImageJobs.js';
 import Spinner from '../Spinner.js';
 import TopBar from '../TopBar.js';
 import WideButton from '../WideButton.js';
 
 /** The Editor while its project is loading, lacks its image or failed to open. */
-export default function UnopenedProject({ openProject, name, onReopen }) {
+export default function UnopenedProject({ id, name, status, error, onReopen }) {
   const t = useTranslator();
-  const { relink, busy } = useRelink();
-  const { id, status, error } = openProject;
+  const imageJobs = useImageJobs({ onReady: onReopen, onRelinked: onReopen });
   const project = useStore(useKerf().projectListStore, ({ projects }) =>
     projects.find((listed) => listed.id === id),
   );
+
+  const replace = {
+    icon: 'image-outline',
+    label: t('projects.replace'),
+    onPress: () => imageJobs.replace(project),
+  };
+  const retry = { label: t('common.retry'), onPress: onReopen };
+  const failure = { icon: 'alert-circle-outline', tone: 'bad', title: t('editor.openFailed') };
 
   return (
     <>
       <TopBar title={name} />
       {status === 'closed' && <Spinner style={styles.spinner} />}
-      {status === 'missing' && (
+      {status === 'missing' && project && (
         <BlankSlate
           icon="image-outline"
           title={t('relink.missing')}
@@ -30,21 +38,25 @@ export default function UnopenedProject({ openProject, name, onReopen }) {
           <WideButton
             icon="link"
             label={t('relink.action')}
-            disabled={busy}
-            onPress={() => relink(project, onReopen)}
+            onPress={() => imageJobs.relink(project)}
           />
+          <WideButton {...replace} variant="link" />
+        </BlankSlate>
+      )}
+      {status === 'unreadable' && (
+        <BlankSlate {...failure} message={t('replace.unreadable')}>
+          <WideButton {...replace} />
+          <WideButton {...retry} variant="quiet" />
+          <ErrorDetails error={error} />
         </BlankSlate>
       )}
       {status === 'failed' && (
-        <BlankSlate
-          icon="alert-circle-outline"
-          tone="bad"
-          title={t('editor.openFailed')}
-          message={describeFailure(t, error)}
-        >
-          <WideButton label={t('common.retry')} onPress={onReopen} />
+        <BlankSlate {...failure} message={describeFailure(t, error)}>
+          <WideButton {...retry} />
+          <ErrorDetails error={error} />
         </BlankSlate>
       )}
+      {imageJobs.dialog}
     </>
   );
 }

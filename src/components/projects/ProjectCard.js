@@ -17,7 +17,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
   const { name, favorite, imageMissing, includedCount: included, frameCount: count } = project;
 
   return (
-    <Card role="group" aria-label={name}>
+    <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.row}>
         <Tappable style={styles.opener} onPress={() => onAction('open', project)}>
           {imageMissing ? (
@@ -26,9 +26,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
             <CoverPicture fileName={project.thumbnailUri} />
           )}
           <View style={styles.facts}>
-            <AppText kind="row" numberOfLines={2}>
-              {name}
-            </AppText>
+            <AppText kind="row">{name}</AppText>
             <AppText kind="detail" tone="secondInk">
               {t('projects.facts', { ...project, included, count })}
             </AppText>
@@ -76,6 +74,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
 });
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   opener: {
     flex: 1,

@@ -1,72 +1,80 @@
-import { useState } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/tokens.js';
-import { useTranslator } from '../../hooks/useKerf.js';
-import { useMinuteClock } from './useMinuteClock.js';
-import { useProjectActions } from './useProjectActions.js';
-import { useRelink } from './useRelink.js';
-import { useStableCallback } from '../../hooks/useStableCallback.js';
-import Callout from '../Callout.js';
-import ProjectMenu from './ProjectMenu.js';
-import RenameDialog from './RenameDialog.js';
 import ProjectCard from './ProjectCard.js';
 
+const GAP = 10;
 const ROOM_FOR_ADD_BUTTON = 96;
+const SCROLL_RETRY_MS = 50;
 
-export default function ProjectCards({ projects, missingImages, onOpen }) {
-  const t = useTranslator();
-  const now = useMinuteClock();
-  const actions = useProjectActions();
-  const { relink, relinkAll, busy } = useRelink();
-  const [inMenu, setInMenu] = useState(null);
-  const [renaming, setRenaming] = useState(null);
+/** The time, renewed each minute while the list is in view, and with each change to `projects`. */
+function useMinuteClock(inView, projects) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    if (!inView) return;
+    const renew = () => setNow(Date.now());
+    const timer = setInterval(renew, 60_000);
+    renew();
+    return () => clearInterval(timer);
+  }, [inView, projects]);
+  return now;
+}
 
-  const onAction = useStableCallback((name, project) => {
-    const handlers = {
-      open: onOpen,
-      menu: setInMenu,
-      rename: setRenaming,
-      duplicate: actions.duplicate,
-      favorite: actions.toggleFavorite,
-      delete: actions.remove,
-      relink,
-    };
-    Keyboard.dismiss();
-    handlers[name](project);
-  });
+/** The props of a FlatList that scrolls to `row` once it is in view, unless `row` is negative. */
+function useScrollTo(row, inView, onArrived) {
+  const list = useRef(null);
+  const missed = useRef(false);
+  const arrive = useEffectEvent(onArrived);
 
-  const relinkBanner = missingImages > 1 && (
-    <Callout
-      text={busy ? t('relink.checking') : t('relink.many', { count: missingImages })}
-      action={{ label: t('relink.all'), disabled: busy, onPress: relinkAll }}
-    />
-  );
+  useEffect(() => {
+    if (row < 0 || !inView) return;
+    const timer = setInterval(() => {
+      missed.current = false;
+      list.current.scrollToIndex({ index: row, viewPosition: 0.3, animated: false });
+      if (!missed.current) arrive();
+    }, SCROLL_RETRY_MS);
+    return () => clearInterval(timer);
+  }, [row, inView]);
+
+  return {
+    ref: list,
+    // Cards differ in height, so a far one has no known place until those above it are laid out.
+    onScrollToIndexFailed({ index, averageItemLength }) {
+      missed.current = true;
+      list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    },
+  };
+}
+
+/** `wanted` is the place of a card to bring into view, or -1. */
+export default function ProjectCards({ projects, columns, header, wanted, onShown, onAction }) {
+  const inView = useIsFocused();
+  const now = useMinuteClock(inView, projects);
+  const scrolling = useScrollTo(Math.floor(wanted / columns), inView, onShown);
+  const cell = [styles.cell, { width: `${100 / columns}%` }];
 
   return (
-    <>
-      <FlatList
-        data={projects}
-        extraData={now}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.cards}
-        ListHeaderComponent={relinkBanner || null}
-        renderItem={({ item }) => <ProjectCard project={item} now={now} onAction={onAction} />}
-        windowSize={5}
-      />
-      {inMenu && (
-        <ProjectMenu project={inMenu} onAction={onAction} onClose={() => setInMenu(null)} />
+    <FlatList
+      {...scrolling}
+      key={columns}
+      numColumns={columns}
+      data={projects}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.cards}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.cell}
+      renderItem={({ item }) => (
+        <View style={cell}>
+          <ProjectCard project={item} now={now} onAction={onAction} />
+        </View>
       )}
-      {renaming && (
-        <RenameDialog
-          project={renaming}
-          onRename={(name) => actions.rename(renaming, name, () => setRenaming(null))}
-          onClose={() => setRenaming(null)}
-        />
-      )}
-    </>
+      windowSize={5}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: 10, padding: EDGE, paddingTop: 6, paddingBottom: ROOM_FOR_ADD_BUTTON },
+  cards: { paddingHorizontal: EDGE - GAP / 2, paddingBottom: ROOM_FOR_ADD_BUTTON },
+  cell: { padding: GAP / 2 },
 });

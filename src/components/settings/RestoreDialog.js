@@ -13,15 +13,21 @@ const MODES = {
   replace: { mood: 'bad', variant: 'danger' },
 };
 
-function describeEffect(t, mode, { projects, images }) {
-  if (mode === 'merge') return t('restore.mergeEffect');
-  return [
-    projects > 0 && t('restore.removesProjects', { count: projects }),
-    images > 0 && t('restore.removesImages', { count: images }),
-    t('restore.replacesSettings'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+function describeEffect(t, mode, { projects, merges, replaces }) {
+  const counted = (key, count) => count > 0 && t(key, { count });
+  const sentences =
+    mode === 'merge'
+      ? [
+          projects > 0 && merges.identical === projects && t('restore.nothingNew'),
+          t('restore.mergeEffect'),
+          merges.different > 0 && t('restore.keepsBoth'),
+        ]
+      : [
+          counted('restore.removesProjects', replaces.projects),
+          counted('restore.removesImages', replaces.images),
+          t('restore.replacesSettings'),
+        ];
+  return [projects === 0 && t('restore.empty'), ...sentences].filter(Boolean).join(' ');
 }
 
 export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
@@ -33,6 +39,9 @@ export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
   const facts = {
     date: describeMoment(t, summary.createdAt),
     projects: number(summary.projects),
+    ...Object.fromEntries(
+      Object.entries(summary.merges).map(([kind, count]) => [kind, number(count)]),
+    ),
     frames: number(summary.frames),
     missingImages: number(summary.missingImages),
   };
@@ -46,7 +55,7 @@ export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
     >
       <View style={styles.facts}>
         {Object.entries(facts).map(([name, value]) => (
-          <View key={name} style={styles.fact}>
+          <View key={name} style={[styles.fact, name in summary.merges && styles.part]}>
             <AppText tone="secondInk">{t(`restore.facts.${name}`)}</AppText>
             <AppText kind="control">{value}</AppText>
           </View>
@@ -59,17 +68,14 @@ export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
         value={mode}
         onChange={setMode}
       />
-      {busy ? (
-        <Spinner />
-      ) : (
-        <Callout mood={mood} text={describeEffect(t, mode, summary.replaces)} />
-      )}
+      {busy ? <Spinner /> : <Callout mood={mood} text={describeEffect(t, mode, summary)} />}
     </DialogCard>
   );
 }
 
 const styles = StyleSheet.create({
   facts: { gap: 2 },
+  part: { paddingLeft: 16 },
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useLibraryJob } from '../../hooks/useJob.js';
-import { useKerf } from '../../hooks/useKerf.js';
+import { useKerf, useTranslator } from '../../hooks/useKerf.js';
 import { useNotices } from '../../hooks/useNotices.js';
+import { describeDay } from '../../i18n/time.js';
 
 /** `picked` is a validated backup with its summary, waiting for the user's word. */
 export function useBackup({ onRestored }) {
+  const t = useTranslator();
   const notices = useNotices();
-  const { settingsStore } = useKerf();
+  const { settingsStore, projectListStore } = useKerf();
   const { run, busy } = useLibraryJob();
   const [picked, setPicked] = useState(null);
 
@@ -18,18 +20,22 @@ export function useBackup({ onRestored }) {
     save: () =>
       run(async (library) => {
         const saved = await library.saveBackup();
-        if (saved) notices.success('backup.saved', { ...saved, count: saved.projects });
+        if (saved?.projects === 0) notices.info('backup.savedEmpty', saved);
+        else if (saved) notices.success('backup.saved', { ...saved, count: saved.projects });
       }),
 
     pick: () => run(async (library) => setPicked(await library.pickBackup())),
 
     restore: (mode) =>
       run(async (library) => {
-        const { length: restored } = await library.restore(picked.backup, mode, 'backup');
+        const label = t('restore.label', { date: describeDay(t, picked.backup.createdAt) });
+        const ids = await library.restore(picked.backup, mode, label);
         setPicked(null);
         await settingsStore.getState().reload();
-        if (restored === 0) notices.info('restore.nothingNew');
-        else notices.success('restore.done', { count: restored });
+        projectListStore.getState().reveal(ids);
+        if (picked.summary.projects === 0) notices.info('restore.onlySettings');
+        else if (ids.length === 0) notices.info('restore.nothingNew');
+        else notices.success('restore.done', { count: ids.length });
         onRestored();
       }),
   };

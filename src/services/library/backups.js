@@ -1,5 +1,4 @@
 import { cellCount } from '../../slicing/grid.js';
-import { Refusal } from '../../utils/Refusal.js';
 import { readBackupFile, writeBackupFile } from '../backup/file.js';
 import { findLacking, planMerge } from '../backup/merge.js';
 import { coverName } from './covers.js';
@@ -63,8 +62,6 @@ export function createBackups({
     if (!picked) return null;
     try {
       const backup = await readBackupFile(files, picked);
-      // All that it could do is to wipe the library.
-      if (backup.records.length === 0) throw new Refusal('backupEmpty');
       return { backup, summary: await summarize(backup) };
     } finally {
       await files.discard(picked.uri);

@@ -1,3 +1,4 @@
+import { cutoutFor } from '../../slicing/cutout/index.js';
 import { recordError } from '../../utils/recordError.js';
 import { createTaskQueue } from '../../utils/taskQueue.js';
 import { coverName } from './covers.js';
@@ -54,7 +55,8 @@ export function createImageStore({ repository, files, crypto, imaging }) {
     /** Resolves to the project's `thumbnailUri`. */
     const addCover = (project, sheet) =>
       add(coverName(project), async (name) => {
-        await files.write(name, await imaging.thumbnail(sheet, project.cover));
+        const cutout = await cutoutFor(sheet, project);
+        await files.write(name, await imaging.thumbnail(sheet, project.cover, { cutout }));
       });
 
     /** Decodes each sheet once at most. One that fails to only leaves its cards bare. */

@@ -5,7 +5,7 @@ import { nameFromFile } from '../../utils/projectName.js';
 import { wholeSheet } from './covers.js';
 import { shareImage } from './relinking.js';
 
-export function createImporting({ repository, images, incoming, newIdentity }) {
+export function createImporting({ repository, images, incoming, locateSample, newIdentity }) {
   function importImage(image, signal) {
     const { source, sheet, caveats } = image;
     const pace = createPacer(signal);
@@ -27,6 +27,10 @@ export function createImporting({ repository, images, incoming, newIdentity }) {
   return {
     importPicked: (options) =>
       incoming.withPickedImage(options, (image) => importImage(image, options?.signal)),
-    importBytes: (file) => incoming.withImage(file, {}, importImage),
+
+    async importSample() {
+      const { name, uri } = await locateSample();
+      return incoming.withImage({ name, bytes: await incoming.read({ uri }) }, {}, importImage);
+    },
   };
 }

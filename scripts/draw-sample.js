@@ -1,5 +1,8 @@
-import { foxFrames } from './fox.js';
-import { OUTLINE, PALETTE } from './foxParts.js';
+// Draws assets/fox.png, the sample sheet.
+import { writeFileSync } from 'node:fs';
+import { PNG } from 'pngjs';
+import { foxFrames } from './sample/fox.js';
+import { OUTLINE, PALETTE } from './sample/foxParts.js';
 
 const FRAME = 32;
 const GAP = 2;
@@ -37,17 +40,12 @@ function flatten({ parts, outlined }) {
   return outlined ? [...outlineOf(dots), ...dots] : dots;
 }
 
-export function paintSheet() {
-  const width = offsetOf(COLS);
-  const height = offsetOf(ROWS);
-  const pixels = new Uint8Array(width * height * 4);
-  const view = new DataView(pixels.buffer);
-  foxFrames().forEach((layers, index) => {
-    const left = offsetOf(index % COLS);
-    const top = offsetOf(Math.floor(index / COLS));
-    for (const { colour, x, y } of layers.flatMap(flatten)) {
-      view.setUint32(((top + y) * width + left + x) * 4, PALETTE[colour]);
-    }
-  });
-  return { width, height, pixels };
-}
+const sheet = new PNG({ width: offsetOf(COLS), height: offsetOf(ROWS) });
+foxFrames().forEach((layers, index) => {
+  const left = offsetOf(index % COLS);
+  const top = offsetOf(Math.floor(index / COLS));
+  for (const { colour, x, y } of layers.flatMap(flatten)) {
+    sheet.data.writeUInt32BE(PALETTE[colour], ((top + y) * sheet.width + left + x) * 4);
+  }
+});
+writeFileSync(new URL('../assets/fox.png', import.meta.url), PNG.sync.write(sheet));
