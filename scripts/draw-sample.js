@@ -48,4 +48,7 @@ foxFrames().forEach((layers, index) => {
     sheet.data.writeUInt32BE(PALETTE[colour], ((top + y) * sheet.width + left + x) * 4);
   }
 });
-writeFileSync(new URL('../assets/fox.png', import.meta.url), PNG.sync.write(sheet));
+writeFileSync(
+  new URL('../assets/fox.png', import.meta.url),
+  PNG.sync.write(sheet, { filterType: 0, deflateStrategy: 0 }),
+);

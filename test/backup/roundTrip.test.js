@@ -6,9 +6,12 @@ import {
   SORT_ORDERS,
   THEME_CHOICES,
 } from '../../src/constants/choices.js';
+import { ANIMATION_MODES, withAnimations } from '../../src/slicing/animations.js';
 import { edgesEdit, includeEdit } from '../../src/slicing/edits.js';
+import { cleanStem } from '../../src/slicing/fileNames.js';
 import { cellCount } from '../../src/slicing/grid.js';
-import { applyGrid, createPhone, sheetFile, step } from '../library/phone.js';
+import { runsOf } from '../../src/slicing/runs.js';
+import { animate, applyGrid, createPhone, sheetFile, step } from '../library/phone.js';
 
 const each = (names, arbitrary) => Object.fromEntries(names.map((name) => [name, arbitrary]));
 
@@ -28,14 +31,29 @@ const anyStep = fc.tuple(fc.nat(), fc.option(anyEdges, { freq: 2 })).map(([numbe
   }),
 );
 
+const anyAnimation = fc
+  .record({
+    name: fc.string({ unit: 'binary', maxLength: 40 }).map((typed) => `a${typed}`),
+    numbers: fc.array(fc.nat(), { minLength: 1 }),
+    fps: fc.integer({ min: 1, max: 60 }),
+    mode: fc.constantFrom(...ANIMATION_MODES),
+  })
+  .map(({ numbers, ...fields }) => (state) => {
+    const { grid, animations } = state.layout;
+    const frames = runsOf(numbers.map((number) => number % cellCount(grid)));
+    return animate(...withAnimations(animations, [{ ...fields, frames }]))(state);
+  });
+
 const anyProject = fc.record({
   name: fc.string({ unit: fc.oneof(fc.string({ unit: 'binary' }), fc.string()), maxLength: 20 }),
   width: fc.constantFrom(100, 333),
   grid: anyGrid,
-  steps: fc.array(anyStep),
+  steps: fc.array(fc.oneof(anyStep, anyAnimation)),
   fields: fc.record({
     favorite: fc.boolean(),
     fps: fc.integer({ min: 1, max: 60 }),
+    backgroundTolerance: fc.option(fc.nat(100)),
+    exportStem: fc.option(fc.string({ unit: 'binary' }).map(cleanStem)),
     previewBg: fc.constantFrom(...PREVIEW_BACKGROUNDS),
   }),
 });
@@ -52,7 +70,7 @@ async function dataOf({ library, repository, files }) {
   const opened = await Promise.all(cards.map(({ id }) => library.open(id)));
   return {
     cards,
-    bundles: opened.map(({ project, grid, frames }) => ({ project, grid, frames })),
+    records: opened.map(({ project, layout }) => ({ project, layout })),
     settings: await repository.loadSettings(),
     files: files.stored,
   };
@@ -76,6 +94,7 @@ test('backup, replace and relink give another phone equal data', () => {
     phone.picker.offer(...sheets);
     await phone.library.relinkMany();
     expect(await dataOf(phone)).toEqual(await dataOf(old));
+    expect(await old.restore(await phone.backUp(), 'merge')).toEqual([]);
   });
   return fc.assert(property, { seed: 11, numRuns: 50 });
 });

@@ -1,67 +1,147 @@
+import { resolveGrid } from '../../src/slicing/grid.js';
 import { createOpenProjectStore } from '../../src/stores/openProjectStore.js';
-import { openEditor, PROJECT } from '../editor/openEditor.js';
+import { byCount } from '../support/grids.js';
+import { createPhone, sheetFile } from './phone.js';
 
-/** The sheet is transparent left of x = 64, and fails the test if it is read once disposed. */
-async function setUp() {
-  const { autosave, disk, stored } = await openEditor();
-  const events = [];
-  function openSheet() {
-    events.push('open');
-    return {
-      width: 256,
-      height: 128,
-      dispose: () => events.push('dispose'),
-      readPixels(x, _y, width, height) {
-        expect(events.at(-1)).toBe('open');
-        return new Uint8Array(width * height * 4).map((_, at) =>
-          x + ((at >> 2) % width) < 64 ? 0 : 9,
-        );
-      },
+const CLEAR = [0, 0, 0, 0];
+const MAGENTA = [255, 0, 255, 255];
+const GRID = resolveGrid({ width: 256, height: 128 }, byCount(4, 8));
+
+const ink = (x, y) => [(x * 37) % 200, 40 + ((y * 53) % 200), (x * y) % 200, 255];
+
+/** In each 32×32 cell, a square whose side is `sideOf(index)`. */
+const squares =
+  (sideOf, ground = CLEAR) =>
+  (x, y) => {
+    const side = sideOf((y >> 5) * 8 + (x >> 5));
+    return [x, y].every((at) => Math.abs((at % 32) - 15.5) < side / 2) ? ink(x, y) : ground;
+  };
+
+function deferred() {
+  let resolve;
+  return Object.assign(new Promise((done) => (resolve = done)), { resolve });
+}
+
+/** Reading a sheet that has been disposed of throws. */
+async function setUp(colorAt = squares(() => 16)) {
+  const phone = await createPhone();
+  const knight = await phone.importFile(sheetFile('knight'));
+  const slime = await phone.importFile(sheetFile('slime'));
+  const { openSheet, sheets } = phone.imaging;
+  sheets.length = 0;
+  const decoding = { started: deferred(), ends: null };
+
+  phone.imaging.openSheet = async (name) => {
+    decoding.started.resolve();
+    await decoding.ends;
+    const sheet = await openSheet(name);
+    sheet.readPixels = (left, top, width, height) => {
+      if (sheet.disposed) throw new Error('The sheet is gone');
+      const pixels = Array.from({ length: width * height }, (_, at) =>
+        colorAt(left + (at % width), top + Math.floor(at / width)),
+      );
+      return Uint8Array.from(pixels.flat());
     };
-  }
-  const library = { open: stored, setCover: jest.fn() };
-  const { getState } = createOpenProjectStore({
-    library,
-    imaging: { openSheet },
-    autosave,
-    onCardChanged() {},
-  });
-  return { openProject: getState, autosave, disk, events, library };
+    return sheet;
+  };
+  const store = createOpenProjectStore({ ...phone, onCardChanged() {} });
+  const actions = () => store.getState().editor.getState().actions;
+  return { ...store.getState(), store, actions, phone, knight, slime, sheets, decoding };
 }
 
 test('a project reopened before its edits could be saved still has them', async () => {
-  const { openProject, autosave, disk } = await setUp();
-  disk.failure = 'before';
-  await openProject().open(PROJECT.id);
-  openProject().editor.getState().actions.setIncluded(3, false);
-  await openProject().close();
+  const { open, close, store, actions, phone, knight } = await setUp();
+  await open(knight.id);
+  phone.fillDisk();
+  actions().applyLayout({ grid: GRID });
+  actions().setFields({ exportStem: 'sir' });
+  await close();
 
-  await openProject().open(PROJECT.id);
-  expect(openProject().editor.getState().layout.excluded).toEqual([[3, 3]]);
-  disk.failure = null;
-  await autosave.flush();
-});
-
-test('closing saves at once, and makes the first frame with art the cover', async () => {
-  const { openProject, disk, library } = await setUp();
-  await openProject().open(PROJECT.id);
-  openProject().editor.getState().actions.setIncluded(2, false);
-  await openProject().close();
-
-  expect(disk.status).toBe('saved');
-  expect(library.setCover.mock.calls[0][2]).toMatchObject({ index: 3, left: 96 });
+  await open(knight.id);
+  const unsaved = {
+    project: { exportStem: 'sir' },
+    layout: { grid: GRID },
+    history: { position: 1 },
+  };
+  expect(store.getState().editor.getState()).toMatchObject(unsaved);
+  phone.fillDisk(false);
+  await close();
+  expect(await phone.repository.loadProject(knight.id)).toMatchObject(unsaved);
 });
 
 test('a sheet is disposed after its canvases, and before the next is opened', async () => {
-  const { openProject, events } = await setUp();
-  await openProject().open(PROJECT.id);
-  let seenWhileDrawn;
-  const canvasesGone = new Promise((resolve) => setTimeout(resolve, 20)).then(() => {
-    seenWhileDrawn = [...events];
-  });
-  openProject().close(canvasesGone);
-  await openProject().open(PROJECT.id);
+  const { open, close, knight, sheets } = await setUp();
+  await open(knight.id);
+  const canvasesGone = deferred();
+  close(canvasesGone);
+  const opening = open(knight.id);
+  await new Promise((resolve) => setTimeout(resolve, 50));
+  expect(sheets).toMatchObject([{ disposed: false }]);
 
-  expect(seenWhileDrawn).toEqual(['open']);
-  expect(events).toEqual(['open', 'dispose', 'open']);
+  canvasesGone.resolve();
+  await opening;
+  expect(sheets).toMatchObject([{ disposed: true }, { disposed: false }]);
+});
+
+test.each(['slime', 'knight'])(
+  'a slow project that was left is never shown to the visit to %s',
+  async (next) => {
+    const { open, close, store, sheets, decoding, ...projects } = await setUp();
+    const shown = new Set();
+    store.subscribe(({ sheet }) => sheet && shown.add(sheet));
+    decoding.ends = deferred();
+    open(projects.knight.id);
+    await decoding.started;
+    close();
+    const opening = open(projects[next].id);
+    decoding.ends.resolve();
+    await opening;
+
+    expect([...shown]).toMatchObject([{ art: next, disposed: false }]);
+    expect(sheets[0].disposed).toBe(true);
+  },
+);
+
+test('a damaged image and a missing one are told apart', async () => {
+  const { open, close, store, phone, knight } = await setUp();
+  phone.files.stored.set(knight.sourceUri, new Uint8Array(3));
+  await open(knight.id);
+  expect(store.getState().status).toBe('unreadable');
+  await close();
+  phone.files.stored.delete(knight.sourceUri);
+  await open(knight.id);
+  expect(store.getState().status).toBe('missing');
+});
+
+describe('the cover', () => {
+  async function coverAfter(colorAt, edit) {
+    const { open, close, actions, phone, knight } = await setUp(colorAt);
+    const thumbnail = jest.spyOn(phone.imaging, 'thumbnail');
+    await open(knight.id);
+    actions().applyLayout({ grid: GRID });
+    edit?.(actions());
+    await close();
+    const { left, top, right, bottom } = await phone.coverOf(knight.id);
+    return { edges: [left, top, right, bottom], cutout: thumbnail.mock.lastCall?.[2].cutout };
+  }
+
+  test('is the art of the first included frame that is neither empty nor a speck', async () => {
+    const growing = squares((index) => [0, 2][index] ?? 16);
+    const { edges, cutout } = await coverAfter(growing, ({ exclude }) => exclude([2]));
+    expect([edges, cutout]).toEqual([[104, 8, 120, 24], null]);
+  });
+
+  test('of a tile set is the sheet', async () => {
+    const tiles = squares((index) => (index % 3 === 2 ? 12 : 32));
+    expect((await coverAfter(tiles)).edges).toEqual([0, 0, 256, 128]);
+  });
+
+  test('is drawn from the cutout when the background is removed', async () => {
+    const keyed = squares(() => 16, MAGENTA);
+    const { edges, cutout } = await coverAfter(keyed, ({ setFields }) =>
+      setFields({ removeBackground: true }),
+    );
+    const pixels = cutout.readPixels(7, 8, 2, 1);
+    expect([edges, pixels[3], pixels[7]]).toEqual([[8, 8, 24, 24], 0, 255]);
+  });
 });

@@ -46,7 +46,8 @@ export async function createPhone({ databaseFile, now } = {}) {
   const autosave = createAutosave({ repository, onStatus() {} });
   const crypto = createFakeCrypto(`phone${(phones += 1)}`);
   const imaging = createFakeImaging({ files });
-  const services = { repository, files, picker, autosave, crypto, imaging };
+  const locateSample = async () => ({ name: 'fox.png', uri: files.addTemporary(fakeImage()) });
+  const services = { repository, files, picker, autosave, crypto, imaging, locateSample };
   const library = createLibrary({ ...services, now: now ?? (() => (time += 1000)) });
 
   /** Edits as the Editor does, and leaves the save pending. */
@@ -54,6 +55,12 @@ export async function createPhone({ databaseFile, now } = {}) {
     const saved = await library.open(id);
     const latest = steps.reduce((state, next) => ({ ...state, ...next(state) }), saved);
     autosave.schedule(saved, latest);
+  }
+
+  /** Takes and frees the sheet that a job has kept for the Editor. */
+  async function visitEditor(result) {
+    if (result) (await library.openSheet(result.project.sourceUri)).dispose();
+    return result;
   }
 
   function pickBackup(bytes, name = 'backup.json') {
@@ -70,9 +77,11 @@ export async function createPhone({ databaseFile, now } = {}) {
     edit: (...edits) => editUnsaved(...edits).then(autosave.flush),
     async importFile(file, options) {
       picker.offer(file);
-      const { project } = await library.importPicked(options);
-      (await library.openSheet(project.sourceUri)).dispose();
-      return project;
+      return (await library.importPicked(options).then(visitEditor)).project;
+    },
+    replaceImage(id, file, confirm) {
+      picker.offer(file);
+      return library.replaceImage(id, { confirm }).then(visitEditor);
     },
     async setCover(id, cover, art = 'knight') {
       const { project } = await library.open(id);
