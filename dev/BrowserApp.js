@@ -1,5 +1,6 @@
 import App from '../App.js';
 import { createPlatform } from '../platform.js';
+import { recordError } from '../src/utils/recordError.js';
 import { createBrowserFiles } from './browserFiles.js';
 
 const platform = createPlatform({ files: createBrowserFiles() });
@@ -12,6 +13,13 @@ platform.openRepository = () => {
   tried = true;
   return openRepository();
 };
+
+window.addEventListener('error', (event) =>
+  recordError(event.error ?? event.message, 'uncaught error'),
+);
+window.addEventListener('unhandledrejection', (event) =>
+  recordError(event.reason, 'unhandled rejection'),
+);
 
 export default function BrowserApp() {
   return <App platform={platform} />;

@@ -1,11 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { version } from '../../package.json';
+import Card from '../components/Card.js';
 import { ErrorLogSection } from '../components/ErrorDetails.js';
 import FormScroller from '../components/FormScroller.js';
+import Icon from '../components/Icon.js';
+import IconTile from '../components/IconTile.js';
+import ListRow from '../components/ListRow.js';
 import Page from '../components/Page.js';
 import PageSection from '../components/PageSection.js';
 import PillToggle from '../components/PillToggle.js';
-import InfoCard from '../components/settings/InfoCard.js';
 import RestoreDialog from '../components/settings/RestoreDialog.js';
 import Spinner from '../components/Spinner.js';
 import TopBar from '../components/TopBar.js';
@@ -16,6 +19,19 @@ import { useTranslator } from '../hooks/useKerf.js';
 import { useAppSettings } from '../hooks/useAppSettings.js';
 
 const CHOICES = { theme: THEME_CHOICES, language: LANGUAGE_CHOICES };
+
+function InfoCard({ icon, ...row }) {
+  return (
+    <Card>
+      <ListRow
+        {...row}
+        leading={<IconTile icon={icon} tone="ink" size={44} />}
+        trailing={row.onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
+        style={styles.row}
+      />
+    </Card>
+  );
+}
 
 export default function AppSettingsScreen() {
   const t = useTranslator();
@@ -72,4 +88,7 @@ export default function AppSettingsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: 20, paddingTop: 12, paddingBottom: 24 } });
+const styles = StyleSheet.create({
+  sections: { gap: 20, paddingTop: 12, paddingBottom: 24 },
+  row: { padding: 12 },
+});

@@ -2,10 +2,9 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import BlankSlate from '../components/BlankSlate.js';
 import Page from '../components/Page.js';
-import AddButton from '../components/projects/AddButton.js';
 import ProjectBrowser from '../components/projects/ProjectBrowser.js';
 import { useImageJobs } from '../components/projects/useImageJobs.js';
-import RoundButton from '../components/RoundButton.js';
+import RoundButton, { FloatingButton } from '../components/RoundButton.js';
 import TopBar from '../components/TopBar.js';
 import WideButton from '../components/WideButton.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
@@ -35,7 +34,7 @@ export default function ProjectListScreen({ navigation }) {
       {projects.length > 0 ? (
         <>
           <ProjectBrowser columns={columns} imageJobs={imageJobs} onOpen={open} />
-          <AddButton onPress={imageJobs.importSheet} />
+          <FloatingButton icon="add" label={t('projects.new')} onPress={imageJobs.importSheet} />
         </>
       ) : (
         <BlankSlate title={t('projects.empty')} message={t('projects.emptyHint')}>

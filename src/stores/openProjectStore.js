@@ -26,7 +26,7 @@ export function createOpenProjectStore({ library, autosave, onCardChanged }) {
   async function load(id) {
     const { imageMissing, ...state } = await library.open(id);
     if (imageMissing) return { status: 'missing' };
-    const editor = createEditorStore({ ...state, snapshot: state, autosave });
+    const editor = createEditorStore({ ...state, autosave });
     const ready = (sheet) => ({ status: 'ready', editor, sheet, art: createSheetArt(sheet) });
     return library.openSheet(state.project.sourceUri).then(ready, failure('unreadable'));
   }

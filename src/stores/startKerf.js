@@ -32,7 +32,6 @@ export async function startKerf(platform, settingsStore) {
     saveStore,
     settingsStore,
     projectListStore,
-    overlayCountStore: createStore(() => 0),
     questionStore: createQuestionStore(),
     openProjectStore: createOpenProjectStore({ library, autosave, onCardChanged: refresh }),
   };

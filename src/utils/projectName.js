@@ -32,7 +32,7 @@ export function nameProblem(text) {
 /** The file's name without its last extension, unless that is all there is. */
 export function nameFromFile(fileName) {
   const whole = tidyName(fileName);
-  return shorten(whole.replace(/\.[a-z0-9]*$/i, '') || whole, MAX_NAME_LENGTH);
+  return shorten(whole.replace(/\.[a-z0-9]*$/i, '').trimEnd() || whole, MAX_NAME_LENGTH);
 }
 
 /** Hands out names unlike `names` and each other: walk (copy), walk (copy 2), walk (copy 3). */

@@ -1,13 +1,19 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/choices.js';
-import { includeEdit } from '../../src/slicing/edits.js';
 import { animationOf } from '../database/records.js';
 import { failEachStep } from '../library/failEachStep.js';
-import { animate, applyGrid, createPhone, setFields, sheetFile, step } from '../library/phone.js';
+import {
+  animate,
+  applyGrid,
+  createPhone,
+  exclude,
+  setFields,
+  sheetFile,
+} from '../library/phone.js';
 import { byCount } from '../support/grids.js';
 import { altered, textOf } from './backupJson.js';
 import { createWorkedPhone } from './workedPhone.js';
 
-const excludeFirst = step((layout) => includeEdit(layout, 0, false));
+const excludeFirst = exclude(0);
 
 let phone;
 let backup;

@@ -7,11 +7,17 @@ import {
   THEME_CHOICES,
 } from '../../src/constants/choices.js';
 import { ANIMATION_MODES, withAnimations } from '../../src/slicing/animations.js';
-import { edgesEdit, includeEdit } from '../../src/slicing/edits.js';
 import { cleanStem } from '../../src/slicing/fileNames.js';
 import { cellCount } from '../../src/slicing/grid.js';
 import { runsOf } from '../../src/slicing/runs.js';
-import { animate, applyGrid, createPhone, sheetFile, step } from '../library/phone.js';
+import {
+  animate,
+  applyGrid,
+  createPhone,
+  exclude,
+  moveEdges,
+  sheetFile,
+} from '../library/phone.js';
 
 const each = (names, arbitrary) => Object.fromEntries(names.map((name) => [name, arbitrary]));
 
@@ -24,12 +30,12 @@ const anyGrid = fc.record({
 
 const anyEdges = fc.record(each(['left', 'top', 'right', 'bottom'], fc.nat(400)));
 
-const anyStep = fc.tuple(fc.nat(), fc.option(anyEdges, { freq: 2 })).map(([number, edges]) =>
-  step((layout, sheet) => {
-    const index = number % cellCount(layout.grid);
-    return edges ? edgesEdit(layout, sheet, index, edges) : includeEdit(layout, index, false);
-  }),
-);
+const anyStep = fc
+  .tuple(fc.nat(), fc.option(anyEdges, { freq: 2 }))
+  .map(([number, edges]) => (state) => {
+    const index = number % cellCount(state.layout.grid);
+    return (edges ? moveEdges(index, edges) : exclude(index))(state);
+  });
 
 const anyAnimation = fc
   .record({

@@ -1,5 +1,5 @@
 import { MAX_FRAMES, MEGABYTE } from '../../src/constants/limits.js';
-import { MAX_BACKUP_MEGABYTES } from '../../src/services/backup/index.js';
+import { MAX_BACKUP_MEGABYTES } from '../../src/services/backup/file.js';
 import { resolveGrid } from '../../src/slicing/grid.js';
 import { createMemoryFolder } from '../fakes/memoryFiles.js';
 import { applyGrid, createPhone, setFields, sheetFile } from '../library/phone.js';

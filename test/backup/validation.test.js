@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { MEGABYTE } from '../../src/constants/limits.js';
-import { MAX_BACKUP_MEGABYTES } from '../../src/services/backup/index.js';
+import { MAX_BACKUP_MEGABYTES } from '../../src/services/backup/file.js';
 import { altered, bytesOf, textOf } from './backupJson.js';
 import { createWorkedPhone } from './workedPhone.js';
 
@@ -151,7 +151,7 @@ test('with any one value changed, a backup is refused or restores into a sound l
   const anyValue = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.nat(300), fc.string());
   const property = fc.asyncProperty(anyPath, anyValue, async (path, value) => {
     const outcome = await phone.restore(withValue(path, value), 'replace').catch((error) => error);
-    if (outcome.restored) await phone.backUp();
+    if (Array.isArray(outcome)) await phone.backUp();
     else expect(['backupInvalid', 'backupNewer']).toContain(outcome.code);
   });
   return fc.assert(property, { seed: 6, numRuns: 400 });

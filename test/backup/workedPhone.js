@@ -1,7 +1,14 @@
-import { edgesEdit, includeEdit } from '../../src/slicing/edits.js';
 import { undoEdit } from '../../src/slicing/history.js';
 import { animationOf } from '../database/records.js';
-import { animate, applyGrid, createPhone, setFields, sheetFile, step } from '../library/phone.js';
+import {
+  animate,
+  applyGrid,
+  createPhone,
+  exclude,
+  moveEdges,
+  setFields,
+  sheetFile,
+} from '../library/phone.js';
 import { bySize } from '../support/grids.js';
 
 /** A phone with changed settings, a project with edits of which one is undone, and a plain one. */
@@ -15,10 +22,10 @@ export async function createWorkedPhone(options) {
   await phone.edit(
     knight.id,
     applyGrid(bySize(30, 30, { margins: [1, 1, 1, 1], spacing: [2, 2] })),
-    step((layout) => includeEdit(layout, 3, false)),
-    step((layout, sheet) => edgesEdit(layout, sheet, 9, { right: 256 })),
+    exclude(3),
+    moveEdges(9, { right: 256 }),
     animate(animationOf('walk', [0, 7]), animationOf('удар', [8, 9], [16, 16])),
-    step((layout) => includeEdit(layout, 31, false)),
+    exclude(31),
     undoEdit,
     setFields({
       fps: 24,

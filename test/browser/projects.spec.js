@@ -1,6 +1,8 @@
 import { expect, test } from './support/fixtures.js';
 import { listPrivateFiles } from './support/folder.js';
-import { KNIGHT } from './support/sheets.js';
+import { KNIGHT, spriteSheet } from './support/sheets.js';
+
+const KEEP_FIRST_ROW = ['Pick', 'Pick by number', 'Row', 'Keep only these', 'Close'];
 
 const named = (...names) => names.map((name) => ({ ...KNIGHT, name }));
 
@@ -9,7 +11,7 @@ const expectOrder = (page, names) =>
     .poll(() => page.getByRole('group').evaluateAll((cards) => cards.map((card) => card.ariaLabel)))
     .toEqual(names);
 
-test('search takes text as it is, and sort and filters persist', async ({ kerf, page }) => {
+test('search takes text as it is, and sort and filters persist @slow', async ({ kerf, page }) => {
   await kerf.addProjects(...named('walk10.png', 'Рыцарь (1).png', 'walk2.v2.PNG', '50%_off'));
   for (const [search, found] of [
     ['рыц', 'Рыцарь (1)'],
@@ -26,7 +28,7 @@ test('search takes text as it is, and sort and filters persist', async ({ kerf, 
   await kerf.useMenu('50%_off', 'Add to favorites');
   await kerf.tap(kerf.role('checkbox', 'Favorites'));
   await kerf.openProject('walk10');
-  await kerf.tapEach('Frame', 'None');
+  await kerf.tapEach('Pick', 'All', 'Exclude', 'Close');
   await kerf.sees('Saved');
 
   await page.reload();
@@ -35,7 +37,7 @@ test('search takes text as it is, and sort and filters persist', async ({ kerf, 
   await expectOrder(page, ['walk10']);
 });
 
-test('a name has 1 to 80 characters', async ({ kerf, page }) => {
+test('a name has 1 to 80 characters @slow', async ({ kerf, page }) => {
   await kerf.addProjects(KNIGHT);
   await kerf.useMenu('knight', 'Rename');
   for (const [name, reason] of [
@@ -51,9 +53,12 @@ test('a name has 1 to 80 characters', async ({ kerf, page }) => {
   await expectOrder(page, [`Sir "O'Neil"; 🐉`]);
 });
 
-test('a duplicate shares the image, which goes with its last project', async ({ kerf, page }) => {
+test('a duplicate shares the image, which goes with its last project @slow', async ({
+  kerf,
+  page,
+}) => {
   await kerf.startKnight();
-  await kerf.tapEach('Frame', 'Only this row', 'Back');
+  await kerf.tapEach(...KEEP_FIRST_ROW, 'Back');
   await kerf.useMenu('knight', 'Duplicate');
   await kerf.tap('Hide message');
   await kerf.deleteProjects('knight');
@@ -63,6 +68,54 @@ test('a duplicate shares the image, which goes with its last project', async ({ 
   await kerf.tap('Back');
   await kerf.deleteProjects('knight (copy)');
   await expect.poll(() => listPrivateFiles(page)).toEqual([]);
+});
+
+test('a star and a delete go through during a slow duplicate', async ({ kerf, page }) => {
+  await kerf.addProjects(...named('a', 'b', 'c'));
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    const released = new Promise((resolve) => (window.releaseDatabase = resolve));
+    Worker.prototype.postMessage = function held(...message) {
+      released.then(() => postMessage.apply(this, message));
+    };
+  });
+  await kerf.useMenu('a', 'Duplicate');
+  await kerf.tap(kerf.card('b').getByRole('checkbox'));
+  await kerf.useMenu('c', 'Delete');
+  await kerf.tap('Delete');
+  await page.evaluate(() => window.releaseDatabase());
+
+  await expectOrder(page, ['a (copy)', 'b', 'a']);
+  await expect(kerf.card('b').getByRole('checkbox')).toBeChecked();
+});
+
+test('Replace image keeps the choices on a taller sheet, and heals a damaged one', async ({
+  kerf,
+  page,
+}) => {
+  const taller = spriteSheet('taller.png', { rows: 6 });
+  await kerf.startKnight();
+  await kerf.tapEach(...KEEP_FIRST_ROW, 'Back', 'More actions');
+  await kerf.pickFiles('Replace image', taller);
+  await expect(page.getByRole('dialog')).toContainText(
+    /6 rows and 8 columns of 32×32.*undo history/s,
+  );
+  await kerf.tap('Replace');
+  await kerf.canvas().waitFor();
+  await kerf.sees('256×192 · 24/48 frames');
+
+  await page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('sheets');
+    for await (const file of folder.values()) {
+      if (/^\w{64}\.png$/.test(file.name)) await (await file.createWritable()).close();
+    }
+  });
+  await page.reload();
+  await kerf.tap(/^knight/);
+  await kerf.sees('The project didn’t open');
+  await kerf.pickFiles('Replace image', taller);
+  await kerf.canvas().waitFor();
+  await kerf.sees('256×192 · 24/48 frames');
 });
 
 test('a cancelled picker creates nothing, and a double tap one project', async ({ kerf, page }) => {
@@ -76,7 +129,7 @@ test('a cancelled picker creates nothing, and a double tap one project', async (
   await expectOrder(page, ['fox']);
 });
 
-test('theme and language follow the system as it changes', async ({ kerf, page }) => {
+test('theme and language follow the system as it changes @slow', async ({ kerf, page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(kerf.text('Projects')).toHaveCSS('color', 'rgb(250, 250, 251)');
   await page.evaluate(() => {
@@ -86,7 +139,7 @@ test('theme and language follow the system as it changes', async ({ kerf, page }
   await kerf.sees('Проектов пока нет');
 });
 
-test('a database that cannot open shows Retry, which works once it can', async ({
+test('a database that cannot open shows Retry, which works once it can @slow', async ({
   kerf,
   context,
 }) => {

@@ -29,8 +29,7 @@ export async function openEditor(repository = createMemoryRepository()) {
 
   const stored = () => repository.loadProject(PROJECT.id);
   async function reopen() {
-    const state = await stored();
-    const { getState } = createEditorStore({ ...state, snapshot: state, autosave });
+    const { getState } = createEditorStore({ ...(await stored()), autosave });
     return { ...getState().actions, state: getState, frames: () => listFrames(getState().layout) };
   }
 

@@ -1,3 +1,5 @@
+import { describeAge } from '../../src/i18n/time.js';
+import { createTranslator } from '../../src/i18n/translator.js';
 import { arrangeProjects } from '../../src/utils/arrangeProjects.js';
 import { nameProblem } from '../../src/utils/projectName.js';
 
@@ -47,3 +49,15 @@ test('a name has 1 to 80 characters, not counting spaces around it', () => {
   const names = ['', ' \t', 'a', ` ${'a'.repeat(80)} `, '🐉'.repeat(80), 'a'.repeat(81)];
   expect(names.map(nameProblem)).toEqual(['empty', 'empty', null, null, null, 'tooLong']);
 });
+
+test.each(['2027-03-10T17:00:00', '2031-03-10T00:00:00'])(
+  '%s, in the future, is shown as a date',
+  (moment) => {
+    const age = describeAge(
+      createTranslator('en'),
+      Date.parse(moment),
+      Date.parse('2027-03-10T15:00:00'),
+    );
+    expect(age).toBe(`Mar 10, ${moment.slice(0, 4)}`);
+  },
+);

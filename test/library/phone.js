@@ -1,10 +1,11 @@
 import { createAutosave } from '../../src/services/autosave.js';
 import { createRepository } from '../../src/services/database/repository.js';
 import { createLibrary } from '../../src/services/library/index.js';
-import { gridEdit } from '../../src/slicing/edits.js';
+import { boundsEdit, gridEdit, partsEdit, withEdges } from '../../src/slicing/edits.js';
 import { resolveGrid } from '../../src/slicing/grid.js';
 import { recordEdit } from '../../src/slicing/history.js';
-import { sheetSize } from '../../src/slicing/layout.js';
+import { boundsAt, sheetSize } from '../../src/slicing/layout.js';
+import { joinRuns } from '../../src/slicing/runs.js';
 import { createFakeCrypto } from '../fakes/fakeCrypto.js';
 import { createFakeImaging, fakeImage, readFakeImage } from '../fakes/fakeImaging.js';
 import { createFakePicker } from '../fakes/fakePicker.js';
@@ -16,23 +17,28 @@ export const sheetFile = (art, facts) => ({
   bytes: fakeImage({ art, ...facts }),
 });
 
-/** A step for `phone.edit` that records `makeEdit(layout, sheet)`. */
-export const step = (makeEdit) => (state) =>
+// Steps for `phone.edit`.
+
+const step = (makeEdit) => (state) =>
   recordEdit(state, makeEdit(state.layout, sheetSize(state.project)));
 
 export const applyGrid = (spec) =>
-  step((layout, sheet) => gridEdit(layout, resolveGrid(sheet, spec)));
+  step((layout, sheet) => gridEdit(layout, { grid: resolveGrid(sheet, spec) }));
 
-export const setFields =
-  (fields) =>
-  ({ project }) => ({ project: { ...project, ...fields } });
+export const exclude = (index) =>
+  step((layout) =>
+    partsEdit('include', layout, { excluded: joinRuns(layout.excluded, [[index, index]]) }),
+  );
+
+export const moveEdges = (index, edges) =>
+  step((layout, sheet) =>
+    boundsEdit(layout, index, withEdges(sheet, boundsAt(layout, index), edges)),
+  );
 
 export const animate = (...animations) =>
-  step((layout) => ({
-    kind: 'batch',
-    before: { animations: layout.animations },
-    after: { animations },
-  }));
+  step((layout) => partsEdit('batch', layout, { animations }));
+
+export const setFields = (fields) => (state) => ({ project: { ...state.project, ...fields } });
 
 let phones = 0;
 

@@ -1,7 +1,6 @@
-import { includeEdit } from '../../src/slicing/edits.js';
 import { animationOf } from '../database/records.js';
 import { byCount } from '../support/grids.js';
-import { animate, applyGrid, createPhone, setFields, sheetFile, step } from './phone.js';
+import { animate, applyGrid, createPhone, exclude, setFields, sheetFile } from './phone.js';
 
 const FRAME = { left: 32, top: 0, right: 64, bottom: 32 };
 const regrid = applyGrid(byCount(4, 8));
@@ -32,10 +31,15 @@ test.each([' ', 'a'.repeat(81)])('the name %j is never stored', async (name) => 
 });
 
 test('a duplicate has the unsaved edits and the same files, but no history or destination', async () => {
-  const exclude = step((layout) => includeEdit(layout, 3, false));
   const look = { removeBackground: true, backgroundTolerance: 12 };
   const fields = setFields({ ...look, exportStem: 'sir', exportFolder: { uri: 'a' } });
-  await phone.editUnsaved(knight.id, regrid, exclude, animate(animationOf('walk', [0, 7])), fields);
+  await phone.editUnsaved(
+    knight.id,
+    regrid,
+    exclude(3),
+    animate(animationOf('walk', [0, 7])),
+    fields,
+  );
   const copy = await library.duplicate(knight.id, 'copy');
   await phone.autosave.flush();
 

@@ -1,11 +1,16 @@
-import { edgesEdit, includeEdit } from '../../src/slicing/edits.js';
 import { animationOf } from '../database/records.js';
 import { byCount, bySize } from '../support/grids.js';
 import { failEachStep } from './failEachStep.js';
-import { animate, applyGrid, createPhone, setFields, sheetFile, step } from './phone.js';
+import {
+  animate,
+  applyGrid,
+  createPhone,
+  exclude,
+  moveEdges,
+  setFields,
+  sheetFile,
+} from './phone.js';
 
-const exclude = (index) => step((layout) => includeEdit(layout, index, false));
-const stretch = (index, edges) => step((layout, sheet) => edgesEdit(layout, sheet, index, edges));
 const NO_LOSSES = { grid: false, frames: 0, edited: 0, shortened: [], removed: [] };
 
 let phone;
@@ -20,7 +25,7 @@ async function startKnight() {
     applyGrid(bySize(30, 30, { margins: [1, 1, 1, 1], spacing: [2, 2] })),
     exclude(9),
     exclude(31),
-    stretch(10, { right: 200 }),
+    moveEdges(10, { right: 200 }),
     animate(animationOf('walk', [8, 15]), animationOf('die', [24, 26])),
   );
 }

@@ -8,7 +8,7 @@ import ChipRail from '../ChipRail.js';
 import MenuPanel from '../MenuPanel.js';
 import PillChip from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
-import TextWell from '../TextWell.js';
+import { SearchWell } from '../TextWell.js';
 
 const FILTER_ICONS = { favorites: 'star', exclusions: 'eye-off' };
 const SORT_ICONS = {
@@ -32,25 +32,13 @@ export default function ListControls({ search, onSearch }) {
     };
   });
 
-  const clearSearch = search !== '' && (
-    <RoundButton
-      icon="close-circle"
-      tone="muted"
-      label={t('projects.clearSearch')}
-      onPress={() => onSearch('')}
-    />
-  );
-
   return (
     <View style={styles.controls}>
       <View style={styles.searchRow}>
-        <TextWell
-          icon="search-outline"
+        <SearchWell
           label={t('projects.search')}
-          placeholder={t('projects.search')}
-          returnKeyType="search"
+          clearLabel={t('projects.clearSearch')}
           value={search}
-          trailing={clearSearch}
           style={styles.search}
           onChangeText={onSearch}
         />

@@ -23,6 +23,9 @@ export async function tourProjects({ kerf, say, tap, stop }) {
   await stop('list-menu', 'projects.duplicate');
   await tap('projects.rename');
   await stop('list-rename', 'rename.title');
+  await tap('common.cancel', 'projects.more');
+  await kerf.pickFiles(say('projects.replace'), spriteSheet('small.png', { rows: 3, cols: 4 }));
+  await stop('list-replace', 'replace.title');
   await tap('common.cancel');
   await kerf.field(say('projects.search')).fill('zz');
   await stop('list-no-match', 'projects.noMatch');

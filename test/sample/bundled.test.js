@@ -1,0 +1,22 @@
+import { Asset } from 'expo-asset';
+import { Image, Platform } from 'react-native';
+import { createPlatform } from '../../platform.js';
+import { createDeviceFiles } from '../../src/services/device/files.js';
+import { bundleSample } from '../fakes/bundledSample.js';
+import { startPhone } from '../fakes/expoFileSystem.js';
+
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/expoFileSystem.js'));
+jest.mock('expo-sqlite', () => ({}));
+jest.mock('../../src/services/imaging/index.js', () => ({ createImaging() {} }));
+
+test('in an Android release, where the sample is a drawable, it is still read as a file', async () => {
+  const download = bundleSample(startPhone('Android'));
+  jest.replaceProperty(Platform, 'OS', 'android');
+  Image.resolveAssetSource.setCustomSourceTransformer(() => ({ uri: 'assets_fox' }));
+  expect(Asset.fromModule(1)).toMatchObject({ downloaded: true, localUri: 'assets_fox' });
+
+  const { files, locateSample } = createPlatform({ files: createDeviceFiles() });
+  const bytes = await files.readUri((await locateSample()).uri);
+  expect(String.fromCharCode(...bytes.slice(1, 4))).toBe('PNG');
+  expect(download.mock.lastCall[0]).toBe('assets_fox');
+});
