@@ -10,7 +10,7 @@ jest.mock('expo-sqlite', () => ({}));
 jest.mock('../../src/services/imaging/index.js', () => ({ createImaging() {} }));
 
 test('in an Android release, where the sample is a drawable, it is still read as a file', async () => {
-  const download = bundleSample(startPhone('Android'));
+  const download = bundleSample(startPhone('Android device storage'));
   jest.replaceProperty(Platform, 'OS', 'android');
   Image.resolveAssetSource.setCustomSourceTransformer(() => ({ uri: 'assets_fox' }));
   expect(Asset.fromModule(1)).toMatchObject({ downloaded: true, localUri: 'assets_fox' });
