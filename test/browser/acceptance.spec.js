@@ -107,7 +107,7 @@ test('acceptance 8: speed stops at 60 and 1 fps, and an empty preview says so', 
   await kerf.sees('1 fps');
   await expect(kerf.button('Slower')).toBeDisabled();
 
-  await kerf.tapEach('Back', 'Frame', 'None', 'Close', 'Preview');
+  await kerf.tapEach('Back', 'Pick', 'All', 'Exclude', 'Close', 'Preview');
   await kerf.sees('No frames included.');
 });
 
@@ -184,7 +184,7 @@ test('acceptance 12: Russian and dark apply everywhere, and persist', async ({ k
   for (const [text, ...taps] of [
     ['Проекты', 'Назад'],
     ['256×128 · 32/32 кадра', /^knight/],
-    ['Отступ слева', 'Сетка'],
+    ['Отступы и зазоры', 'Сетка'],
     ['Включить в экспорт', 'Закрыть', 'Кадр'],
     ['Скорость', 'Закрыть', 'Превью'],
     ['Экспортировать в папку', 'Назад', 'Экспорт'],

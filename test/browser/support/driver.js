@@ -3,8 +3,16 @@ import { PNG } from 'pngjs';
 import { answerFolderPicker, readFolder } from './folder.js';
 import { findPixels } from './pixels.js';
 import { KNIGHT, KNIGHT_GRID } from './sheets.js';
+import { centreOf } from './touch.js';
 
 const exact = true;
+const DOUBLE_TAP_MS = 420;
+const SAME_SPOT = 44;
+
+function noteTouches() {
+  const note = ({ clientX: x, clientY: y }) => (window.lastTouch = { x, y });
+  window.addEventListener('pointerdown', note, true);
+}
 
 // Scripts use the driver too, and have no Playwright config.
 const expect = hastyExpect.configure({ timeout: 20_000 });
@@ -12,6 +20,7 @@ const expect = hastyExpect.configure({ timeout: 20_000 });
 /** Uses the app as a person would, by what it shows in English. */
 export class KerfDriver {
   taps = 0;
+  lastTap = { time: 0 };
 
   constructor(page, url) {
     this.page = page;
@@ -20,6 +29,7 @@ export class KerfDriver {
 
   async start() {
     await this.page.addInitScript(answerFolderPicker);
+    await this.page.addInitScript(noteTouches);
     await this.page.goto(this.url);
     await this.page.getByRole('heading').first().waitFor();
     return this;
@@ -40,7 +50,20 @@ export class KerfDriver {
   /** Taps a locator, or the button of that name. */
   async tap(target) {
     this.taps += 1;
-    await (target.tap ? target : this.button(target).last()).tap();
+    const control = target.tap ? target : this.button(target).last();
+    await this.avoidDoubleTap(control);
+    await control.tap();
+    this.lastTap = { time: Date.now(), ...(await this.page.evaluate(() => window.lastTouch)) };
+  }
+
+  /** A script is quicker than a person, and the app takes two quick taps on one spot as one. */
+  async avoidDoubleTap(control) {
+    const remaining = () => this.lastTap.time + DOUBLE_TAP_MS - Date.now();
+    if (remaining() <= 0) return;
+    await control.waitFor();
+    const { x, y } = await centreOf(control);
+    const near = Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < SAME_SPOT;
+    if (near) await this.page.waitForTimeout(Math.max(0, remaining()));
   }
 
   async tapEach(...targets) {
