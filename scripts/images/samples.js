@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { checkPng, cutPng, cutRgba } from '../../src/png/index.js';
+import { cutPng, cutRgba } from '../../src/png/index.js';
 import { identify } from '../../src/services/imaging/identify.js';
 import { decodeLossless } from '../../src/services/imaging/webp/index.js';
 import { gridCells } from '../../src/slicing/grid.js';
@@ -43,7 +43,6 @@ export async function checkSamples(bytes, grid) {
   }
 
   const isPng = header.type === 'png';
-  if (isPng) await checkPng(bytes);
   const expected = isPng ? decodePng(bytes) : codecs.decode(bytes);
   const [cut, source] = isPng ? [cutPng, bytes] : [cutRgba, await decodeLossless(header)];
 

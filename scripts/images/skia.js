@@ -1,11 +1,28 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { createSkiaCompressor } from '../../src/services/imaging/compressor.js';
+import { createCropper } from '../../src/services/imaging/cropper.js';
+import { createSkiaDecoder } from '../../src/services/imaging/decoder.js';
+import { createOpener } from '../../src/services/imaging/opener.js';
 
 const require = createRequire(import.meta.url);
 
-/** The app's compressor on React Native Skia's headless build, which runs on CanvasKit. */
-export async function loadSkiaCompressor() {
+/** React Native Skia's headless build, which runs on CanvasKit. */
+async function loadSkia() {
   await require('@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb').LoadSkiaWeb();
   const headless = require('@shopify/react-native-skia/lib/commonjs/headless');
-  return createSkiaCompressor({ ...headless, ...headless.getSkiaExports() });
+  return { ...headless, ...headless.getSkiaExports() };
+}
+
+export const loadSkiaCompressor = async () => createSkiaCompressor(await loadSkia());
+
+/** The app's imaging for PNG and lossless WebP, which need no manipulator. A source is a path. */
+export async function loadImaging() {
+  const parts = {
+    files: { read: readFileSync, uriOf: (path) => path },
+    compress: await loadSkiaCompressor(),
+    decode: createSkiaDecoder(await loadSkia()),
+  };
+  const opener = createOpener(parts);
+  return { ...opener, cropper: createCropper({ ...parts, ...opener }) };
 }

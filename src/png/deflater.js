@@ -9,85 +9,51 @@ import {
   zlibDeflateReset,
 } from 'pako';
 import { clamp } from '../utils/clamp.js';
-import { assemblePng, DATA_START, sealChunk } from './chunks.js';
+import { assemblePng, CRC_BYTES, DATA_START, sealChunk } from './chunks.js';
 
 const DEFLATE_METHOD = 8;
 const LEVEL = 3;
 // zlib's classic hash can be small. The newer one clears 32,768 entries for every frame.
 const CLASSIC_HASH = true;
-// Past this zlib slides its tables, which costs more without a JIT than starting them afresh.
-const SLIDE_BYTES = 63 * 1024;
-const TREE_BYTES = 8 * 1024;
-// A page becomes one IDAT chunk.
-const PAGE_BYTES = 8 * 1024;
-const PAGE_DATA_BYTES = PAGE_BYTES - 12;
+// Even noise is deflated at this size within about 40 ms without a JIT. After two such steps zlib
+// would slide its tables, which costs more there than starting them afresh.
+const STEP_BYTES = 31 * 1024;
 
-function openStream(windowBits, memLevel) {
+function openStream(windowBits) {
   const stream = new ZStream();
-  const tuning = [windowBits, memLevel, Z_DEFAULT_STRATEGY, CLASSIC_HASH];
+  const tuning = [windowBits, clamp(windowBits - 9, 3, 5), Z_DEFAULT_STRATEGY, CLASSIC_HASH];
   zlibDeflateInit2(stream, LEVEL, DEFLATE_METHOD, ...tuning);
   return stream;
 }
 
 /**
- * Returns `openDeflater(reach)`, which starts one frame's compression. `reach` is how many bytes
- * back a match is worth looking for. Tables and output pages pass from frame to frame, since as
- * garbage they would outweigh all else that an export holds.
+ * Returns `deflate(scanlines, head)`, which resolves to a PNG. Tables and output pass from one call
+ * to the next, since as garbage they would outweigh all else that an export holds.
  */
-export function createDeflaters() {
-  const idleStreams = {};
-  const idlePages = [];
+export function createDeflater(pace) {
+  const streams = {};
+  let output = new Uint8Array(0);
 
-  return function openDeflater(reach) {
-    const windowBits = clamp(Math.ceil(Math.log2(reach)), 10, 15);
-    const memLevel = clamp(windowBits - 9, 3, 5);
-    const tableBytes = 2 ** (windowBits + 2) + 2 ** (memLevel + 9) + TREE_BYTES;
-    const idle = (idleStreams[windowBits] ??= []);
-    const stream = idle.pop() ?? openStream(windowBits, memLevel);
-    const pages = [];
-    let sinceFlush = 0;
-
-    const sealPage = () => sealChunk('IDAT', stream.output, stream.next_out);
-
-    function startPage() {
-      stream.output = idlePages.pop() ?? new Uint8Array(PAGE_BYTES);
-      stream.next_out = DATA_START;
-      stream.avail_out = PAGE_DATA_BYTES;
-      pages.push(stream.output);
+  return async function deflate(scanlines, head) {
+    const { length } = scanlines;
+    const windowBits = clamp(Math.ceil(Math.log2(length)), 10, 15);
+    const stream = (streams[windowBits] ??= openStream(windowBits));
+    // No byte takes more than nine bits.
+    const room = length + (length >> 2) + 64;
+    if (output.length < DATA_START + room + CRC_BYTES) {
+      output = new Uint8Array(DATA_START + room + CRC_BYTES);
     }
+    zlibDeflateReset(stream);
+    Object.assign(stream, { input: scanlines, next_in: 0 });
+    Object.assign(stream, { output, next_out: DATA_START, avail_out: room });
 
-    function deflate(scanlines, flush) {
-      stream.input = scanlines;
-      stream.next_in = 0;
-      stream.avail_in = scanlines.length;
-      for (zlibDeflate(stream, flush); stream.avail_out === 0; zlibDeflate(stream, flush)) {
-        sealPage();
-        startPage();
-      }
+    for (let step = 1; length - stream.next_in > STEP_BYTES; step++) {
+      stream.avail_in = STEP_BYTES;
+      zlibDeflate(stream, step % 2 ? Z_NO_FLUSH : Z_FULL_FLUSH);
+      await pace();
     }
-
-    function write(scanlines) {
-      sinceFlush += scanlines.length;
-      const wouldSlide = sinceFlush + scanlines.length > SLIDE_BYTES;
-      if (wouldSlide) sinceFlush = 0;
-      deflate(scanlines, wouldSlide ? Z_FULL_FLUSH : Z_NO_FLUSH);
-    }
-
-    function close() {
-      zlibDeflateReset(stream);
-      idle.push(stream);
-      for (const page of pages) idlePages.push(page);
-    }
-
-    /** Writes the last scanlines, closes, and returns the PNG. */
-    function finish(scanlines, head) {
-      deflate(scanlines, Z_FINISH);
-      const png = assemblePng(head, [...pages.slice(0, -1), sealPage()]);
-      close();
-      return png;
-    }
-
-    startPage();
-    return { write, finish, close, heldBytes: () => tableBytes + pages.length * PAGE_BYTES };
+    stream.avail_in = length - stream.next_in;
+    zlibDeflate(stream, Z_FINISH);
+    return assemblePng(head, [sealChunk('IDAT', output, stream.next_out)]);
   };
 }

@@ -1,28 +1,17 @@
-export const NONE = 0;
+const NONE = 0;
 const SUB = 1;
 const UP = 2;
 const AVERAGE = 3;
 const PAETH = 4;
 
-export function checkFilter(filter) {
-  if (filter > PAETH) throw new Error('The PNG has a row with an unknown filter');
-}
+/** Whether a row under this filter is told by the row above it. */
+export const looksUp = (filter) => filter >= UP;
 
-/** What a filter predicts for a byte of a row's first pixel, which has nothing to its left. */
-export function predictFirst(filter, up) {
-  if (filter === AVERAGE) return up >> 1;
-  return filter === UP || filter === PAETH ? up : 0;
-}
-
+/** Whichever of the three is nearest to left + up - corner, found without the three distances. */
 function paeth(left, up, corner) {
-  let toLeft = up - corner;
-  let toUp = left - corner;
-  let toCorner = toLeft + toUp;
-  if (toLeft < 0) toLeft = -toLeft;
-  if (toUp < 0) toUp = -toUp;
-  if (toCorner < 0) toCorner = -toCorner;
-  if (toLeft <= toUp && toLeft <= toCorner) return left;
-  return toUp <= toCorner ? up : corner;
+  const pivot = 3 * corner - left - up;
+  if (left < up) return pivot <= left ? up : pivot >= up ? left : corner;
+  return pivot <= up ? left : pivot >= left ? up : corner;
 }
 
 // Each function below restores rows[start..end) in place, given the row at `above`. They run for
@@ -89,21 +78,32 @@ function averageWords(rows, start, end, above) {
 }
 
 function paethWords(rows, start, end, above) {
+  const toAbove = above - start;
   let left = 0;
   let corner = 0;
   for (let at = start; at < end; at++) {
-    const up = rows[above++];
-    if (up !== corner) {
-      left =
-        left === corner || left === up
-          ? up
-          : paeth(left & 255, up & 255, corner & 255) |
-            (paeth((left >> 8) & 255, (up >> 8) & 255, (corner >> 8) & 255) << 8) |
-            (paeth((left >> 16) & 255, (up >> 16) & 255, (corner >> 16) & 255) << 16) |
-            (paeth(left >>> 24, up >>> 24, corner >>> 24) << 24);
-      corner = up;
-    }
     const delta = rows[at];
+    if (delta === 0 && left === corner) {
+      // The row repeats the one above until its next change, which is most of pixel art.
+      const first = at;
+      while (++at < end && rows[at] === 0);
+      rows.copyWithin(first, first + toAbove, at + toAbove);
+      left = corner = rows[--at];
+      continue;
+    }
+    const up = rows[at + toAbove];
+    if (left === corner || left === up) {
+      left = up;
+    } else if (up !== corner) {
+      const alpha =
+        (up ^ corner) >> 24 === 0 ? left >> 24 : paeth(left >>> 24, up >>> 24, corner >>> 24);
+      left =
+        paeth(left & 0xff, up & 0xff, corner & 0xff) |
+        paeth(left & 0xff00, up & 0xff00, corner & 0xff00) |
+        paeth(left & 0xff0000, up & 0xff0000, corner & 0xff0000) |
+        (alpha << 24);
+    }
+    corner = up;
     if (delta !== 0) {
       left = ((left & 0x7f7f7f7f) + (delta & 0x7f7f7f7f)) ^ ((left ^ delta) & ~0x7f7f7f7f);
     }
@@ -118,7 +118,7 @@ const BY_WORDS = { [SUB]: subWords, [UP]: upWords, [AVERAGE]: averageWords, [PAE
 export function createUnfilter(rows, rowBytes, pixelBytes) {
   const words = new Int32Array(rows.buffer);
   return function unfilter(filter, start, above) {
-    checkFilter(filter);
+    if (filter > PAETH) throw new Error('The PNG has a row with an unknown filter');
     if (filter === NONE) return;
     if (pixelBytes === 4 || filter === UP) {
       BY_WORDS[filter](words, start >> 2, (start + rowBytes + 3) >> 2, above >> 2);

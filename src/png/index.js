@@ -1,6 +1,5 @@
-export { checkPng } from './check.js';
-export { tagAt } from './chunks.js';
-export { isLargeCell } from './cut.js';
-export { cutPng } from './cutPng.js';
-export { barePng, parsePng } from './parse.js';
-export { cutRgba, encodeRgba } from './rgba.js';
+export { concat, tagAt } from './chunks.js';
+export { colorSpaceOf, profileChunks } from './colors.js';
+export { drawablePng, hasEnd, parsePng, plainPng } from './parse.js';
+export { buildPrefixTable } from './prefixTable.js';
+export { cutPng, cutRgba, cutSheet, encodeRgba, rewritePng } from './sources.js';

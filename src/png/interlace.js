@@ -1,6 +1,6 @@
 import { createInflater } from './inflater.js';
-import { rowBytesOf } from './parse.js';
-import { streamRows } from './rows.js';
+import { streamOf } from './parse.js';
+import { rowBytesOf, streamRows } from './rows.js';
 
 const ADAM7 = [
   [0, 0, 8, 8],
@@ -11,21 +11,18 @@ const ADAM7 = [
   [1, 0, 2, 2],
   [0, 1, 1, 2],
 ];
-const SINGLE_PASS = [[0, 0, 1, 1]];
 
 /** The small images that a PNG's data holds, one after another, and where their pixels belong. */
-export function passesOf({ width, height, pixelBits, interlaced }) {
-  return (interlaced ? ADAM7 : SINGLE_PASS)
-    .map(([left, top, stepX, stepY]) => ({
-      left,
-      top,
-      stepX,
-      stepY,
-      pixelBits,
-      width: Math.ceil((width - left) / stepX),
-      height: Math.ceil((height - top) / stepY),
-    }))
-    .filter((pass) => pass.width > 0 && pass.height > 0);
+function passesOf({ width, height, pixelBits }) {
+  return ADAM7.map(([left, top, stepX, stepY]) => ({
+    left,
+    top,
+    stepX,
+    stepY,
+    pixelBits,
+    width: Math.ceil((width - left) / stepX),
+    height: Math.ceil((height - top) / stepY),
+  })).filter((pass) => pass.width > 0 && pass.height > 0);
 }
 
 function spreadBits(source, from, image, to, { width, left, stepX, pixelBits }) {
@@ -61,9 +58,9 @@ function spreaderFor({ stepX, pixelBits }) {
 export async function deinterlace(png, pace) {
   const rowBytes = rowBytesOf(png.width, png.pixelBits);
   const image = new Uint8Array(rowBytes * png.height);
-  const inflate = createInflater(png);
+  const inflater = createInflater(streamOf(png));
   for (const pass of passesOf(png)) {
-    const rows = streamRows(inflate, pass, 0);
+    const rows = streamRows(inflater, pass, 0);
     const spread = spreaderFor(pass);
     for (let y = 0; y < pass.height;) {
       for (const ready = rows.advance(); y < ready; y++) {

@@ -1,24 +1,29 @@
-import { assemblePng, int32At, listChunks, makeHead, wholeChunk } from './chunks.js';
-
-const PALETTE = 3;
+import {
+  chunksOf,
+  concat,
+  CRC_BYTES,
+  crc32,
+  DATA_START,
+  END,
+  int32At,
+  makeHead,
+} from './chunks.js';
+import { COLOR_CHUNKS, GREY, HAS_ALPHA, PALETTE, RGB, soundColors } from './colors.js';
 
 const COLOR_TYPES = {
-  0: { channels: 1, depths: [1, 2, 4, 8, 16] },
-  2: { channels: 3, depths: [8, 16] },
+  [GREY]: { channels: 1, depths: [1, 2, 4, 8, 16] },
+  [RGB]: { channels: 3, depths: [8, 16] },
   [PALETTE]: { channels: 1, depths: [1, 2, 4, 8] },
-  4: { channels: 2, depths: [8, 16] },
-  6: { channels: 4, depths: [8, 16] },
+  [GREY | HAS_ALPHA]: { channels: 2, depths: [8, 16] },
+  [RGB | HAS_ALPHA]: { channels: 4, depths: [8, 16] },
 };
+const SEQUENCE_NUMBER_BYTES = 4;
+const CRC_STEP_BYTES = 256 * 1024;
 
-// These say what the samples look like, and hold for any part of the image.
-const COLOR_CHUNKS = 'PLTE tRNS iCCP sRGB gAMA cHRM cICP mDCV cLLI sBIT bKGD pHYs'.split(' ');
-const CRITICAL_CHUNKS = ['IHDR', 'PLTE', 'IDAT', 'IEND'];
+const isIntact = (bytes, { start, end }) => crc32(bytes, start - 4, end) === int32At(bytes, end);
 
-// A capital first letter says that the image cannot be read without the chunk.
-const isUnknownButCritical = ({ type }) =>
-  (type.charCodeAt(0) & 0x20) === 0 && !CRITICAL_CHUNKS.includes(type);
-
-function parseHeader(bytes, { type, start, end }) {
+function parseHeader(bytes, chunk) {
+  const { type, start, end } = chunk ?? {};
   const width = int32At(bytes, start);
   const height = int32At(bytes, start + 4);
   const [depth, colorType, compression, filtering, interlace] = bytes.subarray(start + 8, end);
@@ -26,6 +31,7 @@ function parseHeader(bytes, { type, start, end }) {
   const valid =
     type === 'IHDR' &&
     end - start === 13 &&
+    isIntact(bytes, chunk) &&
     width > 0 &&
     height > 0 &&
     color?.depths.includes(depth) &&
@@ -37,34 +43,100 @@ function parseHeader(bytes, { type, start, end }) {
   return { width, height, depth, colorType, pixelBits, interlaced: interlace === 1 };
 }
 
-/** A PNG's header and chunks. Throws if its structure is broken; reads no pixel data. */
+/**
+ * A PNG's format and colour chunks. It reads no pixel data, and passes over whatever is wrong with
+ * a chunk that the pixels do not need. Of an animation it describes the first frame.
+ */
 export function parsePng(bytes) {
-  const chunks = listChunks(bytes);
-  const header = parseHeader(bytes, chunks[0]);
-  if (chunks.some(isUnknownButCritical)) {
-    throw new Error('The PNG needs a chunk that is not in the standard');
+  const chunks = chunksOf(bytes);
+  const png = { ...parseHeader(bytes, chunks.next().value), bytes, dataType: 'IDAT' };
+  const found = {};
+  let hasData = false;
+  // An animation whose first frame comes after IDAT keeps a picture for older viewers there.
+  let awaitsFrame = false;
+
+  for (const chunk of chunks) {
+    const { type, start, end } = chunk;
+    if (type === 'IDAT') hasData = true;
+    else if (end + CRC_BYTES > bytes.length) break;
+    else if (type === 'acTL') awaitsFrame = true;
+    else if (type === 'fcTL') {
+      awaitsFrame = false;
+      const [width, height] = [4, 8].map((at) => int32At(bytes, start + at));
+      const fits = width > 0 && height > 0 && width <= png.width && height <= png.height;
+      if (hasData && !(fits && isIntact(bytes, chunk))) throw new Error('The PNG has a bad frame');
+      if (hasData) Object.assign(png, { width, height, dataType: 'fdAT' });
+    } else if (!hasData && COLOR_CHUNKS.has(type) && !found[type] && isIntact(bytes, chunk)) {
+      found[type] = bytes.subarray(start, end);
+    }
+    if (hasData && !awaitsFrame) break;
   }
 
-  const data = chunks.filter(({ type }) => type === 'IDAT');
-  if (data.length === 0) throw new Error('The PNG has no pixel data');
-
-  // Decoders ignore these chunks once the pixel data has begun.
-  const color = chunks.filter(
-    ({ type, start }) => start < data[0].start && COLOR_CHUNKS.includes(type),
-  );
-  if (header.colorType === PALETTE && !color.some(({ type }) => type === 'PLTE')) {
-    throw new Error('The PNG has no palette');
-  }
-  const colorChunks = color.map((chunk) => wholeChunk(bytes, chunk));
-  return { ...header, bytes, chunks, data, colorChunks };
+  png.colors = soundColors(found, png);
+  if (!hasData || (awaitsFrame && !hasEnd(bytes))) throw new Error('The PNG has no pixel data');
+  if (png.colorType === PALETTE && !png.colors.PLTE) throw new Error('The PNG has no palette');
+  return png;
 }
 
-export const dataChunksOf = ({ bytes, data }) => data.map((chunk) => wholeChunk(bytes, chunk));
+/** Whether a PNG has its last chunk. It is searched for, since a length on the way may be damaged. */
+export function hasEnd(bytes) {
+  const tag = END.subarray(4, DATA_START);
+  for (let at = bytes.lastIndexOf(tag[0]); at > 0; at = bytes.lastIndexOf(tag[0], at - 1)) {
+    if (int32At(bytes, at) === int32At(tag, 0)) return true;
+  }
+  return false;
+}
 
-/** The same image with no animation, orientation or other chunk that decoders treat differently. */
-export const barePng = (png) => assemblePng(makeHead(png), dataChunksOf(png));
+function* dataChunksOf({ bytes, dataType }) {
+  let hasBegun = false;
+  for (const chunk of chunksOf(bytes)) {
+    if (hasBegun && chunk.type === 'fcTL') return;
+    if (chunk.type !== dataType) continue;
+    hasBegun = true;
+    if (chunk.end > chunk.start) yield chunk;
+  }
+}
 
-export const rowBytesOf = (width, pixelBits) => Math.ceil((width * pixelBits) / 8);
+/** The pieces of a PNG's zlib stream. */
+export function* streamOf(png) {
+  const skipped = png.dataType === 'fdAT' ? SEQUENCE_NUMBER_BYTES : 0;
+  for (const { start, end } of dataChunksOf(png)) yield png.bytes.subarray(start + skipped, end);
+}
 
-/** How far back a filter looks for the pixel to the left. */
-export const pixelBytesOf = (pixelBits) => rowBytesOf(1, pixelBits);
+/** Rejects if a chunk of pixel data fails its CRC. A file that ends early has none for its last. */
+export async function checkCrcs(png, pace) {
+  const { bytes } = png;
+  for (const { start, end } of dataChunksOf(png)) {
+    if (end + CRC_BYTES > bytes.length) return;
+    let crc = 0;
+    for (let at = start - 4; at < end; at += CRC_STEP_BYTES) {
+      crc = crc32(bytes, at, Math.min(at + CRC_STEP_BYTES, end), crc);
+      await pace();
+    }
+    if (crc !== int32At(bytes, end)) throw new Error('The PNG has damaged pixel data');
+  }
+}
+
+/** A PNG's IDAT chunks as they are, under `head`: by default, its header and colour chunks alone. */
+export const plainPng = (png, head = makeHead(png)) =>
+  concat(function* listParts() {
+    yield head;
+    for (const { start, end } of dataChunksOf(png)) {
+      yield png.bytes.subarray(start - DATA_START, end + CRC_BYTES);
+    }
+    yield END;
+  });
+
+/**
+ * The image with nothing that a decoder would convert or turn it by, so that it decodes to the
+ * samples that are stored. An index past the palette is black, as PNG has it and Skia does not.
+ */
+export function drawablePng(png) {
+  const colors = {};
+  if (png.colorType === PALETTE) {
+    colors.PLTE = new Uint8Array(3 << png.depth);
+    colors.PLTE.set(png.colors.PLTE);
+  }
+  if (png.colors.tRNS) colors.tRNS = png.colors.tRNS;
+  return plainPng(png, makeHead({ ...png, colors }));
+}

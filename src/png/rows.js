@@ -1,64 +1,28 @@
 import { createUnfilter } from './filters.js';
-import { pixelBytesOf, rowBytesOf } from './parse.js';
-import { rowsPerStep } from './steps.js';
+import { STEP_BYTES } from './inflater.js';
 
 /*
  * A row source hands out an image from the top down:
- *   advance()       makes a few more rows ready, and returns how many have been so far
- *   bytes           holds row y at offsetOf(y)
- *   scanlineOf(y)   if present: a row of the last advance as the file has it, filter byte first
+ *   advance()      makes a few more rows ready, and returns how many have been so far
+ *   read(region)   a new array of the region's rows, one after another
  */
 
-/** Decodes into a ring that holds the rows of the last advance and `keptRows` before them. */
-export function streamRows(inflate, { width, height, pixelBits }, keptRows) {
-  const rowBytes = rowBytesOf(width, pixelBits);
-  const stride = Math.ceil(rowBytes / 4) * 4;
-  const step = Math.min(rowsPerStep(rowBytes), height);
-  // The spare row is the one that filters look up to. It starts as zeros, as they expect.
-  const capacity = keptRows + step + 1;
-  const bytes = new Uint8Array(capacity * stride);
-  const scanlines = new Uint8Array(step * (rowBytes + 1));
-  const unfilter = createUnfilter(bytes, rowBytes, pixelBytesOf(pixelBits));
-  const offsetOf = (y) => ((y + 1) % capacity) * stride;
-  let first = 0;
-  let ready = 0;
+export const rowBytesOf = (width, pixelBits) => Math.ceil((width * pixelBits) / 8);
 
-  function advance() {
-    first = ready;
-    ready = Math.min(first + step, height);
-    inflate(scanlines, (ready - first) * (rowBytes + 1));
-    for (let y = first, at = 0; y < ready; y++, at += rowBytes + 1) {
-      bytes.set(scanlines.subarray(at + 1, at + 1 + rowBytes), offsetOf(y));
-      unfilter(scanlines[at], offsetOf(y), offsetOf(y - 1));
-    }
-    return ready;
-  }
+/** How far back a filter looks for the pixel to the left. */
+export const pixelBytesOf = (pixelBits) => rowBytesOf(1, pixelBits);
 
-  const scanlineOf = (y) => scanlines.subarray((y - first) * (rowBytes + 1));
-  return { bytes, pixelBits, offsetOf, advance, scanlineOf };
-}
+export const rowsPerStep = (rowBytes) => Math.max(1, Math.floor(STEP_BYTES / (rowBytes + 1)));
 
-/** A row source for an image that is already whole in memory. */
-export function heldRows(bytes, { width, height, pixelBits }) {
-  const rowBytes = rowBytesOf(width, pixelBits);
-  let ready = 0;
-  return {
-    bytes,
-    pixelBits,
-    offsetOf: (y) => y * rowBytes,
-    advance: () => (ready = Math.min(ready + rowsPerStep(rowBytes), height)),
-  };
-}
-
-/** Copies a region's rows into `target`, the first at `at` and each `stride` after the last. */
-export function copyRegion(rows, { left, top, right, bottom }, target, at, stride) {
-  const { bytes, pixelBits, offsetOf } = rows;
+/** Reads a region of the rows that lie in `bytes`, each at `offsetOf(y)`. */
+function readRegion({ bytes, offsetOf }, pixelBits, { left, top, right, bottom }) {
   const length = rowBytesOf(right - left, pixelBits);
   const skipped = (left * pixelBits) >> 3;
   const shift = (left * pixelBits) & 7;
   const spareBits = length * 8 - (right - left) * pixelBits;
+  const target = new Uint8Array(length * (bottom - top));
 
-  for (let y = top; y < bottom; y++, at += stride) {
+  for (let y = top, at = 0; y < bottom; y++, at += length) {
     let from = offsetOf(y) + skipped;
     if (shift === 0) {
       target.set(bytes.subarray(from, from + length), at);
@@ -70,4 +34,49 @@ export function copyRegion(rows, { left, top, right, bottom }, target, at, strid
     // A neighbour's pixels must not ride along in the last byte.
     if (spareBits > 0) target[at + length - 1] &= 255 << spareBits;
   }
+  return target;
+}
+
+/** Decodes into a ring that holds the rows of the last advance and `keptRows` before them. */
+export function streamRows(inflater, { width, height, pixelBits }, keptRows) {
+  const rowBytes = rowBytesOf(width, pixelBits);
+  const stride = Math.ceil(rowBytes / 4) * 4;
+  const step = Math.min(rowsPerStep(rowBytes), height);
+  // The spare row is the one that filters look up to. It starts as zeros, as they expect.
+  const capacity = keptRows + step + 1;
+  const bytes = new Uint8Array(capacity * stride);
+  const unfilter = createUnfilter(bytes, rowBytes, pixelBytesOf(pixelBits));
+  const offsetOf = (y) => ((y + 1) % capacity) * stride;
+  const ring = { bytes, offsetOf };
+  let ready = 0;
+
+  function advance() {
+    const length = Math.min(step, height - ready) * (rowBytes + 1);
+    const scanlines = inflater.next(length);
+    if (scanlines.length < length) throw new Error('The PNG has too little pixel data');
+    for (let at = 0; at < length; ready++, at += rowBytes + 1) {
+      bytes.set(scanlines.subarray(at + 1, at + 1 + rowBytes), offsetOf(ready));
+      unfilter(scanlines[at], offsetOf(ready), offsetOf(ready - 1));
+    }
+    return ready;
+  }
+
+  return { ...ring, advance, read: (region) => readRegion(ring, pixelBits, region) };
+}
+
+/** A row source for an image that is already whole in memory. */
+export function heldRows(bytes, { width, height, pixelBits }) {
+  const rowBytes = rowBytesOf(width, pixelBits);
+  const held = { bytes, offsetOf: (y) => y * rowBytes };
+  return { advance: () => height, read: (region) => readRegion(held, pixelBits, region) };
+}
+
+/** Rows as PNG has them before compression, each under a byte that says it is not filtered. */
+export function scanlinesOf(samples, height) {
+  const rowBytes = samples.length / height;
+  const scanlines = new Uint8Array(samples.length + height);
+  for (let y = 0, at = 0; y < height; y++, at += rowBytes) {
+    scanlines.set(samples.subarray(at, at + rowBytes), at + y + 1);
+  }
+  return scanlines;
 }

@@ -42,10 +42,13 @@ export function skiaModule() {
       Surface: { Make: (...size) => own(owning(Skia.Surface.Make(...size), 'makeImageSnapshot')) },
       Image: {
         MakeImage: (...args) => own(Skia.Image.MakeImage(...args)),
-        MakeImageFromEncoded(data) {
+      },
+      // This decoder premultiplies in CanvasKit too, as all of a phone's do.
+      AnimatedImage: {
+        MakeAnimatedImageFromEncoded(data) {
           system.drawn.push(Buffer.from(data.ref));
-          const image = Skia.Image.MakeImageFromEncoded(data);
-          return image && own(owning(image, 'makeNonTextureImage'));
+          const animation = Skia.AnimatedImage.MakeAnimatedImageFromEncoded(data);
+          return animation && own(owning(animation, 'getCurrentFrame'));
         },
       },
     },

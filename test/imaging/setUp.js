@@ -24,10 +24,15 @@ afterEach(async () => {
   expect(files.temporary.size).toBe(0);
 });
 
-export function inspect(file, options) {
+/** What import finds out about a file. */
+export async function inspect(file, options) {
   const bytes = new Uint8Array(file);
   const uri = files.addTemporary(bytes);
-  return imaging.inspect(bytes, { uri, ...options }).finally(() => files.discard(uri));
+  const { sheet, ...found } = await imaging
+    .inspect(bytes, { uri, ...options })
+    .finally(() => files.discard(uri));
+  sheet.dispose();
+  return found;
 }
 
 export function store(file) {
@@ -39,7 +44,7 @@ export const cut = (file, cells) => collectFrames(imaging.cropper.cut(store(file
 
 export async function withSheet(file, work) {
   const sheet = await imaging.openSheet(store(file));
-  const result = work(sheet);
+  const result = await work(sheet);
   sheet.dispose();
   return result;
 }

@@ -1,5 +1,4 @@
-import { isLargeCell } from '../../png/index.js';
-
+const MAX_SHARING_PIXELS = 320 * 320;
 const MAX_BAND_PIXELS = 2048 * 2048;
 
 const areaOf = ({ left, top, right, bottom }) => (right - left) * (bottom - top);
@@ -29,7 +28,7 @@ export function planBands(cells) {
   const fromTheTop = [...cells.keys()].sort((a, b) => cells[a].top - cells[b].top || a - b);
   for (const index of fromTheTop) {
     const cell = cells[index];
-    if (isLargeCell(cell)) {
+    if (areaOf(cell) > MAX_SHARING_PIXELS) {
       bands.push({ bounds: cell, indexes: [index] });
     } else if (shared && areaOf(union(shared.bounds, cell)) <= MAX_BAND_PIXELS) {
       shared.bounds = union(shared.bounds, cell);

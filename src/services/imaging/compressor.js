@@ -19,9 +19,9 @@ export function createSkiaCompressor({ Skia, AlphaType, ColorType }) {
     4: { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul },
   };
 
-  return function compress({ width, height, channels, pixels }) {
+  return function compress({ width, height, channels, pixels, padded }) {
     if (!layouts[channels]) return null;
-    const bytes = channels === 3 ? padToRgba(pixels) : pixels;
+    const bytes = channels === 3 && !padded ? padToRgba(pixels) : pixels;
     const info = { width, height, ...layouts[channels] };
     return disposing((own) => {
       const data = own(Skia.Data.fromBytes(bytes));

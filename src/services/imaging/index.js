@@ -1,26 +1,31 @@
 import * as skia from '@shopify/react-native-skia';
 import { createSkiaCompressor } from './compressor.js';
 import { createCropper } from './cropper.js';
-import { createInspector } from './inspect.js';
+import { createSkiaDecoder } from './decoder.js';
 import { createManipulator } from './manipulator.js';
-import { createSheetOpener } from './sheet.js';
-import { imageOf, thumbnail } from './pictures.js';
+import { createOpener } from './opener.js';
+import { thumbnail, withOverview } from './pictures.js';
 
 /**
- * All that reads or writes image bytes.
+ * All that reads or writes image bytes. Whoever gets a sheet disposes it.
  *
- *   inspect(bytes, { uri, signal, onProgress })   { extension, width, height, animated }, or a Refusal
- *   openSheet(sourceUri)                          { image, overview, width, height, readPixels, dispose }
- *   thumbnail(sheet, bounds)                      PNG bytes
- *   cropper.cut(sourceUri, cells, { signal })     async iterable of { index, bytes }, in any order
+ *   inspect(bytes, { uri, signal })
+ *     { extension, width, height, animated, maybeCutShort, sheet }, or a Refusal
+ *   openSheet(sourceUri)
+ *     a sheet, { image, overview, width, height, readPixels, dispose }, or a Refusal
+ *   thumbnail(sheet, bounds, { cutout })
+ *     PNG bytes
+ *   cropper.cut(sourceUri, cells, { sheet, cutout, signal })
+ *     an async iterable of { index, bytes }, in any order. `sheet` is the source's, if it is open.
  */
 export function createImaging({ files }) {
   const manipulator = createManipulator({ files });
-  return {
-    inspect: createInspector({ manipulator }),
-    openSheet: createSheetOpener({ files, manipulator }),
-    imageOf,
-    thumbnail,
-    cropper: createCropper({ files, manipulator, compress: createSkiaCompressor(skia) }),
-  };
+  const decodeBare = createSkiaDecoder(skia);
+  function decode(bytes) {
+    const sheet = decodeBare(bytes);
+    return sheet && withOverview(sheet);
+  }
+  const parts = { files, manipulator, decode, compress: createSkiaCompressor(skia) };
+  const { inspect, openSheet } = createOpener(parts);
+  return { inspect, openSheet, thumbnail, cropper: createCropper({ ...parts, openSheet }) };
 }

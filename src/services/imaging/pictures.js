@@ -1,9 +1,10 @@
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 import { disposing } from './disposing.js';
 
-export const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 const BAND_PIXELS = 1024 * 1024;
+const OVERVIEW_PIXELS = 2048 * 2048;
 const THUMBNAIL_SIDE = 240;
 // A large region is sampled at four times the size and halved twice, which averages 16 samples a
 // pixel at the same cost for any sheet.
@@ -61,11 +62,12 @@ function resampleRead(source, region, size) {
   });
 }
 
-/** An image of a part of anything with `readPixels`. The caller disposes it. */
-export function imageOf(source, bounds) {
+/** An image of a part of anything with `readPixels`, at `size` if given. The caller disposes it. */
+export function imageOf(source, bounds, size) {
   const region = regionOf(bounds);
   const isOneBand = region.width * region.height <= BAND_PIXELS;
-  return isOneBand ? readImage(source, region) : resampleRead(source, region, region);
+  if (isOneBand && !size) return readImage(source, region);
+  return resampleRead(source, region, size ?? region);
 }
 
 /** A PNG of a region, at most 240 px a side. A small one is enlarged by a whole factor. */
@@ -86,4 +88,27 @@ export function thumbnail(sheet, bounds, { cutout } = {}) {
     }
     return image.encodeToBytes();
   });
+}
+
+function overviewOf({ image, width, height }) {
+  const scale = Math.sqrt(OVERVIEW_PIXELS / (width * height));
+  if (scale >= 1) return null;
+  const size = scaled({ width, height }, scale);
+  return { ...size, image: resample(image, { width, height }, size) };
+}
+
+/**
+ * Adds `overview()`, a smaller copy to draw from afar, or null. A huge sheet outgrows the GPU's
+ * cache, and would be sent to it for each frame.
+ */
+export function withOverview(sheet) {
+  let overview = null;
+  return {
+    ...sheet,
+    overview: () => (overview ??= overviewOf(sheet)),
+    dispose() {
+      sheet.dispose();
+      overview?.image.dispose();
+    },
+  };
 }

@@ -18,7 +18,7 @@ export function createBitReader(stream) {
       return value;
     },
 
-    /** The next symbol of a table made by readPrefixCode. */
+    /** The next symbol of a table made by tableOf. */
     symbol(table) {
       const ahead = (bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16)) >> used;
       let entry = table[ahead & 255];

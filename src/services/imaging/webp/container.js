@@ -2,25 +2,30 @@ import { tagAt } from '../../../png/index.js';
 
 const FILE_HEADER_BYTES = 12;
 const FRAME_HEADER_BYTES = 16;
+const TAGS = ['ANMF', 'VP8L', 'ICCP', 'EXIF'];
 const UNKNOWN_TAG = [0x4a, 0x55, 0x4e, 0x4b];
 
 const uint24At = (bytes, at) => bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16);
 const uint32At = (bytes, at) => uint24At(bytes, at) + bytes[at + 3] * 2 ** 24;
 
+const find = (chunks, wanted) => chunks.find(({ tag }) => tag === wanted);
+
+/** The first chunk of each kind that matters here. A file can hold millions of others. */
 function listChunks(bytes, from, to) {
   const chunks = [];
   for (let at = from; at + 8 <= Math.min(to, bytes.length);) {
     const size = uint32At(bytes, at + 4);
-    chunks.push({ tag: tagAt(bytes, at), start: at + 8, end: at + 8 + size });
+    const tag = tagAt(bytes, at);
+    if (TAGS.includes(tag) && !find(chunks, tag)) {
+      chunks.push({ tag, start: at + 8, end: at + 8 + size });
+    }
     at += 8 + size + (size % 2);
   }
   return chunks;
 }
 
-const find = (chunks, wanted) => chunks.find(({ tag }) => tag === wanted);
-
 /**
- * A WebP's colour profile and EXIF chunk, if any. `lossless` is the image or first frame if that
+ * A WebP's chunks, and its colour profile if any. `lossless` is the image or first frame if that
  * is lossless: its bitstream and its place on the canvas.
  */
 export function parseWebp(bytes) {
@@ -33,13 +38,16 @@ export function parseWebp(bytes) {
   return {
     lossless: stream && { stream, left, top },
     profile: dataOf(find(chunks, 'ICCP')),
-    exif: find(chunks, 'EXIF'),
+    hasExif: Boolean(find(chunks, 'EXIF')),
+    chunks,
   };
 }
 
-/** A copy in which no decoder finds an orientation. */
-export function withoutExif(bytes, { exif }) {
+/** A copy in which no decoder finds an orientation or a profile, so it decodes as it is stored. */
+export function drawableWebp(bytes, { chunks }) {
   const copy = new Uint8Array(bytes);
-  copy.set(UNKNOWN_TAG, exif.start - 8);
+  for (const { tag, start } of chunks) {
+    if (tag === 'EXIF' || tag === 'ICCP') copy.set(UNKNOWN_TAG, start - 8);
+  }
   return copy;
 }

@@ -1,4 +1,4 @@
-import { readPrefixCode } from './prefixCodes.js';
+import { readPrefixCode, tableOf } from './prefixCodes.js';
 
 const LITERALS = 256;
 const FIRST_CACHE_SYMBOL = LITERALS + 24;
@@ -7,6 +7,8 @@ const MAX_CACHE_BITS = 11;
 const CACHE_MULTIPLIER = 0x1e35a7bd;
 const WHOLE_IMAGE_BITS = 14;
 const SHORT_COPY = 24;
+// libwebp writes at most 2,600. A few bytes declare a group, and its tables take 5 to 20 KB.
+const MAX_USED_GROUPS = 4096;
 
 // The first 120 distance codes name nearby pixels, the closest first. `back` counts leftwards.
 const NEIGHBOURS = Array.from({ length: 128 }, (_, at) => ({ back: (at & 15) - 7, up: at >> 4 }))
@@ -45,7 +47,7 @@ function repeatPixels(pixels, from, at, end) {
 }
 
 /** Returns `decodeRow()`, which decodes at least to the end of a row, and says how far it got. */
-function createRowDecoder(bits, pixels, width, cacheBits, { tiles, tileBits }, groups) {
+function createRowDecoder(bits, pixels, width, { cacheBits, tileBits, groupOfTile }, groups) {
   const { symbol } = bits;
   const cache = new Int32Array(1 << cacheBits);
   const cacheShift = 32 - cacheBits;
@@ -68,7 +70,7 @@ function createRowDecoder(bits, pixels, width, cacheBits, { tiles, tileBits }, g
     const firstTile = (y >> tileBits) * across;
     let at = decoded;
     while (at < rowStart + width) {
-      const group = groups[tiles[firstTile + ((at - rowStart) >> tileBits)]];
+      const group = groups[groupOfTile[firstTile + ((at - rowStart) >> tileBits)]];
       const green = symbol(group.green);
       if (green < LITERALS) {
         pixels[at++] =
@@ -97,11 +99,8 @@ export function* readTiles(bits, width, height) {
   return { tileBits, tiles: yield* readPixels(bits, size) };
 }
 
-/**
- * Decodes an entropy-coded image to ARGB words, into `target` if given. It yields often: for the
- * main image, the share that is done.
- */
-export function* readPixels(bits, { width, height, target, isMain }) {
+/** How an image is coded: the size of its colour cache, and which group of codes each tile uses. */
+export function* readCoding(bits, { width, height, isMain }) {
   const hasCache = bits.read(1);
   const cacheBits = hasCache ? bits.read(4) : 0;
   if (cacheBits < hasCache || cacheBits > MAX_CACHE_BITS) {
@@ -112,26 +111,34 @@ export function* readPixels(bits, { width, height, target, isMain }) {
     isMain && bits.read(1)
       ? yield* readTiles(bits, width, height)
       : { tiles: new Int32Array(1), tileBits: WHOLE_IMAGE_BITS };
-  const groupMap = { tileBits, tiles: tiles.map((tile) => (tile >> 8) & 0xffff) };
-  const lastGroup = groupMap.tiles.reduce((a, b) => Math.max(a, b));
+  const groupOfTile = tiles.map((tile) => (tile >> 8) & 0xffff);
+  const used = new Set(groupOfTile);
+  if (used.size > MAX_USED_GROUPS) throw new Error('The WebP has too many groups of codes');
+  return { cacheBits, tileBits, groupOfTile, used };
+}
 
-  const groups = [];
-  while (groups.length <= lastGroup) {
-    groups.push({
-      green: readPrefixCode(bits, FIRST_CACHE_SYMBOL + (hasCache << cacheBits)),
-      red: readPrefixCode(bits, LITERALS),
-      blue: readPrefixCode(bits, LITERALS),
-      alpha: readPrefixCode(bits, LITERALS),
-      distance: readPrefixCode(bits, DISTANCE_SYMBOLS),
-    });
-    yield 0;
+/** The groups that tiles use. The others are only read past. */
+function* readGroups(bits, { cacheBits, used }) {
+  const greens = FIRST_CACHE_SYMBOL + (cacheBits && 1 << cacheBits);
+  const alphabets = [greens, LITERALS, LITERALS, LITERALS, DISTANCE_SYMBOLS];
+  const groups = Array(Math.max(...used) + 1).fill(null);
+  for (const group of groups.keys()) {
+    const codes = alphabets.map((size) => readPrefixCode(bits, size));
+    if (used.has(group)) {
+      const [green, red, blue, alpha, distance] = codes.map(tableOf);
+      groups[group] = { green, red, blue, alpha, distance };
+    }
+    yield;
   }
+  return groups;
+}
 
+/** Decodes an entropy-coded image to ARGB words, into `target` if given. It yields often. */
+export function* readPixels(bits, { width, height, target, isMain }) {
+  const coding = yield* readCoding(bits, { width, height, isMain });
+  const groups = yield* readGroups(bits, coding);
   const pixels = target?.subarray(0, width * height) ?? new Int32Array(width * height);
-  const decodeRow = createRowDecoder(bits, pixels, width, cacheBits, groupMap, groups);
-  for (let decoded = 0; decoded < pixels.length;) {
-    decoded = decodeRow();
-    yield isMain ? decoded / pixels.length : 0;
-  }
+  const decodeRow = createRowDecoder(bits, pixels, width, coding, groups);
+  while (decodeRow() < pixels.length) yield;
   return pixels;
 }

@@ -2,14 +2,13 @@
 // has no WebAssembly to run libwebp.
 import { createPacer } from '../../../utils/pacer.js';
 import { createBitReader } from './bits.js';
-import { readPixels } from './entropy.js';
+import { readCoding, readPixels } from './entropy.js';
 import { readTransforms, swapRedAndBlue } from './transforms.js';
 
 const SIGNATURE = 0x2f;
-const SLICE_MS = 24;
 
-/** All of the decoding that can fail: the pixels as the encoder's transforms left them. */
-function* readStream({ width: canvasWidth, height: canvasHeight, webp: { lossless } }) {
+/** Reads up to the main image. `coded` is its size as the encoder's transforms left it. */
+function* readPreamble({ width: canvasWidth, height: canvasHeight, webp: { lossless } }) {
   const bits = createBitReader(lossless.stream);
   const signature = bits.read(8);
   const width = bits.read(14) + 1;
@@ -20,10 +19,8 @@ function* readStream({ width: canvasWidth, height: canvasHeight, webp: { lossles
     throw new Error('The WebP has a bad header');
   }
 
-  const target = new Int32Array(width * height);
   const { transforms, width: codedWidth } = yield* readTransforms(bits, width, height);
-  yield* readPixels(bits, { width: codedWidth, height, target, isMain: true });
-  return { width, height, pixels: target, transforms };
+  return { bits, width, height, transforms, coded: { width: codedWidth, height, isMain: true } };
 }
 
 // The first frame of an animation may cover only a part of the canvas.
@@ -38,29 +35,35 @@ function onCanvas({ width, height, pixels }, canvas) {
 }
 
 function* decode(header) {
-  const image = yield* readStream(header);
-  for (const { undoRow, packedWidth } of [...image.transforms, swapRedAndBlue(image.width)]) {
-    for (let row = 0; row < image.height; row++) {
-      undoRow(image.pixels, packedWidth ? image.height - 1 - row : row);
-      yield 1;
+  const { bits, width, height, transforms, coded } = yield* readPreamble(header);
+  const pixels = new Int32Array(width * height);
+  yield* readPixels(bits, { ...coded, target: pixels });
+  for (const { undoRow, packedWidth } of [...transforms, swapRedAndBlue(width)]) {
+    for (let row = 0; row < height; row++) {
+      undoRow(pixels, packedWidth ? height - 1 - row : row);
+      yield;
     }
   }
-  const pixels = new Uint8Array(onCanvas(image, header).buffer);
-  return { width: header.width, height: header.height, pixels, profile: header.webp.profile };
+  const placed = onCanvas({ width, height, pixels }, header);
+  return { width: header.width, height: header.height, pixels: new Uint8Array(placed.buffer) };
 }
 
-async function runPaced(steps, { signal, onProgress } = {}) {
-  const pace = createPacer(signal, SLICE_MS);
+function* check(header) {
+  const { bits, coded } = yield* readPreamble(header);
+  yield* readCoding(bits, coded);
+}
+
+async function runPaced(steps, { signal } = {}) {
+  const pace = createPacer(signal);
   for (;;) {
     await pace();
     const { done, value } = steps.next();
     if (done) return value;
-    onProgress?.(value);
   }
 }
 
-/** Rejects unless the lossless WebP that `identify` described can be decoded. */
-export const checkLossless = (header, options) => runPaced(readStream(header), options);
+/** Rejects a file whose codes would take any decoder hundreds of megabytes. It reads no pixels. */
+export const checkLossless = (header, options) => runPaced(check(header), options);
 
-/** Resolves to `{ width, height, pixels, profile }`, with the exact, unpremultiplied RGBA. */
+/** Resolves to `{ width, height, pixels }`, with the exact, unpremultiplied RGBA. */
 export const decodeLossless = (header, options) => runPaced(decode(header), options);

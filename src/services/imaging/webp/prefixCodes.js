@@ -1,7 +1,6 @@
+import { buildPrefixTable } from '../../../png/index.js';
 import { ROOT_BITS } from './bits.js';
 
-const MAX_LENGTH = 15;
-const ROOT_SIZE = 1 << ROOT_BITS;
 const LENGTH_ORDER = [17, 18, 0, 1, 2, 3, 4, 5, 16, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15];
 const REPEAT_LAST = 16;
 const REPEATS = {
@@ -12,46 +11,11 @@ const REPEATS = {
 
 const broken = () => new Error('The WebP has a broken prefix code');
 
-/** Adds one to a code whose bits are in reverse, as the stream has them. */
-function nextCode(code, length) {
-  let bit = 1 << (length - 1);
-  while (code & bit) bit >>= 1;
-  return (code & (bit - 1)) + bit;
-}
-
-/**
- * A look-up table by the next eight bits. An entry is `symbol << 4 | length`. For longer codes it
- * is `~(offset << 8 | mask)`, and leads to a second table by the bits after those.
- */
-function buildTable(entries) {
-  if (entries.length === 1) return new Int32Array(ROOT_SIZE).fill(entries[0] & ~15);
-  const room = entries.reduce((sum, entry) => sum + (1 << (MAX_LENGTH - (entry & 15))), 0);
-  if (room !== 1 << MAX_LENGTH) throw broken();
-
-  entries.sort((a, b) => (a & 15) - (b & 15) || a - b);
-  const codes = [0];
-  const branchSizes = new Map();
-  entries.forEach((entry, position) => {
-    const length = entry & 15;
-    if (length > ROOT_BITS) branchSizes.set(codes[position] & 255, 1 << (length - ROOT_BITS));
-    codes.push(nextCode(codes[position], length));
-  });
-
-  const table = new Int32Array([...branchSizes.values()].reduce((a, b) => a + b, ROOT_SIZE));
-  let offset = ROOT_SIZE;
-  for (const [root, size] of branchSizes) {
-    table[root] = ~((offset << 8) | (size - 1));
-    offset += size;
-  }
-  entries.forEach((entry, position) => {
-    const code = codes[position];
-    const skipped = (entry & 15) > ROOT_BITS ? ROOT_BITS : 0;
-    const link = skipped ? ~table[code & 255] : ROOT_SIZE - 1;
-    const step = 1 << ((entry & 15) - skipped);
-    for (let at = code >> skipped; at <= (link & 255); at += step) table[(link >> 8) + at] = entry;
-  });
-  return table;
-}
+// A code of one symbol takes no bits.
+export const tableOf = (entries) =>
+  entries.length === 1
+    ? new Int32Array(1 << ROOT_BITS).fill(entries[0] & ~15)
+    : buildPrefixTable(entries, ROOT_BITS);
 
 function readListedSymbols(bits, alphabetSize) {
   const hasSecond = bits.read(1);
@@ -61,7 +25,7 @@ function readListedSymbols(bits, alphabetSize) {
 }
 
 function readCodedLengths(bits, alphabetSize) {
-  const lengthCode = buildTable(
+  const lengthCode = tableOf(
     LENGTH_ORDER.slice(0, 4 + bits.read(4))
       .map((symbol) => (symbol << 4) | bits.read(3))
       .filter((entry) => entry & 15),
@@ -85,9 +49,10 @@ function readCodedLengths(bits, alphabetSize) {
   return entries;
 }
 
+/** A code's symbols, each as `symbol << 4 | length`. */
 export function readPrefixCode(bits, alphabetSize) {
   const readEntries = bits.read(1) ? readListedSymbols : readCodedLengths;
-  const table = buildTable(readEntries(bits, alphabetSize));
+  const entries = readEntries(bits, alphabetSize);
   bits.checkEnd();
-  return table;
+  return entries;
 }

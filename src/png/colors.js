@@ -1,0 +1,60 @@
+// The chunks that say what samples look like. They hold for any part of an image, so frames get them.
+import { deflate } from 'pako';
+
+export const GREY = 0;
+export const RGB = 2;
+export const PALETTE = 3;
+export const HAS_ALPHA = 4;
+
+const exactly = (length) => (data) => data.length === length;
+const colorSamples = (colorType) => (colorType & RGB ? 3 : 1);
+const isOneColor = (data, { colorType }) => data.length === 2 * colorSamples(colorType);
+
+// Whether each one's data suits the image.
+const RULES = {
+  cICP: exactly(4),
+  iCCP: (data) => data.indexOf(0) > 0,
+  sRGB: exactly(1),
+  gAMA: exactly(4),
+  cHRM: exactly(32),
+  mDCV: exactly(24),
+  cLLI: exactly(8),
+  sBIT: (data, { colorType }) => data.length === colorSamples(colorType) + (colorType >> 2),
+  PLTE: (data, { colorType }) => colorType & RGB && data.length > 0,
+  tRNS: (data, png) =>
+    png.colorType === PALETTE ? data.length > 0 : png.colorType < PALETTE && isOneColor(data, png),
+  bKGD: (data, png) =>
+    png.colorType === PALETTE ? data.length === 1 && data[0] < png.entries : isOneColor(data, png),
+  pHYs: exactly(9),
+};
+
+export const COLOR_CHUNKS = new Set(Object.keys(RULES));
+
+/** Those of a file's colour chunks that every decoder reads alike, cut to the size of its palette. */
+export function soundColors(found, { colorType, depth }) {
+  const { PLTE, tRNS, bKGD, ...others } = found;
+  const entries = Math.min(Math.floor((PLTE?.length ?? 0) / 3), 2 ** depth, 256);
+  const inOrder = Object.entries({
+    ...others,
+    PLTE: PLTE?.subarray(0, entries * 3),
+    tRNS: colorType === PALETTE ? tRNS?.subarray(0, entries) : tRNS,
+    bKGD,
+  });
+  return Object.fromEntries(
+    inOrder.filter(([type, data]) => data && RULES[type](data, { colorType, entries })),
+  );
+}
+
+/** The colour chunks that still hold once an image is given another colour type, not a grey one. */
+export function colorSpaceOf({ colors, colorType }) {
+  const { PLTE, tRNS, bKGD, sBIT, ...kept } = colors;
+  if (!(colorType & RGB)) delete kept.iCCP;
+  return kept;
+}
+
+// The profile's name, "ICC", its terminator and the compression method.
+const PROFILE_PREFIX = [0x49, 0x43, 0x43, 0, 0];
+
+/** The colour chunks for an ICC profile, if there is one. */
+export const profileChunks = (profile) =>
+  profile ? { iCCP: [...PROFILE_PREFIX, ...deflate(profile)] } : {};

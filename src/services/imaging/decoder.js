@@ -1,0 +1,25 @@
+import { disposing } from './disposing.js';
+
+/**
+ * Returns `decode(bytes)`: a whole array's first frame as a sheet, or null unless Skia finds every
+ * pixel. Skia's decoder for stills fills in what is missing without a word, and holds the pixels
+ * twice. The one for animations does neither.
+ */
+export function createSkiaDecoder({ Skia, AlphaType, ColorType }) {
+  const rgba = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+
+  const sheetOf = (image) => ({
+    image,
+    width: image.width(),
+    height: image.height(),
+    readPixels: (x, y, width, height) => image.readPixels(x, y, { width, height, ...rgba }),
+    dispose: () => image.dispose(),
+  });
+
+  return (bytes) =>
+    disposing((own) => {
+      const data = own(Skia.Data.fromBytes(bytes));
+      const image = own(Skia.AnimatedImage.MakeAnimatedImageFromEncoded(data))?.getCurrentFrame();
+      return image ? sheetOf(image) : null;
+    });
+}
