@@ -39,15 +39,17 @@ function keyBytes(image, key) {
   const colorBytes = (image.colorType & RGB ? 3 : 1) * size;
   const fromBytes = image.pixelBits / 8;
   const toBytes = colorBytes + size;
+  // tRNS has two bytes for a sample at any depth.
+  const clearBytes = tRNS?.filter((_, at) => size === 2 || at % 2 === 1);
   const toNext = image.colorType & RGB ? size : 0;
 
   function convert(samples) {
     const keyed = new Uint8Array((samples.length / fromBytes) * toBytes).fill(255);
     for (let from = 0, to = 0; to < keyed.length; from += fromBytes, to += toBytes) {
-      let wasClear = Boolean(tRNS);
+      let wasClear = Boolean(clearBytes);
       for (let byte = 0; byte < fromBytes; byte++) {
         keyed[to + byte] = samples[from + byte];
-        wasClear &&= samples[from + byte] === tRNS[byte];
+        wasClear &&= samples[from + byte] === clearBytes[byte];
       }
       const isKey =
         keyed[to] === key[0] && keyed[to + toNext] === key[1] && keyed[to + 2 * toNext] === key[2];

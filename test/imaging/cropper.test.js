@@ -1,4 +1,6 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import { createHash } from 'node:crypto';
+import { PNG } from 'pngjs';
 import { cutPng } from '../../src/png/index.js';
 import { planBands } from '../../src/services/imaging/bands.js';
 import { createSkiaCompressor } from '../../src/services/imaging/compressor.js';
@@ -20,7 +22,13 @@ import {
   quartersOf,
   withJpegExif,
 } from '../support/imagesFormats.js';
-import { PNG_LAYOUTS, randomPng, rewriteChunk, splitChunks } from '../support/imagesPng.js';
+import {
+  isSound,
+  PNG_LAYOUTS,
+  randomPng,
+  rewriteChunk,
+  splitChunks,
+} from '../support/imagesPng.js';
 import { codecs, skiaModule, system } from './phoneLike.js';
 import { cut, draw, imaging, inspect, store } from './setUp.js';
 
@@ -55,6 +63,51 @@ test.each(PNG_LAYOUTS)(
     expect(dataOf(compress.mock.results[0].value)).toEqual(isSkias ? dataOf(frames[0]) : null);
   },
 );
+
+describe('with a decoder that premultiplies', () => {
+  const cells = [cellAt(3, 1, 17, 11), cellAt(0, 0, 21, 13)];
+  const linear = ['gAMA', [0, 1, 134, 160]];
+
+  test.each([...PNG_LAYOUTS, { colorType: 2, depth: 8, clear: ['tRNS', new Uint8Array(6)] }])(
+    'no sample of type $colorType at $depth bits changes',
+    async ({ clear, ...layout }) => {
+      const file = randomPng({ ...layout, chunks: [linear, clear].filter(Boolean) });
+      const frames = await cut(file, cells);
+      expect(changedCells(decodePng(file), cells, frames)).toEqual([]);
+      expect(decodePng(frames[0])).toMatchObject({ ...layout, gamma: 1 });
+    },
+  );
+
+  test.each([255, 254, 0])(
+    'nor does a last pixel of alpha %i on an opaque sheet',
+    async (alpha) => {
+      const picture = paint(400, 400, (x, y) => [x, y, 127, x + y === 798 ? alpha : 255]);
+      const corner = [cellAt(390, 390, 10, 10)];
+      expect(changedCells(picture, corner, await cut(codecs.encodePng(picture), corner))).toEqual(
+        [],
+      );
+    },
+  );
+
+  test.each([2, 6])(
+    'nor one of a frame of type %i that Skia encodes as strips',
+    async (colorType) => {
+      // Skia filters the first row of noise by the row above, so pako takes the second strip.
+      const data = createHash('shake128', { outputLength: 1024 * 520 * 4 }).digest();
+      data
+        .fill(Buffer.from([9, 99, 199, 255, 7, 7, 7, 7]), 0, 1024 * 256 * 4)
+        .fill(200, 1024 * 258 * 4);
+      const file = PNG.sync.write(
+        { width: 1024, height: 520, data: data.map((byte) => byte >> 2) },
+        { colorType, filterType: 0 },
+      );
+      const whole = [cellAt(0, 0, 1024, 520)];
+      const frames = await cut(file, whole);
+      expect(changedCells(decodePng(file), whole, frames)).toEqual([]);
+      expect(isSound(frames[0])).toBe(true);
+    },
+  );
+});
 
 describe('EXIF orientation', () => {
   const turnedWebp = (encode) => extendWebp(QUARTERS, { webp: encode(QUARTERS), orientation: 6 });
@@ -114,7 +167,14 @@ describe('through the manipulator', () => {
     const picture = { width: 1200, height: 1200, data };
     system.decode.mockReturnValue(picture);
     const large = [cellAt(0, 400, 400, 400), cellAt(800, 400, 400, 400), cellAt(0, 800, 400, 400)];
-    expect(changedCells(picture, large, await cut(photo, large))).toEqual([]);
+    expect(changedCells(picture, large, await cut(codecs.encodeJpeg(picture), large))).toEqual([]);
+  });
+
+  test('a sheet too large to hold twice is cut from the one that is open', async () => {
+    const data = new Uint8Array(4104 * 4096 * 4).fill(255);
+    const [frame] = await cut(codecs.encodeJpeg({ width: 4104, height: 4096, data }), cells);
+    expect(decodePng(frame)).toMatchObject({ alpha: false, data: Buffer.alloc(1600, 255) });
+    expect(system.decode).not.toHaveBeenCalled();
   });
 
   test('a reader that stops early leaves nothing behind', async () => {

@@ -1,17 +1,16 @@
+import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { PNG } from 'pngjs';
 import { cutPng, cutRgba, encodeRgba } from '../../src/png/index.js';
 import { cellAt, changedCells, collectFrames, decodePng } from '../support/imagesCompare.js';
 import { exifOf, paint } from '../support/imagesFormats.js';
-import { PNG_LAYOUTS, randomPng, splitChunks } from '../support/imagesPng.js';
+import { isSound, PNG_LAYOUTS, randomPng, splitChunks, typesOf } from '../support/imagesPng.js';
 
 async function expectExact(file, cells, options) {
   const frames = await collectFrames(cutPng(file, cells, options));
   expect(changedCells(decodePng(file), cells, frames)).toEqual([]);
   return frames;
 }
-
-const typesOf = (file) => splitChunks(file).map(([type]) => type);
 
 const spanIn = (extent) =>
   fc
@@ -44,24 +43,37 @@ test.each(PNG_LAYOUTS)('any cell of colour type $colorType at $depth bits is exa
   ),
 );
 
-test.each([
-  { colorType: 6, depth: 8 },
-  { colorType: 2, depth: 8 },
-  { colorType: 3, depth: 2 },
-  { colorType: 0, depth: 8, interlaced: true },
-])('large frames stream beside small ones: %j', async (layout) => {
-  const file = randomPng({ ...layout, width: 411, height: 405 });
-  const large = [cellAt(3, 5, 401, 400), cellAt(0, 0, 390, 391)];
-  await expectExact(file, [cellAt(7, 390, 9, 15), ...large, cellAt(101, 30, 300, 333)]);
-});
+describe('frames too large to encode at once', () => {
+  const noise = (length) => createHash('shake128', { outputLength: length }).digest();
+  const noisySheet = (width, height) => ({ width, height, data: noise(width * height * 4) });
+  const writingWith =
+    (options) =>
+    ({ width, height, pixels }) =>
+      PNG.sync.write({ width, height, data: Buffer.from(pixels) }, options);
 
-test('more overlapping large frames than fit in memory all arrive', async () => {
-  const file = randomPng({ colorType: 0, depth: 1, width: 400, height: 700 });
-  const cells = Array.from({ length: 600 }, (_, at) => cellAt(at % 13, 299 - (at % 7), 385, 385));
-  const frames = await collectFrames(cutPng(file, cells));
-  expect(frames.filter(Boolean)).toHaveLength(cells.length);
-  const sampled = (_, at) => at % 41 === 0;
-  expect(changedCells(decodePng(file), cells.filter(sampled), frames.filter(sampled))).toEqual([]);
+  test.each([
+    ['pako', undefined],
+    ['stored blocks', writingWith({ filterType: 0, deflateLevel: 0 })],
+    ['rows that read only themselves', writingWith({ filterType: 1 })],
+    ['a first row that reads the one above', writingWith({ filterType: 3 })],
+  ])('are joined from strips of %s, beside small frames', async (_, compress) => {
+    const sheet = noisySheet(1030, 520);
+    const file = PNG.sync.write(
+      { ...sheet, data: sheet.data.map((byte) => byte & 3) },
+      { filterType: 2 },
+    );
+    const cells = [cellAt(7, 500, 9, 15), cellAt(3, 5, 1025, 513), cellAt(101, 30, 30, 33)];
+    expect((await expectExact(file, cells, { compress })).every(isSound)).toBe(true);
+  });
+
+  test('all arrive when more overlap than fit in memory', async () => {
+    const sheet = noisySheet(520, 1050);
+    const cells = Array.from({ length: 12 }, (_, at) => cellAt(at % 7, at, 512, 1030));
+    const compress = jest.fn(writingWith({ filterType: 0, deflateLevel: 0 }));
+    const cutting = cutRgba({ ...sheet, pixels: sheet.data }, cells, { compress });
+    expect(changedCells(sheet, cells, await collectFrames(cutting))).toEqual([]);
+    expect(compress.mock.calls.length).toBeGreaterThan(3 * cells.length);
+  });
 });
 
 test('a blank frame is never given for one with a single sample set', async () => {

@@ -42,3 +42,9 @@ export const isOpaque = ({ data }) => data.every((value, at) => at % 4 < 3 || va
 
 export const meanDifference = (a, b) =>
   a.reduce((sum, value, at) => sum + Math.abs(value - b[at]), 0) / a.length;
+
+/** The largest difference between two RGBA arrays as a screen shows them: colour counts by its alpha. */
+export function shownDifference(a, b) {
+  const shown = (data, at) => (at % 4 === 3 ? data[at] : (data[at] * data[at | 3]) / 255);
+  return a.reduce((most, _, at) => Math.max(most, Math.abs(shown(a, at) - shown(b, at))), 0);
+}

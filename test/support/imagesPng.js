@@ -1,5 +1,5 @@
 // A plain PNG writer that shares no code with the app's, for layouts that pngjs cannot write.
-import { crc32, deflateSync } from 'node:zlib';
+import { crc32, deflateSync, inflateSync } from 'node:zlib';
 import { createRandom } from '../../scripts/grids/random.js';
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
@@ -12,10 +12,10 @@ export const PNG_LAYOUTS = Object.entries(DEPTHS).flatMap(([colorType, depths]) 
 );
 
 const upTo = (length) => [...Array(length).keys()];
-const uint32 = (value) => Buffer.from([24, 16, 8, 0].map((shift) => value >>> shift));
+export const uint32 = (value) => Buffer.from([24, 16, 8, 0].map((shift) => value >>> shift));
 
 /** `chunks` are `[type, data]`. */
-function joinChunks(chunks) {
+export function joinChunks(chunks) {
   const framed = chunks.flatMap(([type, data]) => {
     const body = Buffer.concat([Buffer.from(type), Buffer.from(data)]);
     return [uint32(body.length - 4), body, uint32(crc32(body))];
@@ -32,6 +32,15 @@ export function splitChunks(bytes) {
   }
   return chunks;
 }
+
+export const typesOf = (file) => splitChunks(file).map(([type]) => type);
+
+export const streamOf = (file) =>
+  Buffer.concat(splitChunks(file).flatMap(([type, data]) => (type === 'IDAT' ? [data] : [])));
+
+/** Whether every CRC is right and nothing follows the end. zlib throws on a wrong Adler checksum. */
+export const isSound = (file) =>
+  joinChunks(splitChunks(file)).equals(file) && inflateSync(streamOf(file)).length > 0;
 
 /** Replaces each chunk of a type by the chunks that `change(data)` returns. */
 export const rewriteChunk = (file, wanted, change) =>
