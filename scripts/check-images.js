@@ -1,12 +1,12 @@
 // Cuts real images and compares every frame with what an independent decoder reads.
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { inTheApp } from './support/inTheApp.js';
-import { checkPhoto } from './images/photos.js';
 import { checkSamples } from './images/samples.js';
+import { checkOddFile, checkPhoto, checkRefusal } from './images/throughTheApp.js';
 
 if (!process.argv[2]) {
-  console.error('Usage: npm run test:images -- <folder with sheets/, pngsuite/ and exif/>');
+  console.error('Usage: npm run test:images -- <folder with sheets/, pngsuite/, exif/ and odd/>');
   process.exit(2);
 }
 const root = resolve(process.argv[2]);
@@ -30,6 +30,11 @@ const turnedPhotos = filesIn('exif', '.jpg').map(({ file }, _, [first]) => ({
   grid: { rows: 2, cols: 2 },
 }));
 
+const oddFiles = filesIn('odd', '').map(({ file }) => ({
+  file,
+  check: basename(file).startsWith('unsupported.') ? checkRefusal : checkOddFile,
+}));
+
 const totals = { passed: 0, failed: 0, frames: 0 };
 
 async function tally({ file }, checking) {
@@ -43,10 +48,11 @@ async function tally({ file }, checking) {
 }
 
 for (const image of [...sheets.filter((sheet) => !isJpeg(sheet)), ...filesIn('pngsuite', '.png')]) {
-  await tally(image, checkSamples(readFileSync(image.file), image.grid));
+  await tally(image, checkSamples(image));
 }
-await inTheApp([...turnedPhotos, ...sheets.filter(isJpeg)], (kerf, photo) =>
-  tally(photo, checkPhoto(kerf, photo)),
+const photos = [...turnedPhotos, ...sheets.filter(isJpeg)];
+await inTheApp([...photos, ...oddFiles], (kerf, { check = checkPhoto, ...image }) =>
+  tally(image, check(kerf, image)),
 );
 
 console.log(`${totals.frames} frames compared`);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { cutPng, cutRgba } from '../../src/png/index.js';
-import { identify } from '../../src/services/imaging/identify.js';
+import { identify } from '../../src/services/imaging/formats.js';
 import { decodeLossless } from '../../src/services/imaging/webp/index.js';
 import { gridCells } from '../../src/slicing/grid.js';
 import {
@@ -9,11 +10,11 @@ import {
   collectFrames,
   decodePng,
 } from '../../test/support/imagesCompare.js';
-import { splitChunks } from '../../test/support/imagesPng.js';
+import { isSound, splitChunks } from '../../test/support/imagesPng.js';
 import { codecs } from './codecs.js';
-import { loadSkiaCompressor } from './skia.js';
+import { loadImaging } from './skia.js';
 
-const COMPRESSORS = { pako: undefined, Skia: await loadSkiaCompressor() };
+const { cropper } = await loadImaging();
 const COLOR_CHUNKS = /PLTE|tRNS|iCCP|sRGB|gAMA|cHRM|cICP|sBIT/;
 
 /** Overlapping cells that begin and end at every bit of a byte, and the whole image. */
@@ -33,7 +34,8 @@ function colorOf(png) {
 }
 
 /** Cuts a PNG or a lossless WebP, and throws if a sample changed. Returns how many frames it read. */
-export async function checkSamples(bytes, grid) {
+export async function checkSamples({ file, grid }) {
+  const bytes = readFileSync(file);
   const header = identify(bytes);
   const cells = oddCells(header);
   if (grid) {
@@ -44,11 +46,15 @@ export async function checkSamples(bytes, grid) {
 
   const isPng = header.type === 'png';
   const expected = isPng ? decodePng(bytes) : codecs.decode(bytes);
-  const [cut, source] = isPng ? [cutPng, bytes] : [cutRgba, await decodeLossless(header)];
+  const cuttings = {
+    pako: isPng ? cutPng(bytes, cells) : cutRgba(await decodeLossless(header), cells),
+    Skia: cropper.cut(file, cells),
+  };
 
   let compared = 0;
-  for (const [name, compress] of Object.entries(COMPRESSORS)) {
-    const frames = await collectFrames(cut(source, cells, { compress }));
+  for (const [name, cutting] of Object.entries(cuttings)) {
+    const frames = await collectFrames(cutting);
+    assert(frames.every(isSound), `With ${name}, a frame has a wrong checksum`);
     const changed = changedCells(expected, cells, frames);
     assert(changed.length === 0, `With ${name}, samples changed in ${JSON.stringify(changed[0])}`);
     if (isPng) assert.deepEqual(colorOf(frames.at(-1)), colorOf(bytes));

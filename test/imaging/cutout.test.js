@@ -31,7 +31,7 @@ const CELLS = [cellAt(0, 0, 60, 60), cellAt(60, 0, 60, 60)];
 const isArt = (x, y) => Math.hypot((x % 60) - 30, y - 30) < 18;
 const discsOf = (colorAt) => paint(120, 60, (x, y) => (isArt(x, y) ? colorAt(x, y) : MAGENTA));
 const DISCS = discsOf((x) => [x < 60 ? 0 : 255, 255, 0, 255]);
-const SOFT_DISCS = discsOf((x, y) => [x, 200, y, x === 30 ? 3 * (y - 13) : 255]);
+const SOFT_DISCS = discsOf((x, y) => [x, 200, y, x === 30 && y % 9 === 0 ? 130 + y : 255]);
 
 const asPng = (picture, colorType) =>
   PNG.sync.write({ ...picture, data: Buffer.from(picture.data) }, { colorType });
@@ -79,7 +79,7 @@ test.each([
       ]),
   ],
   ['RGBA PNG', SOFT_DISCS, (picture) => asPng(picture, 6)],
-  ['lossless WebP', discsOf((x, y) => [x, 200, y, x === 30 ? y : 255]), codecs.encodeLosslessWebp],
+  ['lossless WebP', SOFT_DISCS, codecs.encodeLosslessWebp],
 ])('a key colour is all that changes in a %s', (_, picture, encode) => {
   const file = encode(picture);
   const data = picture.data.map((sample, at) =>

@@ -156,7 +156,7 @@ test('an abort is heard in the middle of one large frame', async () => {
   const sheet = { width: 8192, height: 8192, pixels: new Uint8Array(8192 * 8192 * 4) };
   const controller = new AbortController();
   setTimeout(() => controller.abort());
-  const cutting = cutRgba(sheet, [cellAt(0, 0, 8192, 8192)], controller);
+  const cutting = cutRgba(sheet, [cellAt(0, 0, 8192, 8192)], { signal: controller.signal });
   await expect(cutting.next()).rejects.toMatchObject({ name: 'AbortError' });
 });
 
