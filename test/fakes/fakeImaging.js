@@ -36,17 +36,7 @@ export function createFakeImaging({ files }) {
       }
       onProgress?.(0.5);
       await createPacer(signal, Infinity)();
-      let sheet;
-      return {
-        extension,
-        width,
-        height,
-        animated,
-        maybeCutShort,
-        get sheet() {
-          return (sheet ??= decode(bytes));
-        },
-      };
+      return { extension, width, height, animated, maybeCutShort, sheet: decode(bytes) };
     },
     openSheet: async (sourceUri) => decode(await files.read(sourceUri)),
     thumbnail: ({ art }, bounds) => toBytes({ art, ...bounds }),
