@@ -92,7 +92,7 @@ export function createEditorStore({ autosave, now = Date.now, ...opened }) {
         if (selected !== get().selected) gesture = null;
         set({ selected });
       },
-      pick: (picked) => set({ picked, selected: null }),
+      pick: (picked) => set(picked.length > 0 ? { picked, selected: null } : { picked: NONE }),
       endGesture() {
         gesture = null;
       },

@@ -50,16 +50,15 @@ export const fitView = (content, area) => placeView(content, area, fitZoom(conte
 
 /** The whole content, unless that makes a strip too thin or its cells too small to make out. */
 export function readableView(content, area, cellSide) {
-  const inner = innerArea(area);
   const thickness = Math.min(content.width, content.height);
   const zoomFor = (size) =>
     Math.max(READABLE_CELL[size] / cellSide, READABLE_STRIP[size] / thickness);
   const fit = fitZoom(content, area);
   if (fit >= zoomFor('least')) return fitView(content, area);
 
-  // Content that fits one way has to be moved only the other.
-  const oneWay = Math.max(inner.width / content.width, inner.height / content.height);
-  const zoom = Math.min(zoomFor('ample'), oneWay >= zoomFor('least') ? oneWay : Infinity);
+  // Content that fits across has to be moved only up and down.
+  const across = innerArea(area).width / content.width;
+  const zoom = Math.min(zoomFor('ample'), across >= zoomFor('least') ? across : Infinity);
   return placeView(content, area, clamp(zoom, fit, MAX_ZOOM));
 }
 

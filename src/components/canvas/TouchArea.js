@@ -7,15 +7,21 @@ import Card from '../Card.js';
 import { useCanvasGesture } from './useCanvasGesture.js';
 import ZoomChip from './ZoomChip.js';
 
-/** The part of a canvas that is in view. It takes the gestures, and holds zoom and one more `chip`. */
+const WIDE_AREA = 480;
+
+/**
+ * The part of a canvas that is in view. It holds zoom and one more `chip`, and takes the gestures:
+ * `touches` are the options of `useCanvasGesture`.
+ */
 export default function TouchArea({ viewport, label, chip, children, ...touches }) {
   const gesture = useCanvasGesture(viewport, touches);
-  const [low, setLow] = useState(false);
+  const [{ low, roomy }, setShape] = useState({ low: false, roomy: true });
 
   function measure({ nativeEvent: { layout } }) {
     // A covered screen may report no size at all.
     if (layout.width === 0 || layout.height === 0) return;
-    setLow(layout.height < LOW_AREA);
+    const isLow = layout.height < LOW_AREA;
+    setShape({ low: isLow, roomy: !isLow || layout.width > WIDE_AREA });
     viewport.resize({ width: layout.width, height: layout.height });
   }
 
@@ -31,7 +37,7 @@ export default function TouchArea({ viewport, label, chip, children, ...touches 
         </Card>
       )}
       <Card floating style={[styles.chip, styles.right]}>
-        <ZoomChip viewport={viewport} roomy={!low} />
+        <ZoomChip viewport={viewport} roomy={roomy} />
       </Card>
     </View>
   );

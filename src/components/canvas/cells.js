@@ -58,7 +58,13 @@ const CELLS = Skia.RuntimeEffect.Make(`
 
     if (abs(depth) < hairline / 2) color = over(color, line, strength);
     else if (abs(depth) < hairline * 1.5) color = over(color, halo, max(0, 2 * strength - 1));
-    if (depth >= 0) color = over(color, depth < pickedWidth ? pickedLine : pickedWash, mark.g);
+    if (depth >= 0 && mark.g > 0.5) {
+      color = over(color, depth < pickedWidth ? pickedLine : pickedWash, 1);
+      // A dark rim shows the line on yellow art too.
+      if (abs(depth - pickedWidth - hairline / 2) < hairline / 2) {
+        color = over(color, float4(0, 0, 0, 0.7), strength);
+      }
+    }
     return half4(color);
   }
 `);

@@ -35,7 +35,9 @@ export function useViewport({ width, height, wholeZoom = false, firstAim = fitVi
 
     const follow = (nextAim, eased) => go(nextAim, nextAim(content, latest.current.area), eased);
     const reveal = (bounds) => go(null, revealView(goal(), bounds, latest.current.area), true);
-    const revealing = (from) => (kept() ? revealView(from, kept(), latest.current.area) : from);
+
+    /** The kept bounds, unless the user has already moved away from them. */
+    const watched = () => (kept() && isInView(goal(), kept(), latest.current.area) ? kept() : null);
 
     return {
       content,
@@ -56,20 +58,22 @@ export function useViewport({ width, height, wholeZoom = false, firstAim = fitVi
         return aim() ?? ((_, size) => panView(here, 0, 0, content, size));
       },
 
-      resize(next) {
+      resize(size) {
         const { area: old, easesUntil } = latest.current;
-        const eased = Date.now() < easesUntil;
-        latest.current.area = next;
-        area.set(next);
-        if (aim()) return follow(aim(), eased);
-        const [dx, dy] = ['width', 'height'].map((side) => (next[side] - old[side]) / 2);
-        return go(null, revealing(panView(goal(), dx, dy, content, next)), eased);
+        const bounds = watched();
+        latest.current.area = size;
+        area.set(size);
+        const [dx, dy] = ['width', 'height'].map((side) => (size[side] - old[side]) / 2);
+        const next = aim()?.(content, size) ?? panView(goal(), dx, dy, content, size);
+        const lost = bounds && !isInView(next, bounds, size);
+        go(aim(), lost ? revealView(next, bounds, size) : next, Date.now() < easesUntil);
       },
 
       zoomBy(factor) {
         const size = latest.current.area;
         const centre = { x: size.width / 2, y: size.height / 2 };
-        go(null, revealing(zoomView(goal(), factor, centre, content, size)));
+        const next = zoomView(goal(), factor, centre, content, size);
+        go(null, watched() ? revealView(next, watched(), size) : next);
       },
 
       /** Unlike `reveal`, it leaves bounds that are partly in view where they are. */

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
-import { firstCell, runsOf, runsWithout } from '../../slicing/index.js';
+import { firstCell, runsWithout } from '../../slicing/index.js';
 import { allFrames } from '../../slicing/picking.js';
 import CornerHandles from '../canvas/CornerHandles.js';
 import SheetCanvas from '../canvas/SheetCanvas.js';
@@ -19,7 +19,7 @@ import { useEditorTouches } from './useEditorTouches.js';
 import { useEditorView } from './useEditorView.js';
 
 // A narrower toolbar cannot hold seven targets, so Undo and Redo stand on the canvas.
-const FULL_TOOLBAR = 360;
+const FULL_TOOLBAR = 375;
 
 /** While `onBack` is given, Android's Back calls it and stays on the screen. */
 function useBackButton(onBack) {
@@ -70,12 +70,6 @@ export default function Workspace() {
     setTool('frame');
   }
 
-  function openPick() {
-    const { selected } = editor.getState();
-    pick(runsOf(selected === null ? [] : [selected]));
-    setTool('pick');
-  }
-
   const panels = {
     grid: (props) => <GridPanel {...props} flow={flow} />,
     frame: (props) => <FramePanel {...props} onStep={camera.followFrame} />,
@@ -108,9 +102,9 @@ export default function Workspace() {
         <Toolbar
           withHistory={!narrow}
           calm={flow.calm}
-          onGrid={() => flow.open()}
+          onGrid={flow.open}
           onFrame={openFrame}
-          onPick={openPick}
+          onPick={() => setTool('pick')}
         />
       }
     />

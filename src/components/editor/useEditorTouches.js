@@ -101,14 +101,13 @@ export function useEditorTouches({ panel, flow, handles, onDoubleTap }) {
     if (overtaken || drag.phase === 'cancel' || drag.phase === 'drop') {
       running.current = null;
       if (overtaken && current.panel === 'grid') return;
-      current.end(drag.phase === 'drop' && !overtaken ? current.outcome(drag) : null);
+      current.end(drag.phase === 'drop' && !overtaken ? current.shown : null);
       return;
     }
 
     const outcome = current.outcome(drag);
-    const summary = JSON.stringify(outcome);
-    if (summary !== current.shown) current.show(outcome);
-    current.shown = summary;
+    if (JSON.stringify(outcome) !== JSON.stringify(current.shown)) current.show(outcome);
+    current.shown = outcome;
   }
 
   function onTap(point, repeated) {

@@ -1,12 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { useEditor, useOpenProject } from '../../hooks/useKerf.js';
 import { boundsAt } from '../../slicing/index.js';
-import { closeView, fitZoom, readableView } from '../../utils/viewport.js';
+import { closeView, fitZoom, LOW_AREA, readableView } from '../../utils/viewport.js';
 import { useViewport } from '../canvas/useViewport.js';
 
 // How many times a frame's size is shown around it.
 const WITH_NEIGHBOURS = 2.6;
 const ALONE = 1.4;
+
+const spanIn = (area) => (area.height < LOW_AREA ? ALONE : WITH_NEIGHBOURS);
 
 /** An aim at the whole sheet that is large enough to read, for whichever grid it was last told of. */
 function createOverview(firstGrid) {
@@ -59,7 +61,7 @@ export function useEditorView({ flow, handles }) {
 
   const closeIn = () =>
     viewport.follow(
-      (content, area) => closeView(content, area, selectedBounds(), WITH_NEIGHBOURS),
+      (content, area) => closeView(content, area, selectedBounds(), spanIn(area)),
       true,
     );
 

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
-import { cellCount, runsSize } from '../../slicing/index.js';
+import { cellCount, runsOf, runsSize } from '../../slicing/index.js';
 import AppText from '../AppText.js';
 import BottomPanel from '../BottomPanel.js';
 import ChipRail from '../ChipRail.js';
@@ -11,8 +11,6 @@ import RoundButton from '../RoundButton.js';
 import NumberStepper from '../stepper/NumberStepper.js';
 import AnimationList from './AnimationList.js';
 import { usePicking } from './usePicking.js';
-
-const NEED_A_PICK = ['row', 'column', 'none'];
 
 const INCLUSIONS = [
   { action: 'keepOnly', icon: 'checkmark-circle-outline' },
@@ -51,6 +49,8 @@ const Controls = memo(function Controls({ picking, hasPick }) {
   const t = useTranslator();
   const { keepOnlyAnimated } = useEditorActions();
   const hasAnimations = useEditor((state) => state.layout.animations.length > 0);
+  const hasLine = useEditor((state) => state.selected !== null) || hasPick;
+  const disabled = { row: !hasLine, column: !hasLine, none: !hasPick };
   const tool = { disabled: !hasPick, fill: 'well', style: styles.tool };
 
   return (
@@ -60,7 +60,7 @@ const Controls = memo(function Controls({ picking, hasPick }) {
           <PillChip
             key={name}
             label={t(`pick.${name}`)}
-            disabled={!hasPick && NEED_A_PICK.includes(name)}
+            disabled={disabled[name]}
             onPress={onPress}
           />
         ))}
@@ -107,12 +107,13 @@ const Controls = memo(function Controls({ picking, hasPick }) {
 export default function PickPanel({ onShow, ...panelProps }) {
   const t = useTranslator();
   const count = useEditor((state) => runsSize(state.picked));
+  const selected = useEditor((state) => state.selected);
   const [byNumber, setByNumber] = useState(false);
   const [unnamed, setUnnamed] = useState(null);
   const picking = usePicking({ onShow, onAdded: setUnnamed });
 
   function toggleNumbers() {
-    if (count === 0) picking.pickAndShow([[0, 0]]);
+    if (count === 0) picking.pickAndShow(runsOf([selected ?? 0]));
     setByNumber(count === 0 || !byNumber);
   }
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useJob } from '../../hooks/useJob.js';
 import { useOpenProject } from '../../hooks/useKerf.js';
 import { useNotices } from '../../hooks/useNotices.js';
-import { boundsAt, runIndexes, runsSize } from '../../slicing/index.js';
+import { boundsAt, runIndexes, runsOf, runsSize } from '../../slicing/index.js';
 import { allFrames, framesWithoutArt, groupsByLine, linesThrough } from '../../slicing/picking.js';
 
 /**
@@ -23,8 +23,12 @@ export function usePicking({ onShow, onAdded }) {
       actions.pick([]);
     }
 
+    // With nothing picked, the frame that was selected before Pick opened says which line.
     const pickLines = (kind) =>
-      withMap((map, { layout, picked }) => actions.pick(linesThrough(map, layout, kind, picked)));
+      withMap((map, { layout, picked, selected }) => {
+        const through = selected === null ? picked : runsOf([selected]);
+        actions.pick(linesThrough(map, layout, kind, through));
+      });
 
     return {
       shortcuts: {
