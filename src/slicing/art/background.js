@@ -10,10 +10,21 @@ const OPEN_LINE_SHARE = 0.85;
 const OPEN_SIDE_SHARE = 0.6;
 const SHADE_BITS = 0xe0e0e0;
 const CALM = 4;
-const VIVID = 200;
+// People choose these because art has none of them, so they need not lie round it.
+const USUAL_KEYS = [
+  [255, 0, 255],
+  [0, 255, 0],
+];
+const NEAR_KEY = 32;
+const LEAST_KEY_SHARE = 0.04;
 const SMALLEST_TILE = 8;
 
-export const CLEAR = { kind: 'transparent', colors: [], tolerance: 0 };
+function describe(colors, tolerance) {
+  const kind = ['transparent', tolerance > 0 ? 'noisy' : 'key', 'checker'][colors.length];
+  return { kind, colors: colors.map(toHex), tolerance };
+}
+
+export const CLEAR = describe([], 0);
 
 function thinOut(lines) {
   const indexes = spreadIndexes(lines[0].length, VOTES_PER_LINE);
@@ -42,9 +53,6 @@ function commonestColor(words, bits) {
   }
   return middleColor(words.filter((word) => (word & bits) === leader));
 }
-
-/** Pure magenta, green and the like, which people choose because art has none of them. */
-const isVivid = ([color]) => Math.max(...color) - Math.min(...color) >= VIVID;
 
 /** A background surrounds the art or runs past it both ways, though a footer may cut it short. */
 function liesBehindArt(votes, isOpen) {
@@ -96,8 +104,7 @@ export async function findBackground(sheet, pace) {
   await pace();
 
   if (words.some(within([], ceilingFor([])))) {
-    const { tolerance } = await measureNoise(stretches.flat(), [], pace);
-    return { ...CLEAR, tolerance };
+    return describe([], (await measureNoise(stretches.flat(), [], pace)).tolerance);
   }
 
   const guesses = [
@@ -111,12 +118,17 @@ export async function findBackground(sheet, pace) {
     if (!colors || !liesBehindArt(votes, within(colors, ceilingFor(colors)))) continue;
     const { floor, tolerance } = await measureNoise(stretches.flat(), colors, pace);
     const isOpen = within(colors, tolerance);
-    if (!liesBehindArt(votes, isOpen)) continue;
     const isScenery = floor > CALM && tolerance === ceilingFor(colors);
-    if (!isVivid(colors) && (isScenery || fillsWholeTiles(lines.flat(), isOpen))) continue;
+    if (!isScenery && liesBehindArt(votes, isOpen) && !fillsWholeTiles(lines.flat(), isOpen)) {
+      return describe(colors, tolerance);
+    }
+  }
 
-    const plainKind = tolerance > 0 ? 'noisy' : 'key';
-    return { kind: colors[1] ? 'checker' : plainKind, colors: colors.map(toHex), tolerance };
+  for (const key of USUAL_KEYS) {
+    const near = words.filter(within([key], NEAR_KEY));
+    if (near.length < LEAST_KEY_SHARE * words.length) continue;
+    const colors = [middleColor(near)];
+    return describe(colors, (await measureNoise(stretches.flat(), colors, pace)).tolerance);
   }
   return null;
 }

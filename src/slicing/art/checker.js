@@ -8,7 +8,9 @@ const SMALLEST_SQUARE = 3;
 // An image generator paints its squares unevenly.
 const EVEN_SHARE = 0.7;
 
-/** The two greys that take turns along a line in squares of one size, darker first, or null. */
+const isAbout = (length, side) => Math.abs(length - side) <= Math.max(1, side / 4);
+
+/** The two greys that take turns along a line in squares of one `side`, darker first, or null. */
 function alternatingGreys(line, fewestSquares) {
   const levels = line.map((word) => (word >> 8) & 255);
   const sorted = levels.slice().sort();
@@ -26,25 +28,28 @@ function alternatingGreys(line, fewestSquares) {
   }
   const side = median(squares);
   if (squares.length < fewestSquares || side < SMALLEST_SQUARE) return null;
-  const even = squares.filter((length) => Math.abs(length - side) <= Math.max(1, side / 4));
+  const even = squares.filter((length) => isAbout(length, side));
   if (even.length * side < EVEN_SHARE * (line.length - side)) return null;
   const greys = middles.map(middleColor);
-  return greys.every((grey) => Math.max(...grey) - Math.min(...grey) <= GREY_SPREAD) ? greys : null;
+  const isGrey = (color) => Math.max(...color) - Math.min(...color) <= GREY_SPREAD;
+  return greys.every(isGrey) ? { greys, side } : null;
 }
 
-/** The greys of a painted checkerboard, if one shows near the sheet's border both ways. */
+/** The greys of a painted checkerboard, if one runs across the sheet both ways. */
 export async function checkerColors(stretches, pace) {
   const longest = Math.max(...stretches.map(([line]) => line.length));
-  const pairs = [];
+  const ways = [];
   for (const lines of stretches) {
-    const outer = [...lines.slice(0, 3), ...lines.slice(-3)];
+    const tried = lines.filter((_, at) => at < 3 || at >= lines.length - 3 || at % 8 === 0);
     const fewestSquares = lines[0].length === longest ? FEWEST_SQUARES : 1;
-    const found = outer.map((line) => alternatingGreys(line, fewestSquares)).filter(Boolean);
+    const found = tried.map((line) => alternatingGreys(line, fewestSquares)).filter(Boolean);
     if (found.length === 0) return null;
-    pairs.push(...found);
+    ways.push(found);
     await pace();
   }
+  const [across, down] = ways.map((found) => median(found.map(({ side }) => side)));
+  if (!isAbout(across, down)) return null;
   return [0, 1].map((shade) =>
-    [0, 1, 2].map((channel) => median(pairs.map((pair) => pair[shade][channel]))),
+    [0, 1, 2].map((channel) => median(ways.flat().map(({ greys }) => greys[shade][channel]))),
   );
 }

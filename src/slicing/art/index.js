@@ -7,7 +7,7 @@ export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js
 
 /*
  * A map of a sheet's art:
- *   width, height
+ *   sheet, width, height
  *   background     { kind, colors, tolerance }, or null where the art runs from edge to edge
  *                    kind       'transparent', 'key', 'noisy' or 'checker'
  *                    colors     none, one, or a checkerboard's two, as '#rrggbb'
@@ -26,7 +26,10 @@ async function drawMap(sheet, pace) {
   const found = await findBackground(sheet, pace);
   // The sample may have missed a sheet's few clear pixels.
   const background = found ?? CLEAR;
-  const map = await summarise({ ...(await readMask(sheet, background, pace)), background }, pace);
+  const map = await summarise(
+    { ...(await readMask(sheet, background, pace)), sheet, background },
+    pace,
+  );
   if (map.rows.every((count) => count === map.width)) {
     return { ...map, background: null, lines: [[], []] };
   }

@@ -7,13 +7,11 @@ const FAINT_PER_TOLERANCE = 3;
 const BANDS_PER_PACE = 4;
 
 /**
- * A table with 1 for each value of `(word >> shift) & bits` that is background. One look-up is the
+ * A table with 1 for each alpha, or else each 24-bit colour, that is background. One look-up is the
  * cheapest test that there is without a JIT, and the table's untouched pages take no memory.
  */
-function blankTable({ colors, tolerance }) {
-  if (colors.length === 0) {
-    return { table: new Uint8Array(256).fill(1, 0, tolerance + 1), shift: 24, bits: 0xff };
-  }
+export function blankTable({ colors, tolerance }) {
+  if (colors.length === 0) return new Uint8Array(256).fill(1, 0, tolerance + 1);
   const table = new Uint8Array(1 << 24);
   const [from, to = from] = colors.map(fromHex);
   // A checkerboard's squares blend where they meet.
@@ -30,10 +28,12 @@ function blankTable({ colors, tolerance }) {
       }
     }
   }
-  return { table, shift: 0, bits: 0xffffff };
+  return table;
 }
 
-function markRows(words, width, { table, shift, bits }, mask) {
+function markRows(words, width, table, mask) {
+  const bits = table.length - 1;
+  const shift = table.length === 256 ? 24 : 0;
   let target = 0;
   for (let rowEnd = width; rowEnd <= words.length; rowEnd += width) {
     for (let start = rowEnd - width; start < rowEnd; start += 32) {
@@ -80,25 +80,31 @@ function clearRinging(words, width, isFaint, mask) {
   }
 }
 
-/** One bit for each pixel, set where it is not background. Each row starts a new word. */
-export async function readMask(sheet, background, pace) {
+/** One bit for each pixel, set where a `blankTable` has 0. Each row starts a new word. */
+export async function maskByTable(sheet, table, pace, refine) {
   const { width, height } = sheet;
   const stride = Math.ceil(width / 32);
   const mask = new Int32Array(stride * height);
-  const blanks = blankTable(background);
-  const distanceOf = distanceFrom(background.colors.map(fromHex));
-  const faint = Math.min(ceilingFor(background.colors), FAINT_PER_TOLERANCE * background.tolerance);
-  const isFaint = (word) => distanceOf(word) <= faint;
   const rowsPerRead = Math.ceil(PIXELS_PER_READ / width);
   for (let top = 0; top < height; top += rowsPerRead) {
     await pace();
     const bottom = Math.min(height, top + rowsPerRead);
     const words = readWords(sheet, { left: 0, top, right: width, bottom });
     const rows = mask.subarray(top * stride, bottom * stride);
-    markRows(words, width, blanks, rows);
-    if (faint > 0) clearRinging(words, width, isFaint, rows);
+    markRows(words, width, table, rows);
+    refine?.(words, rows);
   }
   return { width, height, stride, mask };
+}
+
+/** One bit for each pixel, set where it is neither background nor the background's noise. */
+export function readMask(sheet, background, pace) {
+  const distanceOf = distanceFrom(background.colors.map(fromHex));
+  const faint = Math.min(ceilingFor(background.colors), FAINT_PER_TOLERANCE * background.tolerance);
+  const isFaint = (word) => distanceOf(word) <= faint;
+  return maskByTable(sheet, blankTable(background), pace, (words, rows) => {
+    if (faint > 0) clearRinging(words, sheet.width, isFaint, rows);
+  });
 }
 
 export function erase({ mask, stride }, { left, top, right, bottom }) {

@@ -4,7 +4,9 @@ import { sum } from './statistics.js';
 // Noise always has small bumps. A clean sheet's palette has no colours so close to its background.
 const SMALL_BUMP = 8;
 const FEWEST_BUMPS = 24;
-const BUMPS_PER_EDGE = 0.5;
+const RINGING_PER_EDGE = 0.1;
+// Smoke and glows have faint specks of their own, so it takes more of them to be haze.
+const HAZE_PER_EDGE = 0.5;
 // The highest bumps are faint art, so the tolerance is scaled up from lower ones.
 const USUAL_BUMPS = 0.9;
 const HEADROOM = 2.5;
@@ -55,7 +57,8 @@ export async function measureNoise(lines, colors, pace) {
   }
   const floor = percentile(levels, 0.25);
   const small = sum(bumps.subarray(0, floor + SMALL_BUMP + 1));
-  if (small < Math.max(FEWEST_BUMPS, BUMPS_PER_EDGE * edges)) return { floor, tolerance: floor };
+  const perEdge = colors.length === 0 ? HAZE_PER_EDGE : RINGING_PER_EDGE;
+  if (small < Math.max(FEWEST_BUMPS, perEdge * edges)) return { floor, tolerance: floor };
 
   // Widened only while it meets more noise, since art of nearly the same colour has bumps too.
   const enoughFor = (reach) =>
