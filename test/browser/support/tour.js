@@ -5,6 +5,10 @@ import { tourGrid } from './tour/grid.js';
 import { tourBackup, tourProjects } from './tour/library.js';
 import { tourPreview } from './tour/preview.js';
 
+const SUGGESTION_MS = 15_000;
+const EMPTIES_MS = 2000;
+const WAYS_OUT = { grid: 'close', frame: 'close', pick: 'close', preview: 'back', export: 'back' };
+
 /** Turns a catalog key into a pattern for its text, whatever its values and plural form. */
 function catalogPatterns(language) {
   const file = new URL(`../../../src/i18n/locales/${language}.json`, import.meta.url);
@@ -19,20 +23,52 @@ function catalogPatterns(language) {
   };
 }
 
-/** Walks a fresh install through every screen, panel and dialog, and calls `visit(name, page)`. */
-export async function tour(kerf, language, visit) {
+function guideFor(kerf, language, visit) {
   const say = catalogPatterns(language);
   const tap = (...keys) => kerf.tapEach(...keys.map(say));
   async function stop(name, key) {
     await kerf.sees(say(key));
     await visit(name, kerf.page);
   }
+  return { kerf, say, tap, stop };
+}
+
+/** Walks a fresh install through every screen, panel and dialog, and calls `visit(name, page)`. */
+export async function tour(kerf, language, visit) {
+  const guide = guideFor(kerf, language, visit);
   for (const part of [tourGrid, tourEditor, tourPreview, tourExport, tourProjects, tourBackup]) {
-    await part({ kerf, say, tap, stop });
+    await part(guide);
   }
 
   const secondTab = await kerf.page.context().newPage();
   await secondTab.goto(kerf.url);
-  await secondTab.getByText(say('failure.database.title')).waitFor();
+  await secondTab.getByText(guide.say('failure.database.title')).waitFor();
   await visit('database-failed', secondTab);
+}
+
+/** Takes any sheet from import to the Export screen, and accepts what Kerf offers on the way. */
+export async function tourSheet(kerf, language, visit, file) {
+  const { say, tap, stop } = guideFor(kerf, language, visit);
+  async function accept(name, key, timeout) {
+    const offer = kerf.button(say(key));
+    const offered = await offer.waitFor({ timeout }).then(
+      () => true,
+      () => false,
+    );
+    if (!offered) return;
+    await stop(name, key);
+    await kerf.tap(offer);
+  }
+
+  await kerf.pickFiles(say('import.action'), file);
+  await accept('suggestion', 'grid.apply', SUGGESTION_MS);
+  await accept('empties', 'empties.exclude', EMPTIES_MS);
+  await stop('editor', 'save.saved');
+  for (const [tool, exit] of Object.entries(WAYS_OUT)) {
+    await tap(`tools.${tool}`);
+    await visit(tool, kerf.page);
+    await tap(`common.${exit}`);
+  }
+  await tap('common.back');
+  await stop('list', 'filters.all');
 }
