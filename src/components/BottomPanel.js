@@ -6,7 +6,7 @@ import { EDGE, RADIUS, READABLE_WIDTH } from '../constants/tokens.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { useStableCallback } from '../hooks/useStableCallback.js';
-import AppText, { LiveText } from './AppText.js';
+import AppText, { useAnnouncement } from './AppText.js';
 import FormScroller from './FormScroller.js';
 import RoundButton from './RoundButton.js';
 
@@ -22,6 +22,7 @@ export default function BottomPanel(props) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
   const { bottom } = useSafeAreaInsets();
+  const liveRegion = useAnnouncement([title, subtitle].join('\n'));
 
   const release = useStableCallback((event) => event.translationY > SWIPE_TO_CLOSE && onClose());
   const swipes = !beside && !cramped;
@@ -36,23 +37,19 @@ export default function BottomPanel(props) {
         <View style={[styles.handle, beside && styles.noHandle]} />
         <View style={styles.head}>
           <RoundButton icon="close" fill="well" label={t('common.close')} onPress={onClose} />
-          <View style={styles.titles}>
-            <AppText
-              role="heading"
-              aria-level={2}
-              kind="header"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {title}
-            </AppText>
-            {subtitle && (
-              <LiveText kind="detail" tone="muted">
-                {subtitle}
-              </LiveText>
-            )}
+          <View style={styles.heading}>
+            <View {...liveRegion} style={[styles.titles, subtitle && styles.yielding]}>
+              <AppText role="heading" aria-level={2} kind="header" numberOfLines={1}>
+                {title}
+              </AppText>
+              {subtitle && (
+                <AppText kind="detail" tone="muted">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            {accessory}
           </View>
-          {accessory}
         </View>
         {notice && <View style={styles.notice}>{notice}</View>}
       </View>
@@ -101,7 +98,9 @@ const stylesFor = (palette) =>
     },
     noHandle: { opacity: 0 },
     head: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
-    titles: { flex: 1 },
+    heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+    titles: { flexGrow: 1, maxWidth: '100%' },
+    yielding: { flexBasis: 0 },
     notice: { paddingVertical: 4 },
     body: { gap: 6, paddingTop: 2 },
     foot: { paddingTop: 8 },

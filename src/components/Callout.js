@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS, TYPE_SCALE } from '../constants/tokens.js';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../constants/tokens.js';
 import { usePalette } from '../hooks/useStyles.js';
 import AppText, { useAnnouncement } from './AppText.js';
 import Icon from './Icon.js';
@@ -23,14 +23,17 @@ const MOODS = {
 export default function Callout({ text, mood = 'neutral', action, lines, style }) {
   const palette = usePalette();
   const { icon, tone, fill, wording } = MOODS[mood];
-  const { fontScale } = useWindowDimensions();
-  const height = lines && Math.ceil(lines * TYPE_SCALE.detail.lineHeight * fontScale) + 14;
   return (
     <View
       role="status"
       {...useAnnouncement(text)}
-      style={[styles.callout, { height, backgroundColor: palette[fill] }, style]}
+      style={[styles.callout, { backgroundColor: palette[fill] }, style]}
     >
+      {lines && (
+        <AppText aria-hidden kind="detail" style={styles.strut}>
+          {Array(lines).fill(' ').join('\n')}
+        </AppText>
+      )}
       <Icon name={icon} tone={tone} />
       <AppText kind="detail" {...wording} numberOfLines={lines} style={styles.text}>
         {text}
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: RADIUS.field,
   },
+  strut: { width: 8, marginLeft: -16, marginVertical: 7 },
   text: { flex: 1, marginVertical: 6 },
   action: { maxWidth: 144, marginVertical: 3, marginRight: -7, borderRadius: RADIUS.field - 3 },
 });

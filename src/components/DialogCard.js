@@ -3,7 +3,7 @@ import { Dialog } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { EDGE, TYPE_SCALE } from '../constants/tokens.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
-import AppText from './AppText.js';
+import AppText, { useAnnouncement } from './AppText.js';
 import { DetailsText } from './ErrorDetails.js';
 import FormScroller from './FormScroller.js';
 import Overlay from './Overlay.js';
@@ -15,11 +15,12 @@ import WideButton from './WideButton.js';
  */
 export default function DialogCard({ title, actions = [], dismissLabel, onDismiss, children }) {
   const t = useTranslator();
+  useAnnouncement(title);
   const label = dismissLabel ?? t('common.cancel');
   const buttons = actions.concat(onDismiss ? { label, variant: 'quiet', onPress: onDismiss } : []);
 
   return (
-    <Overlay title={title} maxWidth={358} onDismiss={onDismiss}>
+    <Overlay maxWidth={358} onDismiss={onDismiss}>
       <View role="dialog" aria-modal aria-label={title} style={styles.card}>
         <FormScroller contentStyle={styles.content}>
           <Dialog.Title aria-level={2} style={styles.title}>

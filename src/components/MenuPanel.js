@@ -9,7 +9,7 @@ const ITEM = { gap: 20, paddingHorizontal: 12 };
 /** A panel of `items`, { label, icon, tone, checked, onPress }, that closes on a choice. */
 export default function MenuPanel({ title, items, onClose }) {
   return (
-    <Overlay docked title={title} maxWidth={480} onDismiss={onClose}>
+    <Overlay docked maxWidth={480} onDismiss={onClose}>
       <BottomPanel title={title} onClose={onClose}>
         {items.map(({ label, icon, tone, checked, onPress }) => (
           <ListRow

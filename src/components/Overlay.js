@@ -8,7 +8,6 @@ import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import { useNoticeRoom } from '../hooks/useNotices.js';
 import { useStyles } from '../hooks/useStyles.js';
-import { useAnnouncement } from './AppText.js';
 
 const GAP = 8;
 
@@ -18,14 +17,13 @@ const useOverlayCount = create(() => 0);
  * Lies over the app on a veil, in the middle or `docked` at the bottom. It is no native modal,
  * which could leave an iOS picker stuck.
  */
-export default function Overlay({ title, maxWidth, docked, onDismiss, children }) {
+export default function Overlay({ maxWidth, docked, onDismiss, children }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
   const [frame, setFrame] = useState(() => Dimensions.get('window'));
   const insets = useSafeAreaInsets();
   const paddingTop = useNoticeRoom((room) => room.height);
   const dismiss = useDeliberatePress({ onPress: () => onDismiss?.() });
-  useAnnouncement(title);
 
   useEffect(() => {
     useOverlayCount.setState((count) => count + 1);

@@ -13,7 +13,7 @@ const onRun = ({ pageX, pageY } = {}) =>
 export function noteTouch({ nativeEvent: touch }) {
   const { pageX, pageY, timestamp } = touch;
   const repeats = onRun(touch) && timestamp - run.timestamp < DOUBLE_TAP_MS;
-  run = Object.assign(repeats ? run : {}, { pageX, pageY, timestamp });
+  if (!repeats) run = { pageX, pageY, timestamp };
   return false;
 }
 

@@ -53,6 +53,12 @@ function controlsUnderNotice() {
     .map((control) => control.ariaLabel ?? control.textContent);
 }
 
+async function expectNoticeToCoverNothing(page) {
+  await page.getByRole('alert').waitFor();
+  await page.waitForTimeout(SLOW_PHONE_MS);
+  await expect.poll(() => page.evaluate(controlsUnderNotice)).toEqual([]);
+}
+
 test('a number being deleted is never saved, and a clamped one says so', async ({ kerf, page }) => {
   await kerf.startKnight();
   await kerf.openFrame(0);
@@ -136,24 +142,20 @@ for (const [width, height, tag] of [
       await breakDatabase(page, true);
       await kerf.tapEach('Frame', kerf.role('switch', 'Include in export'));
 
-      for (const taps of [
-        [],
-        ['Close'],
-        ['Preview'],
-        ['Back', 'Export'],
-        ['Back', 'Back'],
-        ['Settings'],
-      ]) {
+      for (const taps of [[], ['Close'], ['Preview'], ['Back', 'Export']]) {
         await kerf.tapEach(...taps, 'Retry');
-        await page.getByRole('alert').waitFor();
-        await page.waitForTimeout(SLOW_PHONE_MS);
-        await expect.poll(() => page.evaluate(controlsUnderNotice)).toEqual([]);
+        await expectNoticeToCoverNothing(page);
       }
       await kerf.tap(/Details$/);
       await expect(page.getByRole('dialog')).toContainText('database or disk is full');
 
       await page.reload();
-      await kerf.tapEach('Settings', 'Details');
+      await kerf.offerSheet({ name: 'notes.png', buffer: Buffer.from('no image') });
+      await expectNoticeToCoverNothing(page);
+      await kerf.tapEach('Settings', /^Back up/);
+      await kerf.sees(/^Saved 1 project/);
+      await expectNoticeToCoverNothing(page);
+      await kerf.tap('Details');
       await kerf.sees(/database or disk is full/);
       await kerf.tap('Clear the log');
       await expect(kerf.text('Error log')).toHaveCount(0);
