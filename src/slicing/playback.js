@@ -31,11 +31,7 @@ export function placeInBox(frame, box) {
  * Each frame has the `label` that its file's name ends with.
  */
 export function reelsOf({ project, layout }) {
-  const included = includedFrames(layout);
-  const { stem, files } = planExport(project, included);
-  const labels = new Map(
-    files.map(({ name }, place) => [included[place].index, name.slice(stem.length + 1, -4)]),
-  );
+  const labels = new Map(planExport(project, layout).files.map(({ cell, label }) => [cell, label]));
   const reelOf = (frames) => ({
     frames: frames.map((frame) => ({ ...frame, label: labels.get(frame.index) })),
     box: commonBox(frames),
@@ -45,5 +41,5 @@ export function reelsOf({ project, layout }) {
     name: animation.name,
     animation: place,
   }));
-  return [reelOf(included), ...named.filter(({ frames }) => frames.length > 0)];
+  return [reelOf(includedFrames(layout)), ...named.filter(({ frames }) => frames.length > 0)];
 }
