@@ -1,12 +1,14 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import BlankSlate from '../components/BlankSlate.js';
+import Callout from '../components/Callout.js';
 import Page from '../components/Page.js';
 import ProjectBrowser from '../components/projects/ProjectBrowser.js';
 import { useImageJobs } from '../components/projects/useImageJobs.js';
 import RoundButton, { FloatingButton } from '../components/RoundButton.js';
 import TopBar from '../components/TopBar.js';
 import WideButton from '../components/WideButton.js';
+import { EDGE } from '../constants/tokens.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
 import FailureScreen from './FailureScreen.js';
 
@@ -20,7 +22,7 @@ export default function ProjectListScreen({ navigation }) {
   const open = ({ id, name }) => navigation.navigate('Editor', { id, name });
   const imageJobs = useImageJobs({ onReady: open });
 
-  if (error) return <FailureScreen kind="database" error={error} onRetry={refresh} />;
+  if (!projects) return <FailureScreen kind="database" error={error} onRetry={refresh} />;
   return (
     <Page wide={columns > 1}>
       <TopBar large title={t('projects.title')}>
@@ -31,6 +33,14 @@ export default function ProjectListScreen({ navigation }) {
           onPress={() => navigation.navigate('Settings')}
         />
       </TopBar>
+      {error && (
+        <Callout
+          mood="bad"
+          text={t('projects.stale')}
+          action={{ label: t('projects.reload'), onPress: refresh }}
+          style={styles.stale}
+        />
+      )}
       {projects.length > 0 ? (
         <>
           <ProjectBrowser columns={columns} imageJobs={imageJobs} onOpen={open} />
@@ -50,3 +60,5 @@ export default function ProjectListScreen({ navigation }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ stale: { marginHorizontal: EDGE, marginBottom: 8 } });

@@ -21,6 +21,10 @@ export async function startKerf(platform, settingsStore) {
   const projectListStore = createProjectListStore({ library });
   const { refresh } = projectListStore.getState();
   await refresh();
+  // A database that could not be written may not have been readable either.
+  saveStore.subscribe(
+    ({ status }, before) => before.status === 'failed' && status !== 'failed' && refresh(),
+  );
   // Removes the files that an interrupted job left behind.
   library.sweep();
 

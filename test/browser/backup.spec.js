@@ -99,6 +99,7 @@ test('a file that is no backup is refused with its cause @slow', async ({ kerf }
   const { name, buffer } = await kerf.backUp();
   await kerf.offerBackup({ name, buffer: buffer.subarray(0, 100) });
   await kerf.sees('Not a valid backup: the file is damaged or incomplete.');
+  await kerf.tap('Hide message');
   await kerf.pickFiles(/^Restore/, KNIGHT);
   await kerf.sees(/^Not a valid backup: this is another kind of file/);
   await kerf.tapEach('Hide message', 'Back');

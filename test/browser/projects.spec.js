@@ -1,3 +1,4 @@
+import { breakDatabase } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { listPrivateFiles } from './support/folder.js';
 import { KNIGHT, spriteSheet } from './support/sheets.js';
@@ -87,6 +88,24 @@ test('a star and a delete go through during a slow duplicate', async ({ kerf, pa
 
   await expectOrder(page, ['a (copy)', 'b', 'a']);
   await expect(kerf.card('b').getByRole('checkbox')).toBeChecked();
+});
+
+test('the list outlasts a failing database, and catches up once it recovers @slow', async ({
+  kerf,
+  page,
+}) => {
+  await kerf.importSheet(KNIGHT);
+  await kerf.button('Apply').waitFor();
+  await breakDatabase(page, true);
+  await kerf.tapEach('Apply', 'Back');
+  await kerf.sees('This list may be out of date.');
+  await kerf.tap('Settings');
+  await kerf.sees('Error log');
+
+  await breakDatabase(page, false);
+  await kerf.tap('Back');
+  await expect(kerf.card('knight')).toContainText('32/32 frames');
+  await expect(kerf.text('This list may be out of date.')).toHaveCount(0);
 });
 
 test('Replace image keeps the choices on a taller sheet, and heals a damaged one', async ({

@@ -1,9 +1,10 @@
 import { MAX_IMAGE_MEGABYTES, MEGABYTE } from '../../constants/limits.js';
 import { Refusal } from '../../utils/Refusal.js';
+import { throwIfAborted } from '../../utils/pacer.js';
 import { tidyName } from '../../utils/projectName.js';
 
-// The progress bar's share for checking a file. Storing it and drawing its cover are the rest.
-const CHECKING_SHARE = 0.8;
+// Decoding is one native call, so the progress bar moves in steps.
+const PROGRESS = { picked: 0, read: 0.3, checked: 0.8 };
 
 /**
  * Examines files on their way in, before anything is stored. An incoming image is
@@ -29,12 +30,10 @@ export function createIncoming({ files, picker, crypto, imaging }) {
   }
 
   /** Hands the image to `work`, and then frees its pixels unless `work` has kept them. */
-  async function withImage({ name, bytes, uri, hash }, options, work) {
+  async function withImage({ name, bytes, uri, hash }, { signal }, work) {
     dropKept();
-    const found = await imaging.inspect(bytes, { ...options, uri });
-    const { extension, width, height } = found;
-    const sheet =
-      found.sheet ?? (await files.write('new.png', bytes), await imaging.openSheet('new.png'));
+    const found = await imaging.inspect(bytes, { uri, signal });
+    const { extension, width, height, sheet } = found;
     try {
       const sourceHash = hash ?? (await crypto.sha256(bytes));
       const source = {
@@ -57,11 +56,12 @@ export function createIncoming({ files, picker, crypto, imaging }) {
     const [picked] = await picker.pickImages({ multiple: false });
     if (!picked) return null;
     try {
-      const report = (share) => onProgress?.(share * CHECKING_SHARE);
-      report(0);
+      onProgress?.(PROGRESS.picked);
       const file = { ...picked, bytes: await read(picked) };
-      return await withImage(file, { signal, onProgress: report }, (image) => {
-        report(1);
+      onProgress?.(PROGRESS.read);
+      return await withImage(file, { signal }, (image) => {
+        throwIfAborted(signal);
+        onProgress?.(PROGRESS.checked);
         return work(image);
       });
     } finally {
