@@ -1,12 +1,20 @@
-const PRIVATE_FOLDER = 'sheets';
-
 /** Headless Chromium has no folder dialog, so this stands for the user choosing one. */
 export function answerFolderPicker() {
-  window.showDirectoryPicker = async () => {
+  window.pickerStarts = [];
+  window.showDirectoryPicker = async (options) => {
+    // Only the app passes options.
+    if (options) window.pickerStarts.push(options.startIn?.name ?? null);
     const root = await navigator.storage.getDirectory();
-    return root.getDirectoryHandle('Sprites', { create: true });
+    return root.getDirectoryHandle(window.chosenFolder ?? 'Sprites', { create: true });
   };
 }
+
+/** Makes the user choose this folder from now on. */
+export const chooseFolder = (page, name) =>
+  page.evaluate((chosen) => void (window.chosenFolder = chosen), name);
+
+/** For each folder dialog since the page loaded, the name of the folder that it opened at. */
+export const pickerStarts = (page) => page.evaluate(() => window.pickerStarts);
 
 /** The files in the chosen folder, as a Map of Buffers by relative path. */
 export async function readFolder(page) {
@@ -39,9 +47,9 @@ export const writeToFolder = (page, name, text) =>
     { name, text },
   );
 
-/** The names of the app's own files: sheets and covers. */
-export const listPrivateFiles = (page) =>
+/** The names of the app's own files: sheets and covers, or else the frames in 'staging'. */
+export const listPrivateFiles = (page, folder = 'sheets') =>
   page.evaluate(async (name) => {
     const root = await navigator.storage.getDirectory();
     return Array.fromAsync((await root.getDirectoryHandle(name, { create: true })).keys());
-  }, PRIVATE_FOLDER);
+  }, folder);

@@ -6,15 +6,19 @@ export async function tourExport({ kerf, tap, stop }) {
   await stop('export', 'export.contents');
   await tap('export.start');
   await stop('export-done', 'export.done');
-  await tap('export.again', 'export.start');
+  await tap('export.again');
+  await stop('export-again', 'export.startIn');
+  await kerf.tap(/sprites\.json/);
+  await kerf.text('}').scrollIntoViewIfNeeded();
+  await stop('export-descriptor', 'export.descriptor');
+  await tap('export.startIn');
   await stop('export-collision', 'collision.title');
 
   await hamperWrites(kerf.page, { allowed: 6, delayMs: Infinity });
-  await tap('collision.subfolder');
-  await stop('export-progress', 'common.cancel');
+  await tap('collision.overwrite');
+  await stop('export-progress', 'export.writing');
   await tap('common.back');
   await stop('export-leave', 'export.leaveTitle');
-  await tap('export.stay');
   await hamperWrites(kerf.page, { allowed: 0 });
   await stop('export-failed', 'export.failed');
   await hamperWrites(kerf.page, { allowed: Infinity });
