@@ -1,8 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useScreenShape } from '../hooks/useScreenShape.js';
+import { useTranslator } from '../hooks/useKerf.js';
+import { useGoBack, useScreenShape } from '../hooks/useScreen.js';
 import { usePalette } from '../hooks/useStyles.js';
 import AppText, { useAnnouncement } from './AppText.js';
-import IconTile from './IconTile.js';
+import { IconTile } from './Icon.js';
+import WideButton from './WideButton.js';
 
 const TILE = 48;
 const TILE_GAP = 6;
@@ -39,6 +41,16 @@ export default function BlankSlate({ icon, tone, title, message, children }) {
         {children}
       </View>
     </ScrollView>
+  );
+}
+
+export function NothingIncluded() {
+  const t = useTranslator();
+  const goBack = useGoBack();
+  return (
+    <BlankSlate icon="eye-off-outline" title={t('preview.empty')} message={t('preview.emptyHint')}>
+      <WideButton variant="quiet" label={t('common.toEditor')} onPress={goBack} />
+    </BlankSlate>
   );
 }
 

@@ -7,7 +7,7 @@ import { useStyles } from '../hooks/useStyles.js';
 import { clearErrorLog, detailsOf, errorLogStore, isUnexpected } from '../utils/recordError.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
-import PageSection from './PageSection.js';
+import { PageSection } from './Page.js';
 import WideButton from './WideButton.js';
 
 /** Technical text to select and copy into a bug report. */

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { List } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { List, Switch } from 'react-native-paper';
 import { RADIUS, TOUCH, TYPE_SCALE } from '../constants/tokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { usePalette } from '../hooks/useStyles.js';
@@ -30,9 +30,33 @@ export default function ListRow(props) {
   );
 }
 
+/** A switch whose whole row is the target. Its children stand before the label. */
+export function SwitchRow({ label, value, onChange, children, ...props }) {
+  const palette = usePalette();
+  const track = value ? palette.highlight : palette.line;
+  const thumb = value ? palette.onHighlight : palette.muted;
+  const colors = { color: thumb, thumbColor: thumb, trackColor: { true: track, false: track } };
+  return (
+    <ListRow
+      {...props}
+      role="switch"
+      aria-checked={value}
+      leading={children}
+      title={label}
+      trailing={
+        <View aria-hidden inert style={[styles.track, { backgroundColor: track }]}>
+          <Switch value={value} {...colors} />
+        </View>
+      }
+      onPress={() => onChange(!value)}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   item: { paddingVertical: 0, paddingRight: 0, borderRadius: RADIUS.card },
   disabled: { opacity: 0.4 },
   row: { minHeight: TOUCH, alignItems: 'center', gap: 12, marginVertical: 0 },
   words: { flexBasis: 0, gap: 2, paddingLeft: 0, paddingVertical: 2 },
+  track: { padding: 4, borderRadius: RADIUS.pill, pointerEvents: 'none' },
 });

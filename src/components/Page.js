@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_WIDTH } from '../constants/tokens.js';
 import { useStyles } from '../hooks/useStyles.js';
+import AppText from './AppText.js';
 
 /**
  * A screen's ground, clear of notches and system bars. It keeps a readable width unless `wide`.
@@ -25,9 +26,23 @@ export default function Page({ wide, toBottom, children }) {
   );
 }
 
+export function PageSection({ title, children }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" aria-level={2} kind="section" tone="muted" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
 const stylesFor = (palette) =>
   StyleSheet.create({
     page: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
     column: { flex: 1, width: '100%' },
     readable: { maxWidth: READABLE_WIDTH },
+    section: { gap: 8 },
+    title: { marginLeft: 4 },
   });

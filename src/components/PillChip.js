@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { RADIUS, TYPE_SCALE } from '../constants/tokens.js';
+import { EDGE, RADIUS, TYPE_SCALE } from '../constants/tokens.js';
 import { useStyles } from '../hooks/useStyles.js';
 import Icon from './Icon.js';
 import Tappable from './Tappable.js';
@@ -26,6 +26,22 @@ export default function PillChip({ label, icon, checked, ...props }) {
   );
 }
 
+/** One row of chips that scrolls sideways, out to the screen's edges. */
+export function ChipRail({ children }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.rail}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const stylesFor = (palette) =>
   StyleSheet.create({
     target: { alignItems: 'stretch', maxWidth: '100%', borderRadius: RADIUS.panel },
@@ -34,4 +50,6 @@ const stylesFor = (palette) =>
     icon: { marginLeft: 4 },
     label: { ...TYPE_SCALE.control, marginVertical: 8, color: palette.ink },
     checkedLabel: { color: palette.onHighlight },
+    rail: { flexGrow: 0, flexShrink: 0, marginHorizontal: -EDGE },
+    chips: { gap: 8, paddingHorizontal: EDGE },
   });

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { ActivityIndicator, ProgressBar } from 'react-native-paper';
+import { useTranslator } from '../hooks/useKerf.js';
+import { usePalette } from '../hooks/useStyles.js';
 
 const TRACK = { height: 8, borderRadius: 4 };
 
@@ -10,4 +12,10 @@ export default function ProgressTrack({ label, share }) {
       <ProgressBar aria-label={label} {...value} style={TRACK} fillStyle={TRACK} />
     </View>
   );
+}
+
+export function Spinner(props) {
+  const t = useTranslator();
+  const palette = usePalette();
+  return <ActivityIndicator aria-label={t('common.working')} color={palette.star} {...props} />;
 }

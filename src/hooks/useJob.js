@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
 import { isCancellation } from '../utils/pacer.js';
 import { useKerf } from './useKerf.js';
 import { useNotices } from './useNotices.js';
@@ -37,4 +38,11 @@ export function useLibraryJob() {
     [run, library, projectListStore],
   );
   return { run: runOnLibrary, busy };
+}
+
+/** The settings, and the job that changes them. */
+export function useAppSettings() {
+  const { settings, update } = useStore(useKerf().settingsStore);
+  const notices = useNotices();
+  return [settings, (patch) => update(patch).catch(notices.failure)];
 }

@@ -6,6 +6,7 @@ import { digest, randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppRegistry, BackHandler, Platform } from 'react-native';
+import { bundleSample } from '../fakes/bundledSample.js';
 import { startPhone } from '../fakes/expoFileSystem.js';
 import { openSqlJsDatabase } from '../fakes/sqlJsDatabase.js';
 import { removeWhatPhonesLack } from './phoneRuntime.js';
@@ -84,6 +85,7 @@ test(
   'the production entry imports, slices, exports, and reads back its backup',
   async () => {
     const phone = startPhone('iOS');
+    bundleSample(phone);
     const written = () => [...phone.folder.children.values()];
     launch();
 
