@@ -41,6 +41,10 @@ export function* chunksOf(bytes) {
   }
 }
 
+/** A chunk with its length, type and CRC. */
+export const wholeChunk = (bytes, { start, end }) =>
+  bytes.subarray(start - DATA_START, end + CRC_BYTES);
+
 /** Frames the data that lies in `chunk` from DATA_START to `end`, and returns the whole. */
 export function sealChunk(type, chunk, end) {
   chunk.set(int32Bytes(end - DATA_START));

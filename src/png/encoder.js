@@ -1,7 +1,9 @@
-import { makeHead } from './chunks.js';
+import { assemblePng, chunksOf, CRC_BYTES, int32At, makeHead, wholeChunk } from './chunks.js';
+import { GREY, HAS_ALPHA, RGB } from './colors.js';
 import { createDeflater } from './deflater.js';
-import { parsePng, plainPng } from './parse.js';
 import { pixelBytesOf, rowBytesOf, scanlinesOf } from './rows.js';
+
+const TYPE_BY_CHANNELS = { 1: GREY, 2: GREY | HAS_ALPHA, 3: RGB, 4: RGB | HAS_ALPHA };
 
 /** The four bytes that `samples` repeats from end to end, as a number, or null. */
 function flatValueOf(samples) {
@@ -16,23 +18,23 @@ function flatValueOf(samples) {
 }
 
 /**
- * Filters see only bytes and the size of a pixel, so the data of any PNG that agrees with a frame
- * on those can stand under the frame's own header.
+ * Returns `borrow(pixels)`: a frame with the data that `compress` writes, or null. Filters see only
+ * bytes and the size of a pixel, so any PNG that agrees on those can lend its data to the frame.
  */
-function borrow(compress, pixels, { width, height, pixelBits, padded }, head) {
+function createBorrower(compress, { width, height, pixelBits, padded }, head) {
   const channels = pixelBytesOf(pixelBits);
-  const shape = { width: rowBytesOf(width, pixelBits) / channels, height };
-  const encoded = compress?.({ ...shape, channels, pixels, padded });
-  if (!encoded) return null;
-  const png = parsePng(encoded);
-  const fits =
-    png.width === shape.width &&
-    png.height === height &&
-    png.depth === 8 &&
-    png.pixelBits === channels * 8 &&
-    !png.interlaced &&
-    !png.colors.PLTE;
-  return fits ? plainPng(png, head) : null;
+  const shape = { width: rowBytesOf(width, pixelBits) / channels, height, channels, padded };
+  const wanted = makeHead({ ...shape, depth: 8, colorType: TYPE_BY_CHANNELS[channels] });
+  const crcAt = wanted.length - CRC_BYTES;
+
+  return function borrow(pixels) {
+    const lender = compress({ ...shape, pixels });
+    if (!lender || int32At(lender, crcAt) !== int32At(wanted, crcAt)) return null;
+    const data = [];
+    for (const chunk of chunksOf(lender))
+      if (chunk.type === 'IDAT') data.push(wholeChunk(lender, chunk));
+    return assemblePng(head, data);
+  };
 }
 
 const withoutPadding = (pixels) => pixels.filter((_, at) => at % 4 < 3);
@@ -51,7 +53,9 @@ export function createEncoder(format, { compress, pace }) {
   function runOf({ width, height }) {
     if (run?.width !== width || run.height !== height) {
       const sized = { ...format, width, height, interlaced: false };
-      run = { ...sized, head: makeHead(sized), flatValue: null, flatPng: null };
+      const head = makeHead(sized);
+      const borrow = compress && createBorrower(compress, sized, head);
+      run = { width, height, head, borrow, flatValue: null, flatPng: null };
     }
     return run;
   }
@@ -65,7 +69,7 @@ export function createEncoder(format, { compress, pace }) {
     const sized = runOf(size);
     const flatValue = flatValueOf(samples);
     if (flatValue !== null && flatValue === sized.flatValue) return sized.flatPng;
-    const png = borrow(compress, samples, sized, sized.head) ?? encodeUnfiltered(samples, size);
+    const png = sized.borrow?.(samples) ?? encodeUnfiltered(samples, size);
     if (flatValue !== null) Object.assign(sized, { flatValue, flatPng: png });
     return png;
   }

@@ -46,23 +46,48 @@ function paethBytes(rows, start, end, above, step) {
 // These take four bytes at a time. Adding the low seven bits of each byte, and then the top bits
 // by XOR, keeps carries from crossing into the next byte.
 
+/** Where a run of zeros ends. Such runs are most of pixel art, and are restored by one native call. */
+function endOfZeros(rows, at, end) {
+  for (const last = end - 8; at <= last; at += 8) {
+    const half = rows[at] | rows[at + 1] | rows[at + 2] | rows[at + 3];
+    if (half !== 0 || (rows[at + 4] | rows[at + 5] | rows[at + 6] | rows[at + 7]) !== 0) break;
+  }
+  while (at < end && rows[at] === 0) at++;
+  return at;
+}
+
 function subWords(rows, start, end) {
   let left = 0;
-  for (let at = start; at < end; at++) {
+  for (let at = start; at < end;) {
     const delta = rows[at];
-    if (delta !== 0) {
+    if (delta === 0) {
+      const stop = endOfZeros(rows, at, end);
+      rows.fill(left, at, stop);
+      at = stop;
+    } else {
       left = ((left & 0x7f7f7f7f) + (delta & 0x7f7f7f7f)) ^ ((left ^ delta) & ~0x7f7f7f7f);
+      rows[at++] = left;
     }
-    rows[at] = left;
   }
 }
 
+/** Copies the row above over a run of zeros, and returns where that ends. */
+function repeatAbove(rows, at, end, toAbove) {
+  const stop = endOfZeros(rows, at, end);
+  rows.copyWithin(at, at + toAbove, stop + toAbove);
+  return stop;
+}
+
 function upWords(rows, start, end, above) {
-  for (let at = start; at < end; at++) {
+  const toAbove = above - start;
+  for (let at = start; at < end;) {
     const delta = rows[at];
-    const up = rows[above++];
-    rows[at] =
-      delta === 0 ? up : ((up & 0x7f7f7f7f) + (delta & 0x7f7f7f7f)) ^ ((up ^ delta) & ~0x7f7f7f7f);
+    if (delta === 0) {
+      at = repeatAbove(rows, at, end, toAbove);
+    } else {
+      const up = rows[at + toAbove];
+      rows[at++] = ((up & 0x7f7f7f7f) + (delta & 0x7f7f7f7f)) ^ ((up ^ delta) & ~0x7f7f7f7f);
+    }
   }
 }
 
@@ -84,11 +109,9 @@ function paethWords(rows, start, end, above) {
   for (let at = start; at < end; at++) {
     const delta = rows[at];
     if (delta === 0 && left === corner) {
-      // The row repeats the one above until its next change, which is most of pixel art.
-      const first = at;
-      while (++at < end && rows[at] === 0);
-      rows.copyWithin(first, first + toAbove, at + toAbove);
-      left = corner = rows[--at];
+      // From here the prediction is the pixel above, until the next change.
+      at = repeatAbove(rows, at, end, toAbove) - 1;
+      left = corner = rows[at];
       continue;
     }
     const up = rows[at + toAbove];

@@ -7,6 +7,7 @@ import {
   END,
   int32At,
   makeHead,
+  wholeChunk,
 } from './chunks.js';
 import { COLOR_CHUNKS, GREY, HAS_ALPHA, PALETTE, RGB, soundColors } from './colors.js';
 
@@ -121,9 +122,7 @@ export async function checkCrcs(png, pace) {
 export const plainPng = (png, head = makeHead(png)) =>
   concat(function* listParts() {
     yield head;
-    for (const { start, end } of dataChunksOf(png)) {
-      yield png.bytes.subarray(start - DATA_START, end + CRC_BYTES);
-    }
+    for (const chunk of dataChunksOf(png)) yield wholeChunk(png.bytes, chunk);
     yield END;
   });
 
