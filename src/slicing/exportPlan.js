@@ -69,9 +69,9 @@ function describe(project, files, animations) {
  */
 export function planExport(project, layout) {
   const stem = stemOf(project);
-  const frames = Array.isArray(layout) ? layout : includedFrames(layout);
+  const frames = includedFrames(layout);
   const cellsOf = (some) => some.map(({ index }) => index);
-  const animations = (layout.animations ?? [])
+  const animations = layout.animations
     .map((animation) => ({ ...animation, cells: cellsOf(includedFramesOf(layout, animation)) }))
     .filter(({ cells }) => cells.length > 0);
 
