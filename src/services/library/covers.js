@@ -3,9 +3,9 @@ import { cellCount } from '../../slicing/grid.js';
 import { includedFrames } from '../../slicing/layout.js';
 
 const FRAMES_WEIGHED = 64;
-// A frame is a tile if art fills this much of it, and a sheet is a tile set if this many are.
-const TILE_FILL = 0.97;
-const TILE_SHARE = 0.25;
+// Art runs along the side of a tile, and hardly ever along that of an animation's frame.
+const TILE_SIDE_FILL = 0.75;
+const TILE_SET_SHARE = 0.05;
 // A longer picture would be a thin line on its card.
 const MAX_ASPECT = 2;
 
@@ -17,6 +17,13 @@ export const wholeSheet = ({ width, height }) => ({
 });
 
 const areaOf = ({ left, top, right, bottom }) => (right - left) * (bottom - top);
+
+function isTile(map, frame) {
+  const { left, top, right, bottom } = frame;
+  return [{ right: left + 1 }, { bottom: top + 1 }, { left: right - 1 }, { top: bottom - 1 }]
+    .map((edge) => ({ ...frame, ...edge }))
+    .some((side) => countArt(map, side) >= TILE_SIDE_FILL * areaOf(side));
+}
 
 function sheetCover(map) {
   const { left, top, right, bottom } = artBounds(map, wholeSheet(map)) ?? wholeSheet(map);
@@ -35,15 +42,14 @@ export function chooseCover(map, layout) {
   if (frames.length === 0 || cellCount(layout.grid) === 1) return sheetCover(map);
 
   const step = Math.ceil(frames.length / FRAMES_WEIGHED);
-  const weighed = frames
-    .filter((_, place) => place % step === 0)
-    .map((frame) => ({ frame, art: countArt(map, frame) }));
-  const tiles = weighed.filter(({ frame, art }) => art >= TILE_FILL * areaOf(frame));
-  if (tiles.length >= TILE_SHARE * weighed.length) return sheetCover(map);
+  const weighed = frames.filter((_, place) => place % step === 0);
+  const tiles = weighed.filter((frame) => !frame.edited && isTile(map, frame));
+  if (tiles.length >= TILE_SET_SHARE * weighed.length) return sheetCover(map);
 
   // An explosion starts as a spark.
-  const most = Math.max(...weighed.map(({ art }) => art));
-  return artBounds(map, weighed.find(({ art }) => art >= most / 2).frame);
+  const weights = weighed.map((frame) => countArt(map, frame));
+  const enough = Math.max(...weights) / 2;
+  return artBounds(map, weighed[weights.findIndex((weight) => weight >= enough)]);
 }
 
 /** A cover is named by all that it is drawn from, so projects share it and it is never stale. */
