@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { PREVIEW_BACKGROUNDS } from '../constants/choices.js';
 import { MAX_FPS, MAX_SHEET_SIDE, MAX_TOLERANCE, MIN_FPS } from '../constants/limits.js';
 import { nameProblem, tidyName } from '../utils/projectName.js';
-import { ANIMATION_MODES } from './animations.js';
+import { ANIMATION_MODES, cleanAnimationName } from './animations.js';
 import { cleanStem } from './fileNames.js';
 import { runIndexes, runsOf } from './runs.js';
 
@@ -25,7 +25,7 @@ const stem = z.string().check(z.overwrite(cleanStem));
 const backdrop = z.enum(PREVIEW_BACKGROUNDS);
 const animations = z.array(
   z.object({
-    name: text,
+    name: text.check(z.overwrite(cleanAnimationName), z.minLength(1)),
     frames: z.array(z.tuple([z.int(), z.int()])),
     fps,
     mode: z.enum(ANIMATION_MODES),

@@ -39,8 +39,6 @@ function fieldSchema(field) {
 // frame would be most of a restore's time.
 const frameList = z.custom(Array.isArray);
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().check(z.gte(1)) });
-
 // The other settings are this phone's own, such as its folders.
 const settingsSchema = z.object({
   theme: z.enum(THEME_CHOICES),
@@ -51,6 +49,7 @@ const settingsSchema = z.object({
 
 // Unknown keys are dropped, and with them any file path.
 const documentSchema = z.object({
+  version: z.int().check(z.gte(1)),
   createdAt: timeSchema,
   settings: settingsSchema,
   projects: z.array(z.object(shapeOf(fieldsWith('backedUp'), fieldSchema))),
@@ -91,24 +90,26 @@ export function toDocument({ createdAt, settings, records }) {
   };
 }
 
-/** Blames a wrong value on its project, where that has a name to show. */
+/** Says where a wrong value is: in the settings, or in a project, by its name or else its number. */
 function refusalFor(json, path) {
-  const [list, place] = path;
-  const item = json[list]?.[place];
-  const projects = Array.isArray(json.projects) ? json.projects : [];
-  const owner =
-    list === 'projects' ? item : projects.find((other) => other?.id === item?.projectId);
+  const [part, place] = path;
+  const refusal = (cause, values) =>
+    invalidBackup(cause, values, `Wrong or missing: ${path.join('.')}`);
+  if (part === 'settings') return refusal('badSettings');
+  if (place === undefined) return refusal('backupDamaged');
+
+  // Projects are checked before their grids and frames, so for those they are sound.
+  const item = json[part][place];
+  const owner = part === 'projects' ? item : json.projects.find(({ id }) => id === item?.projectId);
   const { data: project } = PROJECT_FIELDS.name.schema.safeParse(owner?.name);
-  const detail = `Wrong or missing: ${path.join('.')}`;
   return project
-    ? invalidBackup('badProject', { project }, detail)
-    : invalidBackup('backupDamaged', {}, detail);
+    ? refusal('badProject', { project })
+    : refusal('badNamelessProject', { number: place + 1 });
 }
 
 function checkShape(json) {
-  const header = headerSchema.safeParse(json);
-  if (!header.success) throw invalidBackup('notBackup');
-  if (header.data.version > VERSION) throw new Refusal('backupNewer');
+  if (json?.format !== FORMAT) throw invalidBackup('notBackup');
+  if (Number.isInteger(json.version) && json.version > VERSION) throw new Refusal('backupNewer');
 
   const { success, data, error } = documentSchema.safeParse(json);
   if (!success) throw refusalFor(json, error.issues[0].path);

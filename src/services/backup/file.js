@@ -26,8 +26,8 @@ function parseJson(bytes, name) {
   if (text.trim() === '') throw invalidBackup('emptyFile');
   try {
     return JSON.parse(text);
-  } catch {
-    throw refusal(invalidBackup('backupDamaged'));
+  } catch (error) {
+    throw refusal(invalidBackup('backupDamaged', {}, error.message));
   }
 }
 

@@ -1,5 +1,5 @@
 import { MAX_FRAMES } from '../../constants/limits.js';
-import { animatedRuns, cleanAnimationName } from '../../slicing/animations.js';
+import { animatedRuns } from '../../slicing/animations.js';
 import { foldedName } from '../../slicing/fileNames.js';
 import { GRID_FIELDS, cellCount, measureGrid } from '../../slicing/grid.js';
 import { runsSize } from '../../slicing/runs.js';
@@ -24,12 +24,11 @@ const areRunsBelow = (runs, count) =>
       first > (place ? runs[place - 1][1] : -1) && spans(first, last + 1, count),
   );
 
-/** Their names become file names, so only those that the editor would give are let in. */
+/** No two may share a frame, or a name that would give the same files. */
 function animationsFit(animations, count) {
   const names = animations.map(({ name }) => name);
   const runs = animations.flatMap(({ frames }) => frames);
   return (
-    names.every((name) => name !== '' && name === cleanAnimationName(name)) &&
     new Set(names.map(foldedName)).size === names.length &&
     animations.every(({ frames }) => areRunsBelow(frames, count)) &&
     runsSize(animatedRuns(animations)) === runsSize(runs)
