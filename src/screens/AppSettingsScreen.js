@@ -3,20 +3,18 @@ import { version } from '../../package.json';
 import Card from '../components/Card.js';
 import { ErrorLogSection } from '../components/ErrorDetails.js';
 import FormScroller from '../components/FormScroller.js';
-import Icon from '../components/Icon.js';
-import IconTile from '../components/IconTile.js';
+import Icon, { IconTile } from '../components/Icon.js';
 import ListRow from '../components/ListRow.js';
-import Page from '../components/Page.js';
-import PageSection from '../components/PageSection.js';
+import Page, { PageSection } from '../components/Page.js';
 import PillToggle from '../components/PillToggle.js';
 import RestoreDialog from '../components/settings/RestoreDialog.js';
-import Spinner from '../components/Spinner.js';
+import { Spinner } from '../components/ProgressTrack.js';
 import TopBar from '../components/TopBar.js';
 import { LANGUAGE_CHOICES, THEME_CHOICES } from '../constants/choices.js';
 import { useBackup } from '../components/settings/useBackup.js';
-import { useGoBack } from '../hooks/useGoBack.js';
+import { useGoBack } from '../hooks/useScreen.js';
 import { useTranslator } from '../hooks/useKerf.js';
-import { useAppSettings } from '../hooks/useAppSettings.js';
+import { useAppSettings } from '../hooks/useJob.js';
 
 const CHOICES = { theme: THEME_CHOICES, language: LANGUAGE_CHOICES };
 

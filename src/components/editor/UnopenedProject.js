@@ -5,7 +5,7 @@ import { describeFailure } from '../../i18n/translator.js';
 import BlankSlate from '../BlankSlate.js';
 import ErrorDetails from '../ErrorDetails.js';
 import { useImageJobs } from '../projects/useImageJobs.js';
-import Spinner from '../Spinner.js';
+import { Spinner } from '../ProgressTrack.js';
 import TopBar from '../TopBar.js';
 import WideButton from '../WideButton.js';
 

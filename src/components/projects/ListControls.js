@@ -3,10 +3,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { DEFAULT_SETTINGS, SORT_ORDERS } from '../../constants/choices.js';
 import { EDGE } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useAppSettings } from '../../hooks/useAppSettings.js';
-import ChipRail from '../ChipRail.js';
+import { useAppSettings } from '../../hooks/useJob.js';
 import MenuPanel from '../MenuPanel.js';
-import PillChip from '../PillChip.js';
+import PillChip, { ChipRail } from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
 import { SearchWell } from '../TextWell.js';
 

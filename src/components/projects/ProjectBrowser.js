@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { DEFAULT_SETTINGS } from '../../constants/choices.js';
-import { useAppSettings } from '../../hooks/useAppSettings.js';
+import { useAppSettings } from '../../hooks/useJob.js';
 import { useKerf, useTranslator } from '../../hooks/useKerf.js';
 import { arrangeProjects } from '../../utils/arrangeProjects.js';
 import BlankSlate from '../BlankSlate.js';

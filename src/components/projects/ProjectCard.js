@@ -5,7 +5,7 @@ import { useTranslator } from '../../hooks/useKerf.js';
 import { describeAge } from '../../i18n/time.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
-import IconTile from '../IconTile.js';
+import { IconTile } from '../Icon.js';
 import PillChip from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
 import Tappable from '../Tappable.js';

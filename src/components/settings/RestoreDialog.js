@@ -6,7 +6,7 @@ import AppText from '../AppText.js';
 import Callout from '../Callout.js';
 import DialogCard from '../DialogCard.js';
 import PillToggle from '../PillToggle.js';
-import Spinner from '../Spinner.js';
+import { Spinner } from '../ProgressTrack.js';
 
 const MODES = {
   merge: { mood: 'neutral', variant: 'main' },
