@@ -3,7 +3,7 @@ import ExportOutcome from '../components/export/ExportOutcome.js';
 import { useExportJob } from '../components/export/useExportJob.js';
 import Page from '../components/Page.js';
 import TopBar from '../components/TopBar.js';
-import { useGoBack } from '../hooks/useGoBack.js';
+import { useGoBack } from '../hooks/useScreen.js';
 import { useProject, useTranslator } from '../hooks/useKerf.js';
 
 export default function ExportScreen() {

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/tokens.js';
-import { useAppSettings } from '../../hooks/useAppSettings.js';
+import { useAppSettings } from '../../hooks/useJob.js';
 import { useEditor, useProject, useTranslator } from '../../hooks/useKerf.js';
 import { pathOf, subfolderOf } from '../../services/export/place.js';
 import { planExport } from '../../slicing/exportPlan.js';
 import AppText from '../AppText.js';
 import FormScroller from '../FormScroller.js';
-import NothingIncluded from '../NothingIncluded.js';
-import PageSection from '../PageSection.js';
+import { NothingIncluded } from '../BlankSlate.js';
+import { PageSection } from '../Page.js';
 import RemoveBackground from '../preview/RemoveBackground.js';
 import WideButton from '../WideButton.js';
 import DescriptorPreview from './DescriptorPreview.js';

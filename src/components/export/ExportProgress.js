@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../hooks/useKerf.js';
 import AppText, { LiveText } from '../AppText.js';
 import Card from '../Card.js';
-import ProgressTrack from '../ProgressTrack.js';
-import Spinner from '../Spinner.js';
+import ProgressTrack, { Spinner } from '../ProgressTrack.js';
 import WideButton from '../WideButton.js';
 
 // The stretch of the bar that each counted step fills.

@@ -4,7 +4,7 @@ import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
 import PillChip from '../PillChip.js';
-import SwitchRow from '../SwitchRow.js';
+import { SwitchRow } from '../ListRow.js';
 
 export default function FolderCard({ path, inSubfolder, locked, onChange, onSubfolder }) {
   const t = useTranslator();

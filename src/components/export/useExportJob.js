@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useAppSettings } from '../../hooks/useAppSettings.js';
-import { useJob } from '../../hooks/useJob.js';
+import { useAppSettings, useJob } from '../../hooks/useJob.js';
 import {
   useAsk,
   useEditor,
