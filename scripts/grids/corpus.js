@@ -5,7 +5,10 @@ import { isCollected, readPicture, storedFile } from './store.js';
 
 const GRID_COLUMNS = AXES.flatMap((axis) => [axis.size, axis.before, axis.after, axis.spacing]);
 
-export const layoutsOf = (grid) =>
+/** The sets that the weights are fitted to. They share no repository with the others. */
+export const FITTED_SETS = ['reference', 'training'];
+
+export const divisionsOf = (grid) =>
   AXES.map((axis) => ({
     margin: grid[axis.before],
     size: grid[axis.size],
@@ -13,7 +16,7 @@ export const layoutsOf = (grid) =>
     count: grid[axis.count],
   }));
 
-/** Each row of sheets.tsv, with the grid that its project declares as `spec`. */
+/** Each row of sheets.tsv, with the grid that its project declares as `spec`. A picture has none. */
 export function listSheets() {
   const [headings, ...rows] = readFileSync(new URL('sheets.tsv', import.meta.url), 'utf8')
     .trimEnd()
@@ -23,7 +26,7 @@ export function listSheets() {
     const row = Object.fromEntries(headings.map((heading, at) => [heading, values[at]]));
     const { set, repo, path, blob, kind } = row;
     const numbers = Object.fromEntries(GRID_COLUMNS.map((field) => [field, Number(row[field])]));
-    const spec = { mode: 'size', ...numbers };
+    const spec = kind === 'picture' ? null : { mode: 'size', ...numbers };
     return { name: `${repo}/${path}`, set, repo, blob, kind, visible: row.visible !== 'no', spec };
   });
 }
@@ -31,12 +34,12 @@ export function listSheets() {
 /** A listed sheet with its `picture`, its true `grid` and that grid's `cells`. */
 export function openSheet(entry) {
   const picture = readPicture(storedFile(entry.blob));
-  const grid = resolveGrid(picture, entry.spec);
-  return { ...entry, picture, grid, cells: gridCells(picture, grid) };
+  const grid = entry.spec && resolveGrid(picture, entry.spec);
+  return { ...entry, picture, grid, cells: grid ? gridCells(picture, grid) : [] };
 }
 
+export const listCollected = (sets) =>
+  listSheets().filter((entry) => sets.includes(entry.set) && isCollected(entry));
+
 /** The collected sheets of some sets, decoded. */
-export const readSheets = (sets = ['reference', 'declared']) =>
-  listSheets()
-    .filter((entry) => sets.includes(entry.set) && isCollected(entry))
-    .map(openSheet);
+export const readSheets = (sets = ['reference', 'declared']) => listCollected(sets).map(openSheet);

@@ -1,41 +1,66 @@
-import { findCandidates } from '../../src/slicing/suggest/candidates.js';
-import { layoutKey } from '../../src/slicing/suggest/layouts.js';
-import { deriveFilm, deriveSheet } from './derive.js';
+// What a fit learns from: each image's candidates, beside its true divisions or null.
+import { mapArt } from '../../src/slicing/art/index.js';
+import { findCandidates } from '../../src/slicing/suggest/ranking.js';
+import { divisionsOf } from './corpus.js';
+import { deriveFilm, deriveSheet, deriveTiny } from './derive.js';
+import { deriveLoose, derivePicture, deriveSingle } from './gridless.js';
 import { createRandom } from './random.js';
-import { deriveScene, deriveSingle } from './singles.js';
-import { toTable } from './table.js';
 
-const DERIVATIONS = [
-  { origin: 'derived', derive: deriveSheet, tries: 60 },
-  { origin: 'derived', derive: deriveFilm, tries: 1 },
-  { origin: 'single', derive: deriveSingle, tries: 12 },
-  { origin: 'single', derive: deriveScene, tries: 7 },
-];
+const REAL_REPEATS = 8;
+// How many images of each sort a real one gives, on average.
+const DERIVATIONS = {
+  animation: [
+    [deriveSheet, 16],
+    [deriveTiny, 0.4],
+    [deriveSingle, 1.5],
+    [deriveLoose, 2],
+  ],
+  tiles: [
+    [deriveSheet, 10],
+    [deriveTiny, 0.4],
+    [deriveSingle, 0.5],
+  ],
+  picture: [
+    [derivePicture, 2],
+    [deriveFilm, 2],
+  ],
+};
 
 export const unpaced = () => {};
 
-export const sameLayout = (a, b) => layoutKey(a) === layoutKey(b);
-
-export const sameLayouts = (a, b) => a.every((layout, axis) => sameLayout(layout, b[axis]));
-
-/** An image's candidates beside its true layouts. Weights play no part yet. */
-async function toExample({ name, kind, project, picture, truth }, origin) {
-  const tables = (await findCandidates(picture, unpaced)).map(toTable);
-  return { name, kind, project, origin, truth, tables };
+/** A fit keeps millions of candidates, so their signals are packed. */
+function packed(candidates) {
+  const names = candidates[0].signals.flatMap(Object.keys);
+  const values = new Float32Array(candidates.length * names.length);
+  candidates.forEach((candidate, row) => values.set(candidate.values, row * names.length));
+  return { names, values, divisions: candidates.map(({ division }) => division) };
 }
 
-/** Each real sheet, and the sheets and single sprites derived from it, all under its project. */
-export async function buildExamples(sheets) {
-  const random = createRandom(1);
-  const examples = [];
-  for (const sheet of sheets) {
-    examples.push(await toExample(sheet, 'real'));
-    for (const { origin, derive, tries } of DERIVATIONS) {
-      for (let attempt = 0; attempt < tries; attempt++) {
-        const derived = derive(sheet, random);
-        if (derived) examples.push(await toExample(derived, origin));
-      }
+export const candidatesOf = ({ names: { length }, values, divisions }) =>
+  divisions.map((division, row) => ({
+    division,
+    values: values.subarray(row * length, (row + 1) * length),
+  }));
+
+/** An example of one image, or none if it is blank. */
+export async function examplesOf({ picture, ...facts }) {
+  const map = await mapArt(picture);
+  if (!map.rows.some(Boolean)) return [];
+  return [
+    { repeats: 1, ...facts, axes: (await findCandidates(picture, map, unpaced)).map(packed) },
+  ];
+}
+
+/** A real sheet and the images derived from it, which depend on nothing but that sheet. */
+export function* imagesFrom(sheet) {
+  const { picture, grid, kind, blob, visible } = sheet;
+  if (!visible) return;
+  yield { picture, truth: grid && divisionsOf(grid), repeats: REAL_REPEATS };
+  const random = createRandom(parseInt(blob.slice(0, 8), 16));
+  for (const [derive, times] of DERIVATIONS[kind]) {
+    for (let left = times; random.chance(left); left--) {
+      const derived = derive(sheet, random);
+      if (derived) yield derived;
     }
   }
-  return examples;
 }

@@ -1,33 +1,58 @@
+import { divisionKey, isWhole } from '../../src/slicing/suggest/divisions.js';
+import { pairSignals } from '../../src/slicing/suggest/habitSignals.js';
 import { pairAxes } from '../../src/slicing/suggest/ranking.js';
-import { sameLayout, sameLayouts, unpaced } from './examples.js';
-import { fromTable, toTable } from './table.js';
+import { candidatesOf, unpaced } from './examples.js';
 import { trainScorer } from './trainScorer.js';
 
-const TRAINING = {
-  axis: { units: 20, epochs: 20, decay: 0.12, dropout: 0.06 },
-  pair: { units: 6, epochs: 10, decay: 0.15 },
-};
-const REAL_REPEATS = 6;
+const AXIS_TRAINING = { views: 1, units: 12, epochs: 8, decay: 0.08, dropout: 0.04 };
+const GRID_TRAINING = { views: 2, units: 32, epochs: 12, decay: 0.1, dropout: 0.08 };
 
-function toContest({ origin }, table, isRight) {
-  const answer = table.rows.findIndex(isRight);
-  return answer < 0 ? [] : [{ table, answer, repeats: origin === 'real' ? REAL_REPEATS : 1 }];
+const isTrue = (division, truth) =>
+  truth ? divisionKey(division) === divisionKey(truth) : isWhole(division);
+
+const hasAnswer = ({ answer }) => answer >= 0;
+
+export const axisContests = ({ axes, truth, repeats }) =>
+  axes.map(({ divisions, values }, axis) => ({
+    tables: [values],
+    rivals: Uint16Array.from(divisions.keys()),
+    answer: divisions.findIndex((division) => isTrue(division, truth[axis])),
+    repeats,
+  }));
+
+export async function gridContest({ axes, truth, repeats }, axisWeights) {
+  const pairs = await pairAxes(axes.map(candidatesOf), axisWeights, unpaced);
+  const members = [...new Set(pairs.flat())];
+  const own = new Float32Array([].concat(...members.map(({ values }) => values)));
+  const together = pairs.map(([x, y]) => Object.values(pairSignals(x.division, y.division)));
+  const views = pairs.map((pair, place) => {
+    const [x, y] = pair.map((member) => members.indexOf(member));
+    return [x, y, place, y, x, place];
+  });
+  return {
+    tables: [own, own, new Float32Array([].concat(...together))],
+    rivals: new Uint16Array([].concat(...views)),
+    answer: pairs.findIndex((pair) =>
+      pair.every(({ division }, axis) => isTrue(division, truth?.[axis])),
+    ),
+    repeats,
+  };
 }
 
-/** Fits the scorer of one axis, and then the scorer of the pairs that it shortlists. */
-export async function fitWeights(examples, omit = []) {
-  const axisContests = examples.flatMap((example) =>
-    example.tables.flatMap((table, index) =>
-      toContest(example, table, ({ layout }) => sameLayout(layout, example.truth[index])),
-    ),
+/** Fits the scorer of one axis, and then the scorer of the grids that it shortlists. */
+export async function fitWeights(examples) {
+  const [{ names, divisions }] = examples[0].axes;
+  const withGrids = examples.filter(({ truth }) => truth);
+  const axis = trainScorer(
+    withGrids.flatMap(axisContests).filter(hasAnswer),
+    { own: names },
+    AXIS_TRAINING,
   );
-  const axis = trainScorer(axisContests, { ...TRAINING.axis, omit });
 
-  const pairContests = [];
-  for (const example of examples) {
-    const pairs = toTable(await pairAxes(example.tables.map(fromTable), axis, unpaced));
-    const isRight = ({ layouts }) => sameLayouts(layouts, example.truth);
-    pairContests.push(...toContest(example, pairs, isRight));
-  }
-  return { axis, pair: trainScorer(pairContests, { ...TRAINING.pair, omit }) };
+  const contests = [];
+  for (const example of examples) contests.push(await gridContest(example, axis));
+  const own = [...names, 'axisOdds'];
+  const pair = Object.keys(pairSignals(divisions[0], divisions[0]));
+  const grid = trainScorer(contests.filter(hasAnswer), { own, other: own, pair }, GRID_TRAINING);
+  return { axis, grid };
 }

@@ -2,7 +2,7 @@
 import { opaque } from './picture.js';
 
 export const EDGE_TO_EDGE = 'edge to edge';
-const GAPS = [1, 1, 1, 1, 1, 1, 2, 2, 2, 2, 3, 4, 4, 5, 6, 8, 10, 12, 16, 32];
+const GAPS = [...Array(11).fill(1), ...Array(8).fill(2), 3, 3, 4, 4, 5, 6, 8, 10, 12, 16, 32];
 
 const both = (value) => [value, value];
 
@@ -11,15 +11,7 @@ export const PACKINGS = {
   spacing: (random) => ({ spacing: both(random.pick(GAPS)) }),
   'margin and spacing': (random) => {
     const gap = random.pick(GAPS);
-    const margin = random.pick([
-      gap,
-      gap,
-      gap,
-      gap,
-      Math.ceil(gap / 2),
-      random.pick(GAPS),
-      random.pick(GAPS),
-    ]);
+    const margin = random.pick([gap, gap, gap, gap, gap, random.pick(GAPS)]);
     return random.chance(0.9)
       ? { spacing: both(random.chance(0.8) ? gap : 0), margin: both(margin) }
       : { spacing: [gap, random.pick(GAPS)], margin: [margin, random.pick(GAPS)] };
@@ -29,6 +21,10 @@ export const PACKINGS = {
     return random.chance(0.8)
       ? { spacing, tail: spacing }
       : { spacing, margin: spacing, tail: [0, 0] };
+  },
+  padded: (random) => {
+    const padding = random.pick([1, 1, 1, 1, 1, 2]);
+    return { margin: both(padding), spacing: both(2 * padding) };
   },
   extruded: (random) => {
     const extrude = random.pick([1, 1, 1, 1, 2]);
@@ -40,7 +36,7 @@ export const PACKINGS = {
     return { spacing, margin: random.pick([spacing, [0, 0]]), gapColor };
   },
   'left-over pixels': (random, sizes, counts) => {
-    const gap = random.pick([0, 0, 0, 0, 1, 2]);
+    const gap = random.pick([0, 0, 0, 1, 2, 2]);
     const margin = random.pick([0, gap]);
     const toPowerOfTwo = random.chance(0.4);
     const tail = sizes.map((size, axis) => {
@@ -55,6 +51,6 @@ export const PACKINGS = {
 // Most real sheets are packed edge to edge, and the fit should expect that.
 export const PACKING_MIX = [
   ...Object.keys(PACKINGS),
-  ...['spacing', 'extruded', 'margin and spacing', 'left-over pixels'],
-  ...Array(9).fill(EDGE_TO_EDGE),
+  ...['spacing', 'extruded', 'margin and spacing'],
+  ...Array(12).fill(EDGE_TO_EDGE),
 ];

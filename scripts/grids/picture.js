@@ -73,7 +73,7 @@ export function flatten({ width, height, words }, backdrop) {
 }
 
 /**
- * Lays frames of one size out as a sheet, and returns it with its true layouts. A null frame leaves
+ * Lays frames of one size out as a sheet, and returns it with its true divisions. A null frame leaves
  * its cell empty. `margin`, `spacing` and `tail` are [x, y]; `gapColor` fills all around the cells.
  */
 export function layOut(frames, cols, options = {}) {

@@ -2,7 +2,7 @@
 import { crop, enlarge, flatten, isVisible, opaque, paint, pixelAt, resample } from './picture.js';
 import { throughJpeg } from './skia.js';
 
-export const MAX_PIXELS = 400_000;
+export const MAX_PIXELS = 160_000;
 const BACKDROPS = [0xff00ff, 0xffffff, 0x000000, 0x808000, 0x00ff00].map(opaque);
 
 export const hasArt = (frame) => frame.words.some(isVisible);
@@ -45,8 +45,8 @@ function recanvas(original, random) {
 function rescale(frames, random) {
   const { width, height } = frames[0];
   const largest = Math.sqrt(MAX_PIXELS / (frames.length * width * height));
-  if (random.chance(0.4) && largest >= 2) {
-    const factor = Math.min(random.pick([2, 2, 3, 4]), Math.floor(largest));
+  if (random.chance(0.65) && largest >= 2) {
+    const factor = Math.min(random.pick([2, 2, 3, 4, 4, 5, 8, 10]), Math.floor(largest));
     return frames.map((frame) => enlarge(frame, factor));
   }
   const factor = Math.min(largest, random.between(12, 200) / Math.max(width, height));
@@ -63,14 +63,17 @@ const mirror = (frame) =>
 export function restyle(original, kind, random) {
   let frames = original;
   if (kind === 'animation' && random.chance(0.3)) frames = frames.map(mirror);
-  if (random.chance(0.3)) frames = rescale(frames, random);
+  const isLarge = frames.length * frames[0].words.length > 2 * MAX_PIXELS;
+  if (isLarge || random.chance(0.3)) frames = rescale(frames, random);
   if (kind === 'animation' && random.chance(0.5)) frames = recanvas(frames, random);
   return frames;
 }
 
+export const onBackdrop = (picture, random) => flatten(picture, random.pick(BACKDROPS));
+
 /** Now and then puts a picture on a solid colour, and saves it as a JPEG. */
 export function finish(picture, random) {
-  if (!random.chance(0.22)) return picture;
-  const flat = flatten(picture, random.pick(BACKDROPS));
+  if (!random.chance(0.15)) return picture;
+  const flat = onBackdrop(picture, random);
   return random.chance(0.25) ? throughJpeg(flat, random.between(60, 95)) : flat;
 }

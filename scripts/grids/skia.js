@@ -1,7 +1,7 @@
 import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit.js';
 import { fromBytes } from './picture.js';
 
-export const skia = await loadCanvasKit();
+const skia = await loadCanvasKit();
 
 const rgba = (width, height) => ({
   width,
@@ -12,7 +12,7 @@ const rgba = (width, height) => ({
 });
 
 /** Hands a Skia object to `work`, and then frees it. */
-export function borrow(object, work) {
+function borrow(object, work) {
   try {
     return work(object);
   } finally {
@@ -20,7 +20,7 @@ export function borrow(object, work) {
   }
 }
 
-export const toImage = ({ width, height, words }) =>
+const toImage = ({ width, height, words }) =>
   skia.MakeImage(rgba(width, height), new Uint8Array(words.buffer), 4 * width);
 
 const toPicture = (source, width, height) =>
@@ -33,11 +33,3 @@ export const decode = (bytes) =>
 
 export const throughJpeg = (picture, quality) =>
   decode(borrow(toImage(picture), (image) => image.encodeToBytes(skia.ImageFormat.JPEG, quality)));
-
-export function drawPicture(width, height, draw) {
-  const surface = skia.MakeSurface(width, height);
-  draw(surface.getCanvas());
-  const picture = toPicture(surface.getCanvas(), width, height);
-  surface.dispose();
-  return picture;
-}

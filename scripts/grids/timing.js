@@ -1,14 +1,14 @@
-// Run by bench.js in a Node without its JIT, with the decoded sheets on standard input.
+// Run by bench.js in a Node without its JIT, which stands in for a phone's engine.
 import { cpus } from 'node:os';
-import { buffer } from 'node:stream/consumers';
-import { deserialize } from 'node:v8';
-import { findBackground, findEmptyCells } from '../../src/slicing/content/index.js';
 import { MAX_SHEET_SIDE } from '../../src/constants/limits.js';
-import { gridCells, wholeSheetGrid } from '../../src/slicing/grid.js';
-import { suggestGrids } from '../../src/slicing/suggest/index.js';
-import { best } from '../../src/slicing/suggest/numbers.js';
-import { createPicture } from './picture.js';
-import { printTable } from './report.js';
+import { median } from '../../src/slicing/art/statistics.js';
+import { reviewGrid, suggestFrames, wholeSheetGrid } from '../../src/slicing/index.js';
+import { startTable } from '../support/report.js';
+import { readSheets } from './corpus.js';
+import { createPicture, crop, flatten, layOut, opaque, resample } from './picture.js';
+import { hasArt } from './restyle.js';
+import { throughJpeg } from './skia.js';
+import { slipsOf } from './verdicts.js';
 
 /** How long a job takes, and the longest that it keeps a timer waiting. */
 async function time(job) {
@@ -26,6 +26,23 @@ async function time(job) {
   return { total: lastTurn - start, longest };
 }
 
+/** Times a sheet's card, and then the verdict on each spec, as in the Editor. */
+async function timeSheet(picture, specs) {
+  const card = await time(() => suggestFrames(picture));
+  const verdicts = [];
+  for (const spec of specs) verdicts.push(await time(() => reviewGrid(picture, spec)));
+  return { card, verdicts };
+}
+
+function timeLarge(picture, cols, rows) {
+  const steps = [0, 1, 2].map((fewer) => ({
+    ...wholeSheetGrid(picture),
+    rows,
+    cols: cols - fewer,
+  }));
+  return timeSheet(picture, steps);
+}
+
 function repeatToLargest({ width, height, words }) {
   const large = createPicture(MAX_SHEET_SIDE, MAX_SHEET_SIDE);
   for (let y = 0; y < large.height; y++) {
@@ -37,34 +54,45 @@ function repeatToLargest({ width, height, words }) {
   return large;
 }
 
-async function findEmpty(picture) {
-  const cells = gridCells(picture, { ...wholeSheetGrid(picture), rows: 64, cols: 64 });
-  return time(async () => findEmptyCells(picture, cells, await findBackground(picture)));
+/** Eight sprites from different sheets, smoothly resized, in two rows. */
+function eightSprites(sheets, width, height) {
+  const frames = sheets
+    .filter(({ kind, picture }) => kind === 'animation' && picture.words[0] === 0)
+    .map(({ picture, cells }) => crop(picture, cells[0]))
+    .filter(hasArt)
+    .slice(0, 8);
+  return layOut(
+    frames.map((frame) => resample(frame, width, height)),
+    4,
+  ).picture;
 }
 
-const pictures = deserialize(await buffer(process.stdin)).map((fields) => createPicture(...fields));
-const runs = [];
-for (const picture of pictures)
-  runs.push({ picture, ...(await time(() => suggestGrids(picture))) });
-const slowestFirst = best(runs, runs.length, ({ total }) => total);
-const large = repeatToLargest(slowestFirst[0].picture);
+const sheets = readSheets();
+const listed = [];
+for (const { picture, grid } of sheets)
+  listed.push(await timeSheet(picture, slipsOf(picture, grid)));
+const noisy = throughJpeg(flatten(eightSprites(sheets, 384, 512), opaque(0xff00ff)), 85);
+const generated = await timeLarge(noisy, 4, 2);
+const largest = await timeLarge(repeatToLargest(eightSprites(sheets, 128, 128)), 64, 64);
 
-const timings = {
-  'Suggestions, median sheet': slowestFirst[runs.length >> 1],
-  'Suggestions, worst of any sheet': {
-    total: slowestFirst[0].total,
-    longest: Math.max(...runs.map(({ longest }) => longest)),
-  },
-  'Suggestions, slowest sheet repeated to 8192²': await time(() => suggestGrids(large)),
-  'Empty cells, 4,096 in that sheet': await findEmpty(large),
-  'Empty cells, 4,096 in a blank 8192²': await findEmpty(createPicture(large.width, large.height)),
-};
-printTable(
-  `Time without a JIT (Node ${process.version}, ${cpus()[0].model})`,
-  ['Job', 'Total', 'Longest stretch without yielding'],
-  Object.entries(timings).map(([job, { total, longest }]) => [
-    job,
-    `${total.toFixed(0)} ms`,
-    `${longest.toFixed(0)} ms`,
-  ]),
-);
+const slowest = (values) => Math.max(...values);
+const cards = listed.map(({ card }) => card);
+const verdicts = listed.flatMap((sheet) => sheet.verdicts);
+const addRow = startTable(`Time without a JIT (Node ${process.version}, ${cpus()[0].model})`);
+for (const [job, runs, choose, target] of [
+  ['The card, median sheet', cards, median, '300 ms'],
+  ['The card, slowest sheet', cards, slowest, ''],
+  ['The card, a noisy 1536×1024', [generated.card], slowest, '1500 ms'],
+  ['The card, 8192²', [largest.card], slowest, '5000 ms'],
+  ['A verdict, median', verdicts, median, '50 ms'],
+  ['A verdict, slowest', verdicts, slowest, '50 ms'],
+  ['A verdict, 1536×1024', generated.verdicts, slowest, '50 ms'],
+  ['A verdict, 8192²', largest.verdicts, slowest, '50 ms'],
+]) {
+  addRow({
+    Job: job,
+    Time: `${choose(runs.map(({ total }) => total)).toFixed(0)} ms`,
+    Target: target,
+    'Longest wait for a touch': `${choose(runs.map(({ longest }) => longest)).toFixed(0)} ms`,
+  });
+}

@@ -1,37 +1,59 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { createRandom } from '../../scripts/grids/random.js';
-import { toTable } from '../../scripts/grids/table.js';
 import { trainScorer } from '../../scripts/grids/trainScorer.js';
-import { findCandidates } from '../../src/slicing/suggest/candidates.js';
-import { pairAxes } from '../../src/slicing/suggest/ranking.js';
-import { createScorer } from '../../src/slicing/suggest/scorer.js';
+import { mapArt } from '../../src/slicing/art/index.js';
+import { pairSignals } from '../../src/slicing/suggest/habitSignals.js';
+import { findCandidates } from '../../src/slicing/suggest/ranking.js';
+import { createWeigher, score } from '../../src/slicing/suggest/scorer.js';
 import { WEIGHTS } from '../../src/slicing/suggest/weights.js';
 import { creatures, drawSheet } from './drawnSheets.js';
 
-test('the weights were fitted to exactly the signals that are measured, and all are numbers', async () => {
-  const axes = await findCandidates(drawSheet(creatures(6, 16, 16), 3).picture, () => {});
-  const rivals = { axis: axes.flat(), pair: await pairAxes(axes, WEIGHTS.axis, () => {}) };
+test('the weights were fitted to the signals that are measured, in order, and all are numbers', async () => {
+  const { picture } = drawSheet(creatures(6, 16, 16), 3);
+  const candidates = (await findCandidates(picture, await mapArt(picture), () => {})).flat();
+  const [{ signals, division }] = candidates;
+  const names = signals.flatMap(Object.keys);
 
-  for (const [stage, candidates] of Object.entries(rivals)) {
-    expect(Object.keys(candidates[0].signals).sort()).toEqual(
-      Object.keys(WEIGHTS[stage].signals).sort(),
-    );
-    const values = candidates.flatMap(({ signals }) => Object.values(signals).map(Number));
-    expect(values.filter((value) => !Number.isFinite(value))).toEqual([]);
-  }
+  expect(Object.keys(WEIGHTS.axis.own)).toEqual(names);
+  expect(Object.keys(WEIGHTS.grid.own)).toEqual([...names, 'axisOdds']);
+  expect(Object.keys(WEIGHTS.grid.pair)).toEqual(Object.keys(pairSignals(division, division)));
+  const values = candidates.flatMap((candidate) => candidate.values.map(Number));
+  expect(values.filter((value) => !Number.isFinite(value))).toEqual([]);
+});
+
+test('no repository or image is both fitted and left out', () => {
+  const rows = readFileSync(path.join(__dirname, '../../scripts/grids/sheets.tsv'), 'utf8')
+    .trimEnd()
+    .split('\n')
+    .map((line) => line.split('\t'));
+  const sourcesIn = (sets) =>
+    rows.filter(([set]) => sets.includes(set)).flatMap(([, repo, , blob]) => [repo, blob]);
+  const fitted = new Set(sourcesIn(['reference', 'training']));
+  const leftOut = sourcesIn(['declared', 'test']);
+
+  expect(Math.min(fitted.size, leftOut.length)).toBeGreaterThan(100);
+  expect(leftOut.filter((source) => fitted.has(source))).toEqual([]);
 });
 
 test('a fit learns a signal that counts one way on one kind of sheet and the other way on another', () => {
   const random = createRandom(2);
-  const rivalsOn = (isTiles) =>
-    [100, 140].map((edge) => ({ signals: { isTiles, edge: edge + random.between(0, 20) } }));
-  const contests = Array.from({ length: 400 }, (_, index) => ({
-    table: toTable(rivalsOn(index % 2)),
+  const contests = Array.from({ length: 600 }, (_, index) => ({
+    tables: [
+      Float32Array.of(index % 2),
+      Float32Array.from([100, 140], (edge) => edge + random.between(0, 20)),
+    ],
+    rivals: Uint16Array.of(0, 0, 0, 1),
     answer: index % 2,
     repeats: 1,
   }));
 
-  const score = createScorer(trainScorer(contests, { units: 6, epochs: 12, decay: 0 }));
+  const names = { sheet: ['isTiles'], cut: ['edge'] };
+  const training = { views: 1, units: 8, epochs: 12, decay: 0, dropout: 0 };
+  const weights = trainScorer(contests, names, training);
+  const scoreOf = (isTiles, edge) =>
+    score(weights, createWeigher(weights.sheet)([isTiles]), createWeigher(weights.cut)([edge]));
 
-  expect(score({ isTiles: 1, edge: 150 })).toBeGreaterThan(score({ isTiles: 1, edge: 110 }));
-  expect(score({ isTiles: 0, edge: 150 })).toBeLessThan(score({ isTiles: 0, edge: 110 }));
+  expect(scoreOf(1, 150)).toBeGreaterThan(scoreOf(1, 110) + 1);
+  expect(scoreOf(0, 150)).toBeLessThan(scoreOf(0, 110) - 1);
 });

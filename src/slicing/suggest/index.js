@@ -1,20 +1,25 @@
 import { createPacer } from '../../utils/pacer.js';
+import { mapArt } from '../art/index.js';
+import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
 import { resolveGrid } from '../grid.js';
-import { findCandidates } from './candidates.js';
-import { rankPairs } from './ranking.js';
+import { findCandidates, pairAxes, rankPairs } from './ranking.js';
 import { WEIGHTS } from './weights.js';
 
 const SLICE_MS = 10;
 const RANKED = 30;
 const SUGGESTIONS = 3;
+// How likely some grid must be before any is suggested.
+const WORTH_SUGGESTING = 0.4;
+const SURE = 0.9;
+const NEARLY = 0.15;
 
 const rankings = new WeakMap();
 
-function toGrid(sheet, layouts) {
+function toGrid(sheet, divisions) {
   const spec = { mode: 'size' };
   AXES.forEach((axis, index) => {
-    const { margin, size, spacing, tail } = layouts[index];
+    const { margin, size, spacing, tail } = divisions[index];
     spec[axis.before] = margin;
     spec[axis.size] = size;
     spec[axis.spacing] = spacing;
@@ -24,23 +29,42 @@ function toGrid(sheet, layouts) {
   return resolveGrid(sheet, spec);
 }
 
+async function rank(sheet, signal) {
+  const map = await mapArt(sheet, { signal });
+  if (sum(map.rows) === 0) return [];
+  const pace = createPacer(signal, SLICE_MS);
+  const pairs = await pairAxes(await findCandidates(sheet, map, pace), WEIGHTS.axis, pace);
+  const ranked = await rankPairs(pairs, WEIGHTS.grid, pace);
+  return ranked
+    .slice(0, RANKED)
+    .map(({ divisions, chance }) => ({ grid: toGrid(sheet, divisions), chance }));
+}
+
 /**
  * The exact grids that a sheet may have, as `{ grid, chance }`, best first. What the chances lack
- * of 1 is the chance that it has none. A sheet object is ranked only once.
+ * of 1 is the chance that it has none. A sheet is ranked once, unless that fails or is cancelled.
  */
-export async function rankGrids(sheet, { signal } = {}) {
+export function rankGrids(sheet, { signal } = {}) {
   if (!rankings.has(sheet)) {
-    const pace = createPacer(signal, SLICE_MS);
-    const pairs = await rankPairs(await findCandidates(sheet, pace), WEIGHTS, pace);
-    const toRanked = ({ layouts, chance }) => ({ grid: toGrid(sheet, layouts), chance });
-    rankings.set(sheet, pairs.slice(0, RANKED).map(toRanked));
+    const ranking = rank(sheet, signal).catch((error) => {
+      rankings.delete(sheet);
+      throw error;
+    });
+    rankings.set(sheet, ranking);
   }
   return rankings.get(sheet);
 }
 
+const isNearCopy = (grid, original) =>
+  AXES.every(({ count }) => grid[count] === original[count]) ||
+  AXES.every(({ size }) => Math.abs(grid[size] - original[size]) <= NEARLY * original[size]);
+
 /** Up to three grids that the sheet's pixels suggest, best first. One picture gets none. */
 export async function suggestGrids(sheet, options) {
   const ranked = await rankGrids(sheet, options);
-  if (ranked.reduce((total, { chance }) => total + chance, 0) < 0.5) return [];
-  return ranked.slice(0, SUGGESTIONS).map(({ grid }) => grid);
+  if (sum(ranked.map(({ chance }) => chance)) < WORTH_SUGGESTING) return [];
+  const [first, ...others] = ranked.map(({ grid }) => grid);
+  const isSure = ranked[0].chance >= SURE;
+  const rivals = isSure ? others.filter((grid) => !isNearCopy(grid, first)) : others;
+  return [first, ...rivals].slice(0, SUGGESTIONS);
 }

@@ -1,10 +1,10 @@
-export const sum = (values) => values.reduce((total, value) => total + value, 0);
-
 /** A quotient that is 0 where there is nothing to divide by. */
 export const share = (part, whole) => (whole > 0 ? part / whole : 0);
 
-/** From -1, where `b` dwarfs `a`, to 1. `floor` damps the verdict when both are small. */
+/** From -1, where `b` dwarfs `a`, to 1. `floor` damps the result when both are small. */
 export const contrast = (a, b, floor) => (a - b) / (a + b + floor);
+
+export const greatestDivisor = (a, b) => (b === 0 ? a : greatestDivisor(b, a % b));
 
 /** The whole numbers from `first` to `last`. */
 export const range = (first, last) =>
@@ -20,12 +20,13 @@ export const best = (items, count, measure) =>
 
 /** `totals[n]` is the sum of the first n values. */
 export function runningTotals(values) {
-  const totals = new Float64Array(values.length + 1);
-  for (let at = 0; at < values.length; at++) totals[at + 1] = totals[at] + values[at];
+  const length = values.length;
+  const totals = new Float64Array(length + 1);
+  for (let at = 0; at < length; at++) totals[at + 1] = totals[at] + values[at];
   return totals;
 }
 
-/** Remembers the results of a function of one number. */
+/** Remembers the results of a function of one value. */
 export function remembered(compute) {
   const known = new Map();
   return (key) => {

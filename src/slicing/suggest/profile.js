@@ -1,96 +1,90 @@
-// Colours are compared by the sum of their channels' differences.
-const NOISE = 20;
-const FULL_STEP = 160;
-const FAINTEST_ALPHA = 4;
-// Tones of art start here, well apart from the background's 0.
-const DARKEST_TONE = 64;
-const STEPS = Array.from({ length: FULL_STEP }, (_, distance) => Math.sqrt(distance / FULL_STEP));
-
-/** Adds one scan line to the tallies, and returns each of its pixels as a tone. */
-function tallyLine(line, previous, backdrop, { ink, crossing, edge, seam, faint, varied }) {
-  const length = line.length;
-  const tones = new Uint8Array(length);
-  const blank = backdrop ?? 0;
-  const blankRed = blank & 255;
-  const blankGreen = (blank >> 8) & 255;
-  const blankBlue = (blank >> 16) & 255;
-  const abs = Math.abs;
-  let last = blank;
-  let lastRed = blankRed;
-  let lastGreen = blankGreen;
-  let lastBlue = blankBlue;
-  let lastAlpha = blank >>> 24;
-  let tone = 0;
-
-  for (let at = 0; at < length; at++) {
-    const word = line[at];
-    const afterArt = tone !== 0;
-    if (word !== last) {
-      // Premultiplied, so that colour hidden under transparency counts for nothing.
-      const alpha = word >>> 24;
-      const red = ((word & 255) * (alpha + 1)) >> 8;
-      const green = (((word >> 8) & 255) * (alpha + 1)) >> 8;
-      const blue = (((word >> 16) & 255) * (alpha + 1)) >> 8;
-      const isArt =
-        backdrop === null
-          ? alpha >= FAINTEST_ALPHA
-          : abs(red - blankRed) + abs(green - blankGreen) + abs(blue - blankBlue) > NOISE;
-      // Written out, since without a JIT a call costs more than the arithmetic.
-      const distance =
-        (red > lastRed ? red - lastRed : lastRed - red) +
-        (green > lastGreen ? green - lastGreen : lastGreen - green) +
-        (blue > lastBlue ? blue - lastBlue : lastBlue - blue) +
-        (alpha > lastAlpha ? alpha - lastAlpha : lastAlpha - alpha);
-      const step = distance < FULL_STEP ? STEPS[distance] : 1;
-      edge[at] += step;
-      if (distance <= NOISE) faint[at] += step;
-      if (isArt && afterArt) seam[at] += step;
-      tone = isArt ? DARKEST_TONE + ((2 * red + 3 * green + blue) >> 3) : 0;
-      last = word;
-      lastRed = red;
-      lastGreen = green;
-      lastBlue = blue;
-      lastAlpha = alpha;
-    }
-    if (tone !== 0) {
-      tones[at] = tone;
-      ink[at]++;
-      if (afterArt) crossing[at]++;
-    }
-    if (previous !== undefined) {
-      const shift = tone - previous[at];
-      if (shift > 2 || shift < -2) varied[at]++;
-    }
-  }
-  return tones;
-}
-
-const greatestDivisor = (a, b) => (b === 0 ? a : greatestDivisor(b, a % b));
+import { stretchesWhere, sum } from '../art/statistics.js';
+import { AXES, X_AXIS } from '../axes.js';
+import { contrast, greatestDivisor, runningTotals, share } from './numbers.js';
+import { scanAlong } from './scanLines.js';
 
 /** The size of the art's own pixels: 3 for pixel art that was enlarged three times. */
 const grainOf = (edge) =>
   edge.reduce((grain, step, at) => (step > 0 ? greatestDivisor(at, grain) : grain), 0) || 1;
 
-/**
- * Sums the scan lines along one axis. At each position, counted in lines:
- * - `ink`: there is art
- * - `crossing`: art runs on from the position before
- * - `edge`: the colour steps from the position before, weighted by how far
- * - `seam`: the part of `edge` that has art on both sides
- * - `faint`: the part of `edge` that is no more than noise
- * - `varied`: the pixel differs from the line before, which it never does in a gap of any colour
- */
-export async function buildProfile(lines, backdrop, pace) {
-  const length = lines[0].length;
-  // Whole numbers count up faster in an integer array.
-  const [ink, crossing, varied] = Array.from({ length: 3 }, () => new Int32Array(length));
-  const [edge, seam, faint] = Array.from({ length: 3 }, () => new Float64Array(length));
-  const tallies = { ink, crossing, varied, edge, seam, faint };
-  const tones = [];
-  for (const line of lines) {
-    tones.push(tallyLine(line, tones[tones.length - 1], backdrop, tallies));
-    await pace();
+/** How far each position's edge stands above those beside it, from -1 to 1. */
+function sharpnessOf(edge, grain, floor) {
+  return edge.map((step, at) => {
+    const before = Math.max(edge[at - grain] ?? 0, edge[at - 2 * grain] ?? 0);
+    const after = Math.max(edge[at + grain] ?? 0, edge[at + 2 * grain] ?? 0);
+    return contrast(step, (before + after) / 2, floor);
+  });
+}
+
+/** For each position, the next that passes a test, and the end of the last one before it. */
+function neighbours(values, passes) {
+  const length = values.length;
+  const next = new Int32Array(length + 1).fill(length);
+  const end = new Int32Array(length + 1);
+  for (let at = length - 1; at >= 0; at--) next[at] = passes(values[at]) ? at : next[at + 1];
+  for (let at = 1; at <= length; at++) end[at] = next[at - 1] < at ? at : end[at - 1];
+  return [next, end];
+}
+
+/** All that is known of one axis, arranged so that judging a cut or a cell takes a few look-ups. */
+export async function profileAxis(sheet, map, axis, pace) {
+  const { tones, crossing, edge, seam, faint, varied } = await scanAlong(sheet, map, axis, pace);
+  const length = edge.length;
+  const isAcross = axis === X_AXIS;
+  const [along, across] = isAcross ? [map.columns, map.rows] : [map.rows, map.columns];
+  const [inked, inkedLines] = [along, across].map((counts) => counts.filter(Boolean).length);
+  // The map's exact count of art, on the scale of the scanned lines.
+  const ink = new Float64Array(along).map((count) => (count * tones.length) / inkedLines);
+  const ruled = new Uint8Array(length);
+  for (const line of map.lines[AXES.indexOf(axis)]) {
+    ruled.fill(1, line[axis.start], line[axis.end]);
+    for (const at of [line[axis.start], line[axis.end]]) {
+      if (at > 0 && at < length) edge[at] = tones.length;
+    }
   }
-  edge[0] = 0;
-  return { length, tones, grain: grainOf(edge), ...tallies };
+  const usual = {
+    ink: sum(ink) / inked,
+    edge: sum(edge) / inked + 1e-6,
+    seam: share(sum(seam), sum(crossing)),
+  };
+  const grain = grainOf(edge);
+  await pace();
+  const sharpness = sharpnessOf(edge, grain, usual.edge / 4);
+  await pace();
+  const [nextArt, artEnd] = neighbours(ink, (count) => count > 0);
+  const [nextBlank, blankEnd] = neighbours(ink, (count) => count === 0);
+  const [nextEdge] = neighbours(edge, (step) => step > 0);
+  await pace();
+
+  // An extruded border repeats the line beside it, so it is no more in the way than a gap.
+  const repeatsNeighbour = (at) => (at > 0 && edge[at] === 0) || edge[at + 1] === 0;
+  const isPlain = (at) => ink[at] === 0 || (grain === 1 && repeatsNeighbour(at));
+  const startsIsland = (count, at) =>
+    count > 0 && (!ink[at - 1] || (count >= 1 && crossing[at] === 0));
+  const totals = {
+    ink: runningTotals(ink),
+    edge: runningTotals(edge),
+    ruled: runningTotals(ruled),
+    moment: runningTotals(ink.map((count, at) => count * (at + 0.5))),
+    clutter: runningTotals(varied.map((count, at) => (isPlain(at) ? 0 : count))),
+    islands: runningTotals(ink.map(startsIsland)),
+  };
+  await pace();
+
+  return {
+    ...{ length, tones, ink, crossing, edge, seam, varied, sharpness, grain, usual, totals },
+    ...{ nextArt, artEnd, nextBlank, blankEnd, nextEdge },
+    islands: stretchesWhere(ink, (count) => count > 0),
+    // The same for every division. They tell the scorer what kind of sheet it is judging.
+    signals: {
+      isAcross,
+      noBackground: !map.background,
+      coverage: sum(along) / (map.width * map.height),
+      inkedShare: inked / length,
+      softness: share(sum(faint), sum(edge)),
+      busyness: Math.sqrt((grain * usual.edge) / (usual.ink + 1)),
+      enlargement: Math.log(grain),
+      islandCount: Math.log1p(totals.islands[length]),
+    },
+  };
 }

@@ -1,60 +1,109 @@
+// Each axis is judged alone to shortlist its divisions. The shortlists are then judged in pairs.
 import { MAX_FRAMES } from '../../constants/limits.js';
-import { isEdgeToEdge } from './layouts.js';
-import { createScorer, logChances } from './scorer.js';
-import { pairSignals } from './signals/pairs.js';
+import { AXES } from '../axes.js';
+import { cellSignals, grainInCells } from './cellSignals.js';
+import { cutSignals } from './cutSignals.js';
+import { isWhole, possibleDivisions } from './divisions.js';
+import { habitSignals, pairSignals } from './habitSignals.js';
+import { remembered } from './numbers.js';
+import { profileAxis } from './profile.js';
+import { findRepetition } from './repetition.js';
+import { createWeigher, logChances, score, valuesOf } from './scorer.js';
 
-const SHORTLIST = 10;
+const SHORTLIST = 9;
 const LEADERS = 3;
+// One axis may be plain enough to vouch for a division that the other, alone, would rule out.
+const LOWEST_ODDS = -12;
 
-const isOnePicture = (layouts) => layouts.every(({ count }) => count === 1);
+/** For each axis of a sheet that holds art, its possible divisions with their signals. */
+export async function findCandidates(sheet, map, pace) {
+  const axes = [];
+  for (const axis of AXES) {
+    const profile = await profileAxis(sheet, map, axis, pace);
+    const { pitches, signalsAt } = await findRepetition(profile, pace);
+    const candidates = [];
+    for (const division of await possibleDivisions(profile, pitches, pace)) {
+      const signals = [
+        profile.signals,
+        habitSignals(profile, division, grainInCells(profile, division)),
+        cutSignals(profile, division),
+        cellSignals(profile, division),
+        signalsAt(division.count > 1 ? division.size + division.spacing : 0),
+      ];
+      candidates.push({ division, signals, values: valuesOf(signals) });
+      await pace();
+    }
+    axes.push(candidates);
+  }
+  return axes;
+}
 
-async function withOdds(candidates, weights, pace) {
-  const score = createScorer(weights);
+async function rankAxis(candidates, weights, pace) {
+  const weigh = createWeigher(weights.own);
   const scores = [];
-  for (const { signals } of candidates) {
-    if (scores.push(score(signals)) % 16 === 0) await pace();
+  for (const { values } of candidates) {
+    if (scores.push(score(weights, weigh(values))) % 16 === 0) await pace();
   }
   return logChances(scores)
     .map((odds, index) => ({ odds, ...candidates[index] }))
     .sort((a, b) => b.odds - a.odds);
 }
 
-/** An axis's best layouts, the whole axis, and those that match the other axis's leaders. */
+const goTogether = (a, b) =>
+  a.margin === b.margin &&
+  (a.count === 1
+    ? a.size === b.size || a.tail === b.tail
+    : a.size === b.size && (a.spacing === b.spacing || (b.count === 1 && a.tail === b.tail)));
+
+/** An axis's best divisions, the whole axis, and those that go with the other axis's leaders. */
 function shortlist(ranked, otherRanked) {
-  const leaders = otherRanked.slice(0, LEADERS).map(({ layout }) => layout);
-  const matches = ({ margin, size, spacing, count, tail }, leader) =>
-    margin === leader.margin &&
-    (count === 1
-      ? size === leader.size || tail === leader.tail
-      : size === leader.size && spacing === leader.spacing);
-  return ranked.filter(
-    ({ layout }, rank) =>
-      rank < SHORTLIST ||
-      (layout.count === 1 && isEdgeToEdge(layout)) ||
-      leaders.some((leader) => matches(layout, leader)),
-  );
+  const leaders = otherRanked.slice(0, LEADERS);
+  return ranked
+    .filter(
+      ({ division }, rank) =>
+        rank < SHORTLIST ||
+        isWhole(division) ||
+        leaders.some((leader) => goTogether(division, leader.division)),
+    )
+    .map(({ division, values, odds }) => ({
+      division,
+      values: [...values, Math.max(odds, LOWEST_ODDS)],
+    }));
 }
 
-/** Scores each axis alone, and pairs the likely layouts into grids with signals of their own. */
-export async function pairAxes(axes, axisWeights, pace) {
-  const xs = await withOdds(axes[0], axisWeights, pace);
-  const ys = await withOdds(axes[1], axisWeights, pace);
+/** The likely grids, as [across, down]. The whole sheet is among them, and stands for no grid. */
+export async function pairAxes(axes, weights, pace) {
+  const xs = await rankAxis(axes[0], weights, pace);
+  const ys = await rankAxis(axes[1], weights, pace);
   const downs = shortlist(ys, xs);
-  const pairs = [];
-  for (const across of shortlist(xs, ys)) {
-    for (const down of downs) {
-      if (across.layout.count * down.layout.count > MAX_FRAMES) continue;
-      pairs.push({ layouts: [across.layout, down.layout], signals: pairSignals(across, down) });
-    }
+  return shortlist(xs, ys)
+    .flatMap((across) => downs.map((down) => [across, down]))
+    .filter(([{ division: x }, { division: y }]) => {
+      const cells = x.count * y.count;
+      return cells === 1 ? isWhole(x) && isWhole(y) : cells <= MAX_FRAMES;
+    });
+}
+
+/** The pairs that are grids as { divisions, chance }, best first. */
+export async function rankPairs(pairs, weights, pace) {
+  const [asOwn, asOther] = [weights.own, weights.other]
+    .map(createWeigher)
+    .map((weigh) => remembered(({ values }) => weigh(values)));
+  const weighPair = createWeigher(weights.pair);
+  const scores = [];
+  for (const [x, y] of pairs) {
+    const together = weighPair(Object.values(pairSignals(x.division, y.division)));
+    scores.push(
+      score(weights, asOwn(x), asOther(y), together) +
+        score(weights, asOwn(y), asOther(x), together),
+    );
     await pace();
   }
-  return pairs;
-}
-
-/** The likely pairs of layouts with their chances, best first. One picture takes the rest. */
-export async function rankPairs(axes, weights, pace) {
-  const pairs = await withOdds(await pairAxes(axes, weights.axis, pace), weights.pair, pace);
-  return pairs
-    .filter(({ layouts }) => !isOnePicture(layouts))
-    .map(({ layouts, odds }) => ({ layouts, chance: Math.exp(odds) }));
+  return logChances(scores)
+    .map((odds, index) => ({
+      divisions: pairs[index].map(({ division }) => division),
+      chance: Math.exp(odds),
+    }))
+    .filter(({ divisions }) => !divisions.every(isWhole))
+    .sort((a, b) => b.chance - a.chance);
 }

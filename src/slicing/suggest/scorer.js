@@ -1,32 +1,40 @@
-/**
- * Returns a function that scores named signals with fitted weights. Each signal has one weight for
- * every unit. The first unit is a plain weighted sum; each further one counts only above zero,
- * which lets a signal matter on one kind of sheet and not on another.
- */
-export function createScorer({ signals: weights, bias, output }) {
-  const names = Object.keys(weights);
-  const rows = Object.values(weights);
-  const unitCount = bias.length;
+// A score is a sum of units, and a unit is a weighted sum of signals. The first unit always counts;
+// each further one counts only above zero, which lets a signal matter on one kind of sheet and not
+// on another. A table of weights has a row for each signal, in the order in which they are measured.
 
-  return (signals) => {
-    const units = bias.slice();
-    for (let index = 0; index < names.length; index++) {
-      const value = +signals[names[index]];
+/** Groups of named signals as one list of numbers. */
+export const valuesOf = (groups) => [].concat(...groups.map(Object.values));
+
+/** Returns a function that gives each unit's weighted sum of a list of signals. */
+export function createWeigher(table) {
+  const rows = Object.values(table);
+  const unitCount = rows[0].length;
+  return (values) => {
+    const units = new Float64Array(unitCount);
+    for (let index = 0; index < rows.length; index++) {
+      const value = +values[index];
       if (value === 0) continue;
       const row = rows[index];
       for (let unit = 0; unit < unitCount; unit++) units[unit] += value * row[unit];
     }
-    let score = 0;
-    for (let unit = 0; unit < unitCount; unit++) {
-      if (unit === 0 || units[unit] > 0) score += output[unit] * units[unit];
-    }
-    return score;
+    return units;
   };
+}
+
+/** The score of one or more weighed lists of signals. */
+export function score({ bias, output }, ...weighed) {
+  let total = 0;
+  for (let unit = 0; unit < bias.length; unit++) {
+    let level = bias[unit];
+    for (let list = 0; list < weighed.length; list++) level += weighed[list][unit];
+    if (unit === 0 || level > 0) total += output[unit] * level;
+  }
+  return total;
 }
 
 /** Turns rival scores into the logarithms of chances that add up to 1. */
 export function logChances(scores) {
-  const top = scores.reduce((highest, score) => Math.max(highest, score), -Infinity);
-  const total = Math.log(scores.reduce((mass, score) => mass + Math.exp(score - top), 0));
-  return scores.map((score) => score - top - total);
+  const top = scores.reduce((highest, value) => Math.max(highest, value), -Infinity);
+  const total = Math.log(scores.reduce((mass, value) => mass + Math.exp(value - top), 0));
+  return scores.map((value) => value - top - total);
 }

@@ -1,24 +1,27 @@
-import { findPitches, MIN_SIZE } from './pitches.js';
-
-// A layout is one axis of a grid: { margin, size, spacing, count, tail }. The tail is what lies
+// A division is one axis of a grid: { margin, size, spacing, count, tail }. The tail is what lies
 // past the last cell.
 
-const MAX_COUNT = 1024;
+const MOST_CELLS = 1024;
+// Any texture would offer thousands of cells this small, so only short axes get them.
+const TINY_SIZE = 3;
+const MOST_TINY_CELLS = 64;
 const SPACINGS = [0, 1, 2, 3, 4, 5, 6, 8, 10, 16, 32];
 const NARROW_SPACINGS = [0, 1, 2, 4];
 // Relative to a typical line of art. Above 0, to allow for stray pixels and JPEG noise.
-const MAX_GAP_CLUTTER = 0.1;
+const MOST_GAP_CLUTTER = 0.1;
 
-export const layoutKey = ({ margin, size, spacing, count }) =>
+export const divisionKey = ({ margin, size, spacing, count }) =>
   `${margin} ${size} ${count > 1 ? spacing : 0} ${count}`;
 
 export const isEdgeToEdge = ({ margin, spacing, tail }) => margin + spacing + tail === 0;
+
+export const isWhole = (division) => division.count === 1 && isEdgeToEdge(division);
 
 /** The margins that packers leave beside a spacing. */
 export const usualMargins = (spacing) => [0, spacing / 2, spacing].filter(Number.isInteger);
 
 function gapsArePlain({ totals: { clutter }, usual }, { margin, size, spacing, count }) {
-  const allowed = MAX_GAP_CLUTTER * usual.ink * (margin + spacing * (count - 1));
+  const allowed = MOST_GAP_CLUTTER * usual.ink * Math.sqrt(margin + spacing * (count - 1));
   let found = clutter[margin];
   for (let cell = 1; cell < count && spacing > 0 && found <= allowed; cell++) {
     const start = margin + cell * (size + spacing);
@@ -29,7 +32,7 @@ function gapsArePlain({ totals: { clutter }, usual }, { margin, size, spacing, c
 
 /** Where cells start and how far apart they are, going by the sheet folded over at `pitch`. */
 function foldedGaps({ length, varied, edge, nextArt }, pitch) {
-  const busy = new Float64Array(pitch);
+  const busy = new Int32Array(pitch);
   const steps = new Float64Array(pitch);
   for (let at = 0; at < length; at++) {
     busy[at % pitch] += varied[at];
@@ -50,18 +53,19 @@ function foldedGaps({ length, varied, edge, nextArt }, pitch) {
   });
 }
 
-/** Every layout of this axis that is worth scoring. */
-export async function listLayouts(survey, pace) {
-  const { length } = survey;
-  const layouts = new Map();
+/** Every division of an axis that is worth scoring: those that fit it, and those at `pitches`. */
+export async function possibleDivisions(profile, pitches, pace) {
+  const { length } = profile;
+  const divisions = new Map();
 
   function offer(margin, size, spacing, reserved = 0) {
-    if (!Number.isInteger(margin) || margin < 0 || size < Math.min(MIN_SIZE, length)) return;
+    if (!Number.isInteger(margin) || size < 1 || spacing > 2 * size) return;
     const count = Math.floor((length - margin - reserved + spacing) / (size + spacing));
-    if (count < 1 || count > MAX_COUNT) return;
+    if (count < 1 || count > (size > TINY_SIZE ? MOST_CELLS : MOST_TINY_CELLS)) return;
+    if (count > 1 && size + spacing === 1) return;
     const tail = length - margin - count * (size + spacing) + spacing;
-    const layout = { margin, size, spacing: count > 1 ? spacing : 0, count, tail };
-    if (gapsArePlain(survey, layout)) layouts.set(layoutKey(layout), layout);
+    const division = { margin, size, spacing: count > 1 ? spacing : 0, count, tail };
+    if (gapsArePlain(profile, division)) divisions.set(divisionKey(division), division);
   }
 
   function offerExactFits(margin, spacing, tail) {
@@ -74,12 +78,15 @@ export async function listLayouts(survey, pace) {
   }
 
   function offerAtPitch(pitch) {
-    const folded = foldedGaps(survey, pitch);
+    const folded = foldedGaps(profile, pitch);
     for (const { margin, spacing } of folded) offer(margin, pitch - spacing, spacing);
+    // The outermost line of each cell may be an extruded border.
+    const [{ margin: start, spacing: gap }] = folded;
+    offer(start + 1, pitch - gap - 2, gap + 2);
     for (const spacing of NARROW_SPACINGS) {
       for (const margin of usualMargins(spacing)) offer(margin, pitch - spacing, spacing);
     }
-    for (const spacing of [...SPACINGS, folded[0].spacing]) {
+    for (const spacing of [...NARROW_SPACINGS, gap]) {
       const spare = (length + spacing) % pitch;
       for (const margin of [spare / 2, (spare + pitch) / 2]) {
         offer(margin, pitch - spacing, spacing, margin);
@@ -95,9 +102,9 @@ export async function listLayouts(survey, pace) {
     offerExactFits(spacing, spacing, 0);
     await pace();
   }
-  for (const pitch of await findPitches(survey, pace)) {
+  for (const pitch of pitches) {
     offerAtPitch(pitch);
     await pace();
   }
-  return [...layouts.values()];
+  return [...divisions.values()];
 }

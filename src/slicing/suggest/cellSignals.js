@@ -1,7 +1,9 @@
-import { share } from '../numbers.js';
+import { greatestDivisor, share } from './numbers.js';
 
 // Deep enough for art that was enlarged four times before it was extruded.
 const BORDER_DEPTH = 4;
+const FEWEST_GRAIN_EDGES = 5;
+const MOST_GRAIN_EDGES = 200;
 
 const deviation = (total, squares, count) =>
   Math.sqrt(Math.max(0, share(squares, count) - share(total, count) ** 2));
@@ -23,10 +25,30 @@ function extrusion({ length, grain, ink, edge, totals }, margin, size, pitch, co
   return Math.min(1, Math.log1p(change) / 4);
 }
 
-/** How the art sits in a layout's cells, and how much of it the layout leaves out. */
-export function cellSignals(survey, { margin, size, spacing, count, tail }) {
-  const { length, ink, nextArt, artEnd, usual } = survey;
-  const { ink: inkBefore, moment, islands, clutter } = survey.totals;
+/**
+ * The size of the art's own pixels, counted from the start of each cell. Frames that were enlarged
+ * and then packed show their grain only to the division that packed them.
+ */
+export function grainInCells({ nextEdge, grain }, { margin, size, spacing, count }) {
+  if (grain > 1) return [margin, size, spacing].reduce((a, b) => greatestDivisor(a, b), grain);
+  let found = size;
+  let edges = 0;
+  for (let cell = 0, start = margin; cell < count; cell++, start += size + spacing) {
+    for (let at = nextEdge[start + 1]; at < start + size; at = nextEdge[at + 1]) {
+      found = greatestDivisor(at - start, found);
+      if (found === 1) return 1;
+      edges++;
+    }
+    if (cell > 0 && edges > MOST_GRAIN_EDGES) break;
+  }
+  return edges < FEWEST_GRAIN_EDGES ? 1 : found;
+}
+
+/** How the art sits in a division's cells, and how much of it the division leaves out. */
+export function cellSignals(profile, { margin, size, spacing, count, tail }) {
+  const { length, ink, nextArt, artEnd, usual } = profile;
+  const { ink: inkBefore, moment, islands, clutter, ruled } = profile.totals;
+  const pitch = size + spacing;
   let filled = 0;
   let lastFilled = -1;
   let mass = 0;
@@ -39,15 +61,18 @@ export function cellSignals(survey, { margin, size, spacing, count, tail }) {
   let splits = 0;
   let roomBefore = size;
   let roomAfter = size;
+  let centred = 0;
   let inkAtStarts = 0;
   let inkAtEnds = 0;
+  let linesKept = 0;
 
-  for (let cell = 0, start = margin; cell < count; cell++, start += size + spacing) {
+  for (let cell = 0, start = margin; cell < count; cell++, start += pitch) {
     const end = start + size;
     const weight = inkBefore[end] - inkBefore[start];
     if (weight === 0) continue;
     const from = nextArt[start];
     const to = artEnd[end];
+    const lean = from - start - (end - to);
     lastCentre = ((moment[end] - moment[start]) / weight - start) / size - 0.5;
     if (filled++ === 0) firstCentre = lastCentre;
     lastFilled = cell;
@@ -59,30 +84,39 @@ export function cellSignals(survey, { margin, size, spacing, count, tail }) {
     splits += islands[to] - islands[from + 1];
     if (from - start < roomBefore) roomBefore = from - start;
     if (end - to < roomAfter) roomAfter = end - to;
+    if (to - from < size && lean >= -1 && lean <= 1) centred++;
     inkAtStarts += ink[start];
     inkAtEnds += ink[end - 1];
+    linesKept += ruled[end] - ruled[start];
   }
 
   const inLines = (amount, lines) => Math.sqrt(share(amount, lines) / usual.ink);
-  const inkInGaps = inkBefore[length - tail] - mass;
-  const pitch = size + spacing;
-  const extruded = inkInGaps > 0 ? extrusion(survey, margin, size, pitch, count) : 0;
+  const inkInGaps = Math.round(100 * (inkBefore[length - tail] - mass)) / 100;
+  const extruded = inkInGaps > 0 ? extrusion(profile, margin, size, pitch, count) : 0;
+  const inkInTail = inkBefore[length] - inkBefore[length - tail];
   return {
     filledCells: Math.log1p(filled),
     oneFilledCell: filled <= 1,
     skippedCells: (lastFilled + 1 - filled) / count,
+    spareCells: (count - 1 - lastFilled) / count,
     unevenMass: share(deviation(mass, massSquares, filled) * filled, mass),
+    centre: share(centres, filled),
     offCentre: Math.sqrt(Math.abs(share(centres, filled))),
     wobble: Math.sqrt(deviation(centres, centreSquares, filled)),
     drift: Math.sqrt(Math.abs(lastCentre - firstCentre)),
+    centredCells: share(centred, filled),
     artSpan: share(spans, filled) / size,
     splitArt: Math.log1p(share(splits, filled)),
     lopsidedRoom: Math.sqrt(Math.abs(roomBefore - roomAfter) / size),
-    snugSides: (roomBefore === 0) + (roomAfter === 0),
+    snugStart: roomBefore === 0,
+    snugEnd: roomAfter === 0,
     inkAtBorders: inLines(Math.min(inkAtStarts, inkAtEnds), filled),
     extruded,
-    keepsExtrusion: spacing === 0 ? extrusion(survey, margin + 1, size - 2, pitch, count) : 0,
+    keepsExtrusion: extrusion(profile, margin + 1, size - 2, pitch, count),
+    keepsLines: share(linesKept, ruled[length]),
+    dropsLines: share(ruled[length] - linesKept, length - count * size),
     inkInGaps: extruded > 0 ? 0 : inLines(inkInGaps, margin + spacing * (count - 1)),
+    dropsArt: extruded === 0 && inkInGaps + inkInTail > 0,
     artLeftOver: Math.log1p(inLines(clutter[length] - clutter[length - tail], 1)),
   };
 }
