@@ -34,7 +34,8 @@ export function createOpenProjectStore({ library, autosave, onCardChanged }) {
   async function drawCover({ editor, sheet, art }) {
     const { project, layout } = editor.getState();
     try {
-      await library.setCover({ ...project, cover: chooseCover(await art.map(), layout) }, sheet);
+      const cover = chooseCover(await art.map(), layout);
+      await library.setCover({ ...project, cover }, sheet, art.signal);
     } catch (error) {
       recordError(error, 'drawing a cover');
     }

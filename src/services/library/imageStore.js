@@ -53,9 +53,9 @@ export function createImageStore({ repository, files, crypto, imaging }) {
     }
 
     /** Resolves to the project's `thumbnailUri`. */
-    const addCover = (project, sheet) =>
+    const addCover = (project, sheet, signal) =>
       add(coverName(project), async (name) => {
-        const cutout = await cutoutFor(sheet, project);
+        const cutout = await cutoutFor(sheet, project, { signal });
         await files.write(name, await imaging.thumbnail(sheet, project.cover, { cutout }));
       });
 

@@ -50,12 +50,12 @@ export function createProjects({ repository, latest, images, autosave, newIdenti
     images.change(() => autosave.supersede([id], () => repository.deleteProject(id)));
 
   /** Draws `project.cover` for its card, unless the project has since lost that sheet. */
-  const setCover = (project, sheet) =>
+  const setCover = (project, sheet, signal) =>
     images.change(async (store) => {
       const { id, cover, sourceHash } = project;
       const stored = await find(id);
       if (stored?.sourceHash !== sourceHash) return;
-      const thumbnailUri = await store.addCover(project, sheet);
+      const thumbnailUri = await store.addCover(project, sheet, signal);
       if (thumbnailUri !== stored.thumbnailUri)
         await repository.patchProjects([{ id, cover, thumbnailUri }]);
     });

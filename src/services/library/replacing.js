@@ -26,7 +26,7 @@ export function createReplacing({ repository, latest, autosave, images, incoming
         ...(isOwn ? { sourceUri: source.sourceUri } : { ...source, updatedAt: now() }),
       };
       await store.addImage(image);
-      fields.thumbnailUri = await store.addCover(fields, sheet);
+      fields.thumbnailUri = await store.addCover(fields, sheet, signal);
       throwIfAborted(signal);
       await autosave.supersede([project.id], () =>
         repository.saveEdits(project.id, { fields, layout, history }),

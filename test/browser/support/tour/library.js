@@ -55,4 +55,7 @@ export async function tourBackup({ kerf, say, tap, stop }) {
   const sameSize = spriteSheet('other.png', { rows: 1, cols: 2, size: 104, spacing: -2 });
   await kerf.pickFiles(say('relink.action'), sameSize);
   await stop('relink-different', 'relink.differentTitle');
+  await tap('common.cancel', 'common.back');
+  await kerf.pickFiles(say('relink.all'), sameSize, spriteSheet(LONG_NAME));
+  await stop('relink-rejected', 'relink.rejected');
 }
