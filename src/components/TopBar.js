@@ -68,7 +68,7 @@ export default function TopBar({ title, subtitle, status, large, children }) {
           {children}
         </View>
       </View>
-      <SaveFailureBanner />
+      {inView && <SaveFailureBanner />}
     </>
   );
 }

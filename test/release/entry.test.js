@@ -1,11 +1,12 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import '@shopify/react-native-skia/jestSetup.js';
 import 'react-native-gesture-handler/jestSetup.js';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { digest, randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppRegistry, BackHandler, Platform } from 'react-native';
+import { errorLogStore } from '../../src/utils/recordError.js';
 import { bundleSample } from '../fakes/bundledSample.js';
 import { startPhone } from '../fakes/expoFileSystem.js';
 import { openSqlJsDatabase } from '../fakes/sqlJsDatabase.js';
@@ -30,10 +31,18 @@ jest.mock('truncate-utf8-bytes', () => jest.requireActual('truncate-utf8-bytes/b
 const COLD_START_MS = 300_000;
 const PATIENTLY = { timeout: 90_000 };
 
-const see = (text) => screen.findByText(text, {}, PATIENTLY);
+/** Waits for `query` to find its element, and fails at once if the app logs an error. */
+async function find(query) {
+  const errors = () => errorLogStore.getState().entries;
+  const found = await waitFor(() => errors().length > 0 || query(), PATIENTLY);
+  expect(errors()).toEqual([]);
+  return found;
+}
+
+const see = (text) => find(() => screen.getByText(text));
 
 async function press(...names) {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }, PATIENTLY));
+  for (const name of names) fireEvent.press(await find(() => screen.getByRole('button', { name })));
 }
 
 let restoreRuntime;
