@@ -26,17 +26,18 @@ export function crc32(bytes, start, end, previous = 0) {
   return ~crc;
 }
 
+const IEND = 0x49454e44;
+
 /**
- * Each chunk before IEND as `{ type, start, end }`, where the range is that of its data. The last
- * may reach past the end of the file. They are never listed, since a file can hold millions.
+ * Each chunk that has data, as `{ type, start, end }` with the range of that data. The last may
+ * reach past the end of the file. They are never listed, since a file can hold millions.
  */
 export function* chunksOf(bytes) {
   if (SIGNATURE.some((byte, at) => bytes[at] !== byte)) throw new Error('Not a PNG');
   for (let start = SIGNATURE.length + DATA_START; start <= bytes.length;) {
-    const type = tagAt(bytes, start - 4);
-    if (type === 'IEND') return;
+    if (int32At(bytes, start - 4) === IEND) return;
     const end = start + (int32At(bytes, start - DATA_START) >>> 0);
-    yield { type, start, end };
+    if (end > start) yield { type: tagAt(bytes, start - 4), start, end };
     start = end + CRC_BYTES + DATA_START;
   }
 }

@@ -22,7 +22,7 @@ const RULES = {
   sBIT: (data, { colorType }) => data.length === colorSamples(colorType) + (colorType >> 2),
   PLTE: (data, { colorType }) => colorType & RGB && data.length > 0,
   tRNS: (data, png) =>
-    png.colorType === PALETTE ? data.length > 0 : png.colorType < PALETTE && isOneColor(data, png),
+    png.colorType === PALETTE || (!(png.colorType & HAS_ALPHA) && isOneColor(data, png)),
   bKGD: (data, png) =>
     png.colorType === PALETTE ? data.length === 1 && data[0] < png.entries : isOneColor(data, png),
   pHYs: exactly(9),

@@ -1,7 +1,7 @@
 import { assemblePng, chunksOf, CRC_BYTES, int32At, makeHead, wholeChunk } from './chunks.js';
 import { GREY, HAS_ALPHA, RGB } from './colors.js';
 import { createDeflater } from './deflater.js';
-import { pixelBytesOf, rowBytesOf, scanlinesOf } from './rows.js';
+import { pixelBytesOf, rowBytesOf } from './rows.js';
 
 const TYPE_BY_CHANNELS = { 1: GREY, 2: GREY | HAS_ALPHA, 3: RGB, 4: RGB | HAS_ALPHA };
 
@@ -35,6 +35,16 @@ function createBorrower(compress, { width, height, pixelBits, padded }, head) {
       if (chunk.type === 'IDAT') data.push(wholeChunk(lender, chunk));
     return assemblePng(head, data);
   };
+}
+
+/** Rows as PNG has them before compression, each under a byte that says it is not filtered. */
+function scanlinesOf(samples, height) {
+  const rowBytes = samples.length / height;
+  const scanlines = new Uint8Array(samples.length + height);
+  for (let y = 0, at = 0; y < height; y++, at += rowBytes) {
+    scanlines.set(samples.subarray(at, at + rowBytes), at + y + 1);
+  }
+  return scanlines;
 }
 
 const withoutPadding = (pixels) => pixels.filter((_, at) => at % 4 < 3);

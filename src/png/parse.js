@@ -94,7 +94,7 @@ function* dataChunksOf({ bytes, dataType }) {
     if (hasBegun && chunk.type === 'fcTL') return;
     if (chunk.type !== dataType) continue;
     hasBegun = true;
-    if (chunk.end > chunk.start) yield chunk;
+    yield chunk;
   }
 }
 

@@ -4,7 +4,7 @@ import { STEP_BYTES } from './inflater.js';
 /*
  * A row source hands out an image from the top down:
  *   advance()      makes a few more rows ready, and returns how many have been so far
- *   read(region)   a new array of the region's rows, one after another
+ *   read(region)   a whole array of the region's rows, good until the next read
  */
 
 export const rowBytesOf = (width, pixelBits) => Math.ceil((width * pixelBits) / 8);
@@ -14,27 +14,31 @@ export const pixelBytesOf = (pixelBits) => rowBytesOf(1, pixelBits);
 
 export const rowsPerStep = (rowBytes) => Math.max(1, Math.floor(STEP_BYTES / (rowBytes + 1)));
 
-/** Reads a region of the rows that lie in `bytes`, each at `offsetOf(y)`. */
-function readRegion({ bytes, offsetOf }, pixelBits, { left, top, right, bottom }) {
-  const length = rowBytesOf(right - left, pixelBits);
-  const skipped = (left * pixelBits) >> 3;
-  const shift = (left * pixelBits) & 7;
-  const spareBits = length * 8 - (right - left) * pixelBits;
-  const target = new Uint8Array(length * (bottom - top));
+/** Returns `read(region)` for the rows that lie in `bytes`, each at `offsetOf(y)`. */
+function createReader(bytes, offsetOf, pixelBits) {
+  let target = new Uint8Array(0);
 
-  for (let y = top, at = 0; y < bottom; y++, at += length) {
-    let from = offsetOf(y) + skipped;
-    if (shift === 0) {
-      target.set(bytes.subarray(from, from + length), at);
-    } else {
-      for (let to = at; to < at + length; to++) {
-        target[to] = (bytes[from] << shift) | (bytes[++from] >> (8 - shift));
+  return function read({ left, top, right, bottom }) {
+    const length = rowBytesOf(right - left, pixelBits);
+    const skipped = (left * pixelBits) >> 3;
+    const shift = (left * pixelBits) & 7;
+    const spareBits = length * 8 - (right - left) * pixelBits;
+    if (target.length !== length * (bottom - top)) target = new Uint8Array(length * (bottom - top));
+
+    for (let y = top, at = 0; y < bottom; y++, at += length) {
+      let from = offsetOf(y) + skipped;
+      if (shift === 0) {
+        target.set(bytes.subarray(from, from + length), at);
+      } else {
+        for (let to = at; to < at + length; to++) {
+          target[to] = (bytes[from] << shift) | (bytes[++from] >> (8 - shift));
+        }
       }
+      // A neighbour's pixels must not ride along in the last byte.
+      if (spareBits > 0) target[at + length - 1] &= 255 << spareBits;
     }
-    // A neighbour's pixels must not ride along in the last byte.
-    if (spareBits > 0) target[at + length - 1] &= 255 << spareBits;
-  }
-  return target;
+    return target;
+  };
 }
 
 /** Decodes into a ring that holds the rows of the last advance and `keptRows` before them. */
@@ -47,7 +51,6 @@ export function streamRows(inflater, { width, height, pixelBits }, keptRows) {
   const bytes = new Uint8Array(capacity * stride);
   const unfilter = createUnfilter(bytes, rowBytes, pixelBytesOf(pixelBits));
   const offsetOf = (y) => ((y + 1) % capacity) * stride;
-  const ring = { bytes, offsetOf };
   let ready = 0;
 
   function advance() {
@@ -61,22 +64,11 @@ export function streamRows(inflater, { width, height, pixelBits }, keptRows) {
     return ready;
   }
 
-  return { ...ring, advance, read: (region) => readRegion(ring, pixelBits, region) };
+  return { bytes, offsetOf, advance, read: createReader(bytes, offsetOf, pixelBits) };
 }
 
 /** A row source for an image that is already whole in memory. */
 export function heldRows(bytes, { width, height, pixelBits }) {
   const rowBytes = rowBytesOf(width, pixelBits);
-  const held = { bytes, offsetOf: (y) => y * rowBytes };
-  return { advance: () => height, read: (region) => readRegion(held, pixelBits, region) };
-}
-
-/** Rows as PNG has them before compression, each under a byte that says it is not filtered. */
-export function scanlinesOf(samples, height) {
-  const rowBytes = samples.length / height;
-  const scanlines = new Uint8Array(samples.length + height);
-  for (let y = 0, at = 0; y < height; y++, at += rowBytes) {
-    scanlines.set(samples.subarray(at, at + rowBytes), at + y + 1);
-  }
-  return scanlines;
+  return { advance: () => height, read: createReader(bytes, (y) => y * rowBytes, pixelBits) };
 }

@@ -1,14 +1,12 @@
 // What frames can be cut from: a PNG, pixels in memory, or a decoded sheet.
-import { deflate } from 'pako';
 import { createPacer } from '../utils/pacer.js';
-import { assemblePng, makeChunk, makeHead } from './chunks.js';
 import { HAS_ALPHA, RGB } from './colors.js';
 import { cutRows } from './cut.js';
 import { createInflater } from './inflater.js';
 import { deinterlace } from './interlace.js';
 import { withoutKey } from './key.js';
 import { checkCrcs, parsePng, streamOf } from './parse.js';
-import { heldRows, scanlinesOf, streamRows } from './rows.js';
+import { heldRows, streamRows } from './rows.js';
 
 const RGBA_FORMAT = { depth: 8, colorType: RGB | HAS_ALPHA, pixelBits: 32 };
 const PADDED_RGB_FORMAT = { depth: 8, colorType: RGB, pixelBits: 24, padded: true };
@@ -62,10 +60,4 @@ export async function rewritePng(bytes, options = {}) {
   const whole = { left: 0, top: 0, right: png.width, bottom: png.height };
   const { value } = await cutPng(bytes, [whole], options).next();
   return value.bytes;
-}
-
-/** A PNG of unpremultiplied RGBA pixels. */
-export function encodeRgba({ width, height, pixels }) {
-  const data = makeChunk('IDAT', deflate(scanlinesOf(pixels, height)));
-  return assemblePng(makeHead({ ...RGBA_FORMAT, width, height }), [data]);
 }
