@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
-import { useAppSettings } from '../../hooks/useAppSettings.js';
+import { useAppSettings } from '../../hooks/useJob.js';
 import { useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { useResolved } from '../../hooks/useResolved.js';
 import { cutsSameCells } from '../../slicing/index.js';
 import { reuseGrid } from '../../slicing/verdict/index.js';
-import ChipRail from '../ChipRail.js';
-import PillChip from '../PillChip.js';
+import PillChip, { ChipRail } from '../PillChip.js';
 import { nameGrid } from './gridWording.js';
 
 const ICONS = { suggested: 'sparkles', lastUsed: 'time' };

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_SHEET_SIDE } from '../../constants/limits.js';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS, TOUCH } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import RoundButton from '../RoundButton.js';
 import NumberStepper from '../stepper/NumberStepper.js';
-import StepperRow from '../stepper/StepperRow.js';
 import Tappable from '../Tappable.js';
 
 const LEADING_PAIRS = {
@@ -46,21 +45,24 @@ function FieldPair({ name, fields, min = 0, linkable = true, flow: { draft, revi
     />
   );
 
+  const stepper = (field) => (
+    <NumberStepper
+      draft
+      label={t(`fields.${field}`)}
+      value={draft[field]}
+      min={min}
+      max={MAX_SHEET_SIDE}
+      invalid={review.problem?.field === field}
+      onChange={(value) => (linked ? setBoth(value) : change({ ...draft, [field]: value }))}
+    />
+  );
+
   return (
-    <StepperRow between={link}>
-      {fields.map((field) => (
-        <NumberStepper
-          key={field}
-          draft
-          label={t(`fields.${field}`)}
-          value={draft[field]}
-          min={min}
-          max={MAX_SHEET_SIDE}
-          invalid={review.problem?.field === field}
-          onChange={(value) => (linked ? setBoth(value) : change({ ...draft, [field]: value }))}
-        />
-      ))}
-    </StepperRow>
+    <View style={styles.pair}>
+      {stepper(first)}
+      <View style={styles.link}>{link}</View>
+      {stepper(second)}
+    </View>
   );
 }
 
@@ -87,5 +89,14 @@ export default function GridFields({ flow, children }) {
 }
 
 const styles = StyleSheet.create({
+  // Two steppers and a link are seven targets, so on the narrowest phones they take the gutters.
+  pair: {
+    width: '100%',
+    minWidth: 7 * TOUCH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  link: { width: TOUCH },
   fold: { flexDirection: 'row', gap: 6, borderRadius: RADIUS.field },
 });

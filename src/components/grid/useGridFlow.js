@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAppSettings } from '../../hooks/useAppSettings.js';
-import { useJob } from '../../hooks/useJob.js';
+import { useAppSettings, useJob } from '../../hooks/useJob.js';
 import { useAsk, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { cellCount, hasGaps, lossesOf } from '../../slicing/index.js';
 import { useGridReview } from './useGridReview.js';
