@@ -72,11 +72,13 @@ export const framesWithoutArt = (map, layout) =>
 // A line is a row or a column.
 const LINES = {
   row: {
+    crossingName: /^column[\d-]+$/,
     count: ({ rows }) => rows,
     through: ({ cols }, index) => Math.floor(index / cols),
     cells: ({ cols }, row) => [[row * cols, (row + 1) * cols - 1]],
   },
   column: {
+    crossingName: /^row[\d-]+$/,
     count: ({ cols }) => cols,
     through: ({ cols }, index) => index % cols,
     cells: ({ rows, cols }, col) =>
@@ -84,27 +86,22 @@ const LINES = {
   },
 };
 
-const linesOf = (grid, kind, runs) => [
-  ...new Set(runIndexes(runs).map((index) => LINES[kind].through(grid, index))),
-];
-
 /** The frames with art in each 'row' or 'column' that has one of `runs`. */
 export function linesThrough(map, layout, kind, runs) {
-  const { grid } = layout;
-  const whole = joinRuns(
-    linesOf(grid, kind, runs).flatMap((line) => LINES[kind].cells(grid, line)),
-  );
+  const { through, cells } = LINES[kind];
+  const lines = new Set(runIndexes(runs).map((index) => through(layout.grid, index)));
+  const whole = joinRuns([...lines].flatMap((line) => cells(layout.grid, line)));
   return framesWithArt(map, layout, whole);
 }
 
 /**
  * An animation's name and frames for each 'row' or 'column' that has included art `within` some runs.
- * An animation that already lies along one is left as it is.
+ * Animations keep their frames, unless they were made by the other kind and never renamed.
  */
 export function groupsByLine(map, layout, kind, within) {
   const { grid, excluded, animations } = layout;
-  const { count, cells } = LINES[kind];
-  const settled = animations.filter(({ frames }) => linesOf(grid, kind, frames).length === 1);
+  const { count, cells, crossingName } = LINES[kind];
+  const settled = animations.filter(({ name }) => !crossingName.test(name));
   const skipped = joinRuns(excluded, animatedRuns(settled), runsWithout(allFrames(layout), within));
   const groupAt = (_, line) => ({
     name: kind + String(line + 1).padStart(String(count(grid)).length, '0'),

@@ -7,9 +7,11 @@ const PADDING = 16;
 const CHIPS = { width: 120, height: 60 };
 const ALWAYS_IN_SIGHT = 48;
 
-// In points: the size under which a thing cannot be made out, and the size to show it at instead.
-const READABLE_CELL = { least: 14, ample: 28 };
-const READABLE_STRIP = { least: 36, ample: 72 };
+// In points: the sizes under which a cell and a strip cannot be made out, and those to show instead.
+// A grid is judged by its far edges too, so it is shown whole for longer.
+const LEAST_TO_EDIT = { cell: 14, strip: 36 };
+const LEAST_TO_JUDGE = { cell: 5, strip: 18 };
+const AMPLE = { cell: 28, strip: 72 };
 
 /** In an area lower than this, the canvas's chips stand at its right side, and not along its top. */
 export const LOW_AREA = 280;
@@ -49,16 +51,16 @@ function placeView(content, area, zoom) {
 export const fitView = (content, area) => placeView(content, area, fitZoom(content, area));
 
 /** The whole content, unless that makes a strip too thin or its cells too small to make out. */
-export function readableView(content, area, cellSide) {
+export function readableView(content, area, cellSide, judging) {
   const thickness = Math.min(content.width, content.height);
-  const zoomFor = (size) =>
-    Math.max(READABLE_CELL[size] / cellSide, READABLE_STRIP[size] / thickness);
+  const zoomFor = ({ cell, strip }) => Math.max(cell / cellSide, strip / thickness);
+  const least = zoomFor(judging ? LEAST_TO_JUDGE : LEAST_TO_EDIT);
   const fit = fitZoom(content, area);
-  if (fit >= zoomFor('least')) return fitView(content, area);
+  if (fit >= least) return fitView(content, area);
 
   // Content that fits across has to be moved only up and down.
   const across = innerArea(area).width / content.width;
-  const zoom = Math.min(zoomFor('ample'), across >= zoomFor('least') ? across : Infinity);
+  const zoom = Math.min(zoomFor(AMPLE), across >= least ? across : Infinity);
   return placeView(content, area, clamp(zoom, fit, MAX_ZOOM));
 }
 

@@ -53,17 +53,18 @@ test('one per row skips excluded and empty cells, as one undo step', () => {
   expect(groups()).toEqual({});
 });
 
-test('one per row spares a named row, and one per column takes the picked frames over', () => {
+test('one per column takes over the picked part of rows, but never a named animation', () => {
   add('walk', 8, 15);
   addPer('row');
   addPer('row');
   expect(names()).toEqual(['walk', 'row1', 'row4']);
-  addPer('column', [[0, 9]]);
+  addPer('column', [[1, 24]]);
   expect(groups()).toEqual({
-    walk: [10, 11, 12, 13, 14, 15],
-    row4: [24, 25],
-    column1: [0, 8],
-    column2: [1, 9],
+    walk: [8, 9, 10, 11, 12, 13, 14, 15],
+    row1: [0],
+    row4: [25],
+    column1: [24],
+    column2: [1],
     column3: [2],
   });
 });

@@ -9,7 +9,7 @@ import { usePalette } from '../../hooks/useStyles.js';
 import { editedFrames, layoutAfter } from '../../slicing/index.js';
 import { selectedFrame } from '../../stores/editorStore.js';
 import { toScreen } from '../../utils/viewport.js';
-import { drawCells, makeCellMarks } from './cells.js';
+import { drawCells, lineWeights, makeCellMarks } from './cells.js';
 import { drawChecker, drawPaths, drawPixels, pathOf, recordPicture } from './drawing.js';
 import { createEditedTracer, drawEditedFrames } from './editedFrames.js';
 import PictureCanvas from './PictureCanvas.js';
@@ -19,7 +19,7 @@ import {
   drawIndexes,
   drawLabels,
   drawSelection,
-  packEdited,
+  packFrames,
   TAG_FONT_SIZE,
 } from './tags.js';
 
@@ -47,7 +47,8 @@ function canvasInks(palette, draft) {
     leftover: `rgba(255, 150, 40, ${draft ? 0.35 : 0.2})`,
     veil: palette.dark ? 'rgba(24, 24, 28, 0.55)' : 'rgba(205, 205, 212, 0.55)',
     hatch: `rgba(${fore}, 0.28)`,
-    cutLine: '#F0282F',
+    cutLine: '#E0141C',
+    cutCasing: '#FFFFFF',
     cutWash: 'rgba(240, 40, 47, 0.45)',
   };
 }
@@ -56,7 +57,7 @@ function canvasInks(palette, draft) {
 function useOverlay(layout, picked) {
   const [traceEdited] = useState(createEditedTracer);
   const tags = useMemo(
-    () => layout && { packed: packEdited(layout), labels: animationLabels(layout) },
+    () => layout && { packed: packFrames(layout), labels: animationLabels(layout) },
     [layout],
   );
   return useMemo(() => {
@@ -107,8 +108,10 @@ export default memo(function SheetCanvas({ viewport, review, marquee, withHandle
       drawCells(canvas, at, whole, grid, overlay.marks, inks);
       drawEditedFrames(canvas, at, grid, overlay.paths, inks);
       if (cuts) {
+        const cutWidth = 1 + lineWeights(grid, at.zoom).strength;
         drawPaths(canvas, at, [cuts], { color: inks.cutWash });
-        drawPaths(canvas, at, [cuts], { color: inks.cutLine, width: 2 });
+        drawPaths(canvas, at, [cuts], { color: inks.cutCasing, width: 2 * cutWidth });
+        drawPaths(canvas, at, [cuts], { color: inks.cutLine, width: cutWidth });
       }
       if (font && !draft) {
         drawIndexes(canvas, paint, font, at, area.get(), grid, overlay.packed, inks);

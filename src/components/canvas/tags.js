@@ -1,5 +1,5 @@
 import { PaintStyle, Skia } from '@shopify/react-native-skia';
-import { boundsAt, cellBounds, cellCount, editedFrames } from '../../slicing/index.js';
+import { boundsAt, cellBounds, cellCount, editedFrames, runFlags } from '../../slicing/index.js';
 import { clamp } from '../../utils/clamp.js';
 import { toScreen } from '../../utils/viewport.js';
 
@@ -44,28 +44,29 @@ function drawDot(canvas, paint, rect, colors) {
   canvas.drawCircle(x, y, radius * 0.7, paint);
 }
 
-/** Four numbers a cell, zero unless it is edited. Unlike objects, they reach the UI thread in one copy. */
-export function packEdited(layout) {
+/** Typed arrays, which reach the UI thread in one copy. Each edited frame has four `edges`. */
+export function packFrames(layout) {
+  const count = cellCount(layout.grid);
   const { indexes, bounds } = editedFrames(layout);
-  const packed = new Uint16Array(indexes.length > 0 ? cellCount(layout.grid) * 4 : 4);
+  const edges = new Uint16Array(indexes.length > 0 ? count * 4 : 4);
   bounds.forEach(({ left, top, right, bottom }, place) => {
     const at = indexes[place] * 4;
-    packed[at] = left;
-    packed[at + 1] = top;
-    packed[at + 2] = right;
-    packed[at + 3] = bottom;
+    edges[at] = left;
+    edges[at + 1] = top;
+    edges[at + 2] = right;
+    edges[at + 3] = bottom;
   });
-  return packed;
+  return { edges, excluded: runFlags(layout.excluded, count) };
 }
 
-function unpack(packed, index) {
+function unpack(edges, index) {
   'worklet';
   const at = index * 4;
-  if (!packed[at + 2]) return null;
-  return { left: packed[at], top: packed[at + 1], right: packed[at + 2], bottom: packed[at + 3] };
+  if (!edges[at + 2]) return null;
+  return { left: edges[at], top: edges[at + 1], right: edges[at + 2], bottom: edges[at + 3] };
 }
 
-/** Numbers the frames in view, and gives a dot to those whose bounds were edited. */
+/** Numbers the included frames in view, and gives a dot to those whose bounds were edited. */
 export function drawIndexes(canvas, paint, font, view, area, grid, packed, inks) {
   'worklet';
   const { x, y, zoom } = view;
@@ -83,9 +84,10 @@ export function drawIndexes(canvas, paint, font, view, area, grid, packed, inks)
   for (let row = rows.first; row <= rows.last; row++) {
     for (let col = cols.first; col <= cols.last; col++) {
       const index = row * grid.cols + col;
-      const edited = unpack(packed, index);
+      const edited = unpack(packed.edges, index);
       const rect = toScreen(view, edited ?? cellBounds(grid, index));
-      if (hasRoom(rect)) drawTag(canvas, paint, font, String(index), rect, colors);
+      const numbered = hasRoom(rect) && !packed.excluded[index];
+      if (numbered) drawTag(canvas, paint, font, String(index), rect, colors);
       if (edited) drawDot(canvas, paint, rect, colors);
     }
   }

@@ -5,7 +5,7 @@ import { useStyles } from '../../hooks/useStyles.js';
 import { useScreenShape } from '../../hooks/useScreenShape.js';
 
 const PANEL_SHARE = 0.68;
-const ROOMY_PANEL = 310;
+const ROOMY_PANEL = { below: 310, beside: 260 };
 const LOW_STAGE = 420;
 
 /**
@@ -17,7 +17,7 @@ export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
   const beside = useScreenShape().sideways;
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);
-  const cramped = height * (beside ? 1 : PANEL_SHARE) < ROOMY_PANEL;
+  const cramped = beside ? height < ROOMY_PANEL.beside : height * PANEL_SHARE < ROOMY_PANEL.below;
   const offerBeside = beside && height < LOW_STAGE;
   const dock = [styles.dock, { paddingBottom: Math.max(bottom, 12) }];
 

@@ -10,13 +10,17 @@ const ALONE = 1.4;
 
 const spanIn = (area) => (area.height < LOW_AREA ? ALONE : WITH_NEIGHBOURS);
 
-/** An aim at the whole sheet that is large enough to read, for whichever grid it was last told of. */
+/** An aim at as much of the sheet as can be read. */
 function createOverview(firstGrid) {
   let grid = firstGrid;
+  let drafting = false;
   return {
-    aim: (content, area) => readableView(content, area, Math.max(grid.frameW, grid.frameH)),
-    setGrid(next) {
-      grid = next;
+    aim: (content, area) =>
+      readableView(content, area, Math.max(grid.frameW, grid.frameH), drafting),
+    update(shownGrid, isDraft) {
+      drafting = isDraft;
+      // A draft changes with each step, and the sheet must hold still under it.
+      if (!isDraft) grid = shownGrid;
     },
   };
 }
@@ -41,11 +45,9 @@ export function useEditorView({ flow, handles }) {
     keptBounds: () => handles ?? selectedBounds(),
   });
 
-  // A draft changes with each step, and the sheet must hold still under it.
   const drafting = Boolean(flow.draft);
   useEffect(() => {
-    if (drafting) return;
-    overview.setGrid(grid);
+    overview.update(grid, drafting);
     if (viewport.aim() === overview.aim) viewport.follow(overview.aim);
   }, [viewport, overview, grid, drafting]);
 

@@ -26,7 +26,7 @@ export function usePicking({ onShow, onAdded }) {
     // With nothing picked, the frame that was selected before Pick opened says which line.
     const pickLines = (kind) =>
       withMap((map, { layout, picked, selected }) => {
-        const through = selected === null ? picked : runsOf([selected]);
+        const through = picked.length > 0 ? picked : runsOf([selected]);
         actions.pick(linesThrough(map, layout, kind, through));
       });
 
