@@ -39,6 +39,7 @@ function useScrollTo(row, inView, onArrived) {
 
   return {
     ref: list,
+    onScrollBeginDrag: onArrived,
     // Cards differ in height, so a far one has no known place until those above it are laid out.
     onScrollToIndexFailed({ index, averageItemLength }) {
       missed.current = true;
