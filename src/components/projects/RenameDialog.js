@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { MAX_NAME_LENGTH } from '../../constants/limits.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { nameProblem } from '../../utils/projectName.js';
-import AppText from '../AppText.js';
+import { LiveText } from '../AppText.js';
 import DialogCard from '../DialogCard.js';
 import TextWell from '../TextWell.js';
 
@@ -27,9 +27,9 @@ export default function RenameDialog({ project, onRename, onClose }) {
         onChangeText={setName}
         onSubmitEditing={submit}
       />
-      <AppText aria-live="polite" kind="detail" tone={problem ? 'bad' : 'muted'}>
+      <LiveText kind="detail" tone={problem ? 'bad' : 'muted'}>
         {t(`rename.${problem ?? 'hint'}`, { limit: MAX_NAME_LENGTH })}
-      </AppText>
+      </LiveText>
     </DialogCard>
   );
 }
