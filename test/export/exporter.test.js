@@ -69,7 +69,7 @@ test('a folder that refuses removals keeps its export, and the next one clears t
   expect(contents()).toEqual(knightExport(2));
 });
 
-describe.each([1, 8])('with %i writes at once', (writesAtOnce) => {
+describe.each([1, 2])('with %i writes at once', (writesAtOnce) => {
   const setUp = (existing) => setUpExport(existing, { writesAtOnce });
 
   test('each frame is written, then the descriptor, with no question', async () => {
@@ -80,7 +80,7 @@ describe.each([1, 8])('with %i writes at once', (writesAtOnce) => {
     expect(folder.log.at(-1)).toBe('write sprites.json');
   });
 
-  test.each([0, 9, 29, 30])('a failure of write %i stops with an exact count', async (after) => {
+  test.each([0, 18, 29, 30])('a failure of write %i stops with an exact count', async (after) => {
     const { run, contents, folder } = setUp();
     folder.failOn('write', { after, times: 1 });
     const result = await run(30);
@@ -90,6 +90,12 @@ describe.each([1, 8])('with %i writes at once', (writesAtOnce) => {
 
     await run(2);
     expect(contents()).toEqual(knightExport(2));
+  });
+
+  test('a disk that fills early in an overwrite costs one old frame', async () => {
+    const { run, folder } = setUp(earlierExport(32));
+    folder.failOn('write', { after: 4 });
+    expect(await run(32)).toMatchObject({ done: 3, earlier: numbered('knight', 4, 31) });
   });
 
   test('Cancel waits for the writes that are under way', async () => {

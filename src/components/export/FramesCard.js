@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '../../constants/tokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles } from '../../hooks/useStyles.js';
@@ -10,31 +10,40 @@ import Card from '../Card.js';
 
 const GAP = 6;
 const MIN_TILE = 58;
-const MAX_HEIGHT = 250;
+const MIN_HEIGHT = 140;
+const SHARE_OF_WINDOW = 1 / 3;
 
 /** The largest tiles that show every frame, or else as many as fit of the smallest. */
-function arrangeTiles(count, width) {
-  const mostColumns = Math.max(1, Math.floor((width + GAP) / (MIN_TILE + GAP)));
-  for (let columns = 1; ; columns += 1) {
-    const size = (width + GAP) / columns - GAP;
-    const slots = columns * Math.floor((MAX_HEIGHT + GAP) / (size + GAP));
-    if (slots >= count || columns === mostColumns) {
-      const rows = Math.ceil(Math.min(slots, count) / columns);
-      const shown = slots >= count ? count : slots - 1;
-      return { columns, size, shown, height: rows * (size + GAP) - GAP };
-    }
+function arrangeTiles(count, width, height) {
+  const sideOf = (tiles, length) => (length + GAP) / tiles - GAP;
+  const fitting = (side, length) => Math.max(1, Math.floor((length + GAP) / (side + GAP)));
+  const inRows = (columns, rows) => ({
+    columns,
+    rows,
+    size: Math.min(sideOf(columns, width), sideOf(rows, height)),
+  });
+
+  const most = fitting(MIN_TILE, width);
+  let best = inRows(most, fitting(sideOf(most, width), height));
+  if (count > most * best.rows) return { ...best, shown: most * best.rows - 1 };
+  for (let columns = most; columns > 0; columns -= 1) {
+    const next = inRows(columns, Math.ceil(count / columns));
+    if (next.size >= best.size) best = next;
   }
+  return { ...best, shown: count };
 }
 
 function Tiles({ files, width }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
-  const { columns, size, shown, height } = arrangeTiles(files.length, width);
+  const maxHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height * SHARE_OF_WINDOW);
+  const { columns, rows, size, shown } = arrangeTiles(files.length, width, maxHeight);
   const frames = useMemo(() => files.slice(0, shown).map(({ bounds }) => bounds), [files, shown]);
   const box = useMemo(() => commonBox(frames), [frames]);
+  const span = (tiles) => tiles * (size + GAP) - GAP;
 
   return (
-    <View style={{ height }}>
+    <View style={[styles.tiles, { width: span(columns), height: span(rows) }]}>
       <FrameTiles frames={frames} box={box} size={size} gap={GAP} columns={columns} />
       {shown < files.length && (
         <View style={[styles.rest, { width: size, height: size }]}>
@@ -78,6 +87,7 @@ const stylesFor = (palette) =>
       columnGap: 12,
       marginHorizontal: 4,
     },
+    tiles: { alignSelf: 'center' },
     rest: {
       position: 'absolute',
       right: 0,

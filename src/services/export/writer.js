@@ -6,6 +6,8 @@ import { refuse } from '../../utils/Refusal.js';
 
 export const PROBE_NAME = 'kerf-write-test.tmp';
 
+const BATCH_GROWTH = 1 / 16;
+
 /** What a folder holds after an export, as far as exports are concerned. */
 export const UNTOUCHED = {
   // No frame was written, and nothing old removed.
@@ -20,17 +22,17 @@ export const UNTOUCHED = {
   probeLeft: false,
 };
 
-/** Calls `work` for 0 to `count - 1` in order, `lanes` at a time. None runs on after a failure. */
-async function inLanes(count, lanes, work) {
-  const failures = [];
-  let next = 0;
-  async function lane() {
-    while (next < count && failures.length === 0) {
-      await work(next++).catch((error) => failures.push(error));
-    }
+/**
+ * Calls `work` for 0 to `count - 1`, in batches of up to `most`. They start at one and grow slowly,
+ * since each write that fails has already cost an old frame. None runs on after a failure.
+ */
+async function inBatches(count, most, work) {
+  for (let next = 0; next < count;) {
+    const length = Math.min(most, count - next, 1 + Math.floor(next * BATCH_GROWTH));
+    const results = await Promise.allSettled(Array.from({ length }, () => work(next++)));
+    const failure = results.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
   }
-  await Promise.all(Array.from({ length: lanes }, lane));
-  if (failures.length > 0) throw failures[0];
 }
 
 /** Puts staged frames into a folder. However `write` ends, `contents()` tells what is there. */
@@ -95,8 +97,8 @@ export function createWriter({ plan, projectId, records }, { entries, record, co
     try {
       await remove(conflicts.descriptors);
       onStep('writing', 0, total);
-      await inLanes(total, staged.largest > MEGABYTE ? 1 : folder.writesAtOnce, writeFrame);
-      await inLanes(conflicts.stale.length, folder.writesAtOnce, removeStale);
+      await inBatches(total, staged.largest > MEGABYTE ? 1 : folder.writesAtOnce, writeFrame);
+      await inBatches(conflicts.stale.length, folder.writesAtOnce, removeStale);
       await add(DESCRIPTOR_NAME, 'application/json', descriptorBytes());
       finished = finishedRecord(record, plan, conflicts, projectId);
     } finally {
