@@ -40,8 +40,8 @@ export function nameGiver(names) {
   const taken = new Set(names);
   return function labelled(name, label) {
     // After a label that ends in a date, a bare number would read as part of it.
-    const ending = (number) =>
-      ` (${label}${number > 1 ? `${/\d/.test(label) ? ',' : ''} ${number}` : ''})`;
+    const gap = /\d/.test(label) ? ', ' : ' ';
+    const ending = (number) => (number > 1 ? ` (${label}${gap}${number})` : ` (${label})`);
     const ownNumber = Number(/ (\d+)\)$/.exec(name)?.[1]);
     const ownEnding = [ending(1), ending(ownNumber)].find((text) => name.endsWith(text));
     const base = ownEnding ? name.slice(0, -ownEnding.length) : name;

@@ -61,9 +61,8 @@ export function createReplacing({ repository, latest, autosave, images, incoming
       if (!hasSize(state.project, sheet)) {
         const { project, history } = state;
         const { layout, losses } = carryOver(state.layout, sheetSize(project), sheet);
-        const steps = history.entries.length;
-        if (!(await confirm({ source, grid: layout.grid, losses: { ...losses, steps } })))
-          return null;
+        const lost = { ...losses, steps: history.entries.length };
+        if (!(await confirm({ source, grid: layout.grid, losses: lost }))) return null;
         // History speaks of cells and pixels that are now elsewhere, or gone.
         state = {
           project: { ...project, cover: wholeSheet(sheet) },
