@@ -2,7 +2,7 @@
 import { artBounds, mapArt } from '../../src/slicing/art/index.js';
 import { cutsSameCells, gridCells, measureGrid, resolveGrid } from '../../src/slicing/grid.js';
 import { reviewGrid } from '../../src/slicing/verdict/index.js';
-import { readSheets } from './corpus.js';
+import { listCollected, openSheet } from './corpus.js';
 
 const NO_GAPS = { marginL: 0, marginT: 0, marginR: 0, marginB: 0, spacingX: 0, spacingY: 0 };
 
@@ -40,7 +40,7 @@ export async function reviewSheet({ picture, grid, cells }) {
   for (const spec of slipsOf(picture, grid).filter((slip) => damages(picture, slip, sprites))) {
     const { tone, fix } = await reviewGrid(picture, spec);
     slips.push({
-      spec,
+      tone,
       fix,
       green: tone === 'good',
       harmful: Boolean(fix) && damages(picture, fix, sprites),
@@ -53,10 +53,10 @@ export async function reviewSheet({ picture, grid, cells }) {
 
 export async function measureVerdicts() {
   const rows = [];
-  for (const set of ['reference', 'declared']) {
+  for (const set of ['reference', 'declared', 'test']) {
     const sheets = [];
-    for (const sheet of readSheets([set])) {
-      sheets.push({ kind: sheet.kind, ...(await reviewSheet(sheet)) });
+    for (const entry of listCollected([set]).filter(({ spec }) => spec)) {
+      sheets.push({ kind: entry.kind, ...(await reviewSheet(openSheet(entry))) });
     }
     const slips = sheets.flatMap((sheet) => sheet.slips);
     const ofKind = (kind) => sheets.filter((sheet) => sheet.kind === kind);

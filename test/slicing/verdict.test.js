@@ -59,7 +59,7 @@ test('art that no frame touches is still lost', async () => {
 test('frames that each hold several sprites are not green', async () => {
   expect(await reviewGrid(walkers, byCount(2, 2))).toMatchObject({
     tone: 'neutral',
-    fix: { rows: 4, cols: 4 },
+    finding: 'regroups',
   });
   expect(await reviewGrid(walkers, byCount(1, 1))).toMatchObject({ finding: 'single' });
 });

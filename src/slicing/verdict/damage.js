@@ -1,4 +1,5 @@
 import { artBounds, bitsBetween } from '../art/questions.js';
+import { sum } from '../art/statistics.js';
 import { AXES, otherAxis, X_AXIS } from '../axes.js';
 import { cellCount } from '../grid.js';
 import { artAlong, crossingsAt } from './crossings.js';
@@ -35,6 +36,8 @@ export const sparesArtAlong = (map, grid, axis) =>
   lossesAlong(map, grid, axis).length === 0 &&
   spansOf(grid, axis).every(([start]) => crossingsAt(map, axis, start).length === 0);
 
+export const sparesArt = (map, grid) => AXES.every((axis) => sparesArtAlong(map, grid, axis));
+
 /** Whether two grids that spare the art also put the same art together in a frame. */
 export function groupAlike(map, one, other) {
   const firstArtOfEach = (grid, axis) =>
@@ -56,11 +59,12 @@ function edgesOf(grid, axis) {
 
 /**
  * What a grid does to the art: the number of `cutFrames`, where art is `lost` if any is, and the
- * `cuts` to mark, which are stretches of the frames' edges and bounds round what is lost.
+ * `cuts` to mark, which are stretches of the frames' edges and the bounds of the `losses`.
  */
 export async function gridDamage(map, grid, pace) {
   const isCut = new Uint8Array(cellCount(grid));
   const cuts = [];
+  const losses = [];
   let lost = null;
 
   for (const axis of AXES) {
@@ -85,11 +89,11 @@ export async function gridDamage(map, grid, pace) {
     }
     for (const { where, start, end } of lossesAlong(map, grid, axis)) {
       lost ??= where;
-      cuts.push(artBounds(map, boundsOn(axis, start, end, 0, map[other.extent])));
+      losses.push(artBounds(map, boundsOn(axis, start, end, 0, map[other.extent])));
       await pace();
     }
   }
-  return { cutFrames: isCut.reduce((sum, cut) => sum + cut, 0), lost, cuts };
+  return { cutFrames: sum(isCut), lost, losses, cuts: cuts.concat(losses) };
 }
 
 /** The same for frames with bounds of their own. `lost` is 'outside' if they miss any art. */

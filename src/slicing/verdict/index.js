@@ -1,11 +1,12 @@
 import { createPacer } from '../../utils/pacer.js';
 import { mapArt } from '../art/index.js';
+import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
 import { cellCount, cutsSameCells, measureGrid, resolveGrid } from '../grid.js';
 import { includedFrames } from '../layout.js';
 import { rankGrids } from '../suggest/index.js';
-import { framesDamage, gridDamage, groupAlike, sparesArtAlong } from './damage.js';
-import { chooseFix } from './fixes.js';
+import { framesDamage, gridDamage, groupAlike, sparesArt } from './damage.js';
+import { chooseFix, SURE } from './fixes.js';
 
 /*
  * A verdict is { tone, finding, cutFrames, cuts, fix }. The findings of each tone are:
@@ -18,11 +19,17 @@ import { chooseFix } from './fixes.js';
  */
 
 const SLICE_MS = 10;
-// Chances from the ranking of grids.
+// A grid with this chance in the ranking may be the sheet's own.
 const PLAUSIBLE = 0.1;
-const SURE = 0.9;
+// Tiles and photos cover more of their sheet than this, and any line crosses them.
+const FILLED = 0.8;
 
-const spares = (map, grid) => AXES.every((axis) => sparesArtAlong(map, grid, axis));
+const isFilled = (map) => sum(map.rows) > FILLED * map.width * map.height;
+
+const divides = (fine, coarse) =>
+  AXES.every(
+    ({ size, spacing }) => (coarse[size] + coarse[spacing]) % (fine[size] + fine[spacing]) === 0,
+  );
 
 const calm = (tone, finding, fix = null) => ({ tone, finding, cutFrames: 0, cuts: [], fix });
 
@@ -38,29 +45,31 @@ const warning = ({ cutFrames, lost, cuts }, fix = null) => ({
 export async function reviewGrid(sheet, spec, { signal } = {}) {
   const map = await mapArt(sheet, { signal });
   const ranking = await rankGrids(sheet, { signal });
-  const pace = createPacer(signal, SLICE_MS);
   const grid = resolveGrid(sheet, spec);
-  const damage = await gridDamage(map, grid, pace);
-  const fixIf = (agrees) => chooseFix(map, grid, ranking, agrees, pace);
+  const damage = await gridDamage(map, grid, createPacer(signal, SLICE_MS));
 
   if (damage.cuts.length === 0) {
     if (cellCount(grid) === 1) return calm('neutral', 'single');
-    const [best] = ranking;
-    if (best?.chance >= SURE && spares(map, best.grid) && !groupAlike(map, grid, best.grid)) {
-      return calm('neutral', 'regroups', await fixIf(({ chance }) => chance >= SURE));
-    }
-    return calm('good', 'whole');
+    const sure = ranking.find(({ chance }) => chance >= SURE);
+    const regroups = sure && sparesArt(map, sure.grid) && !groupAlike(map, grid, sure.grid);
+    return regroups
+      ? calm('neutral', 'regroups', chooseFix(map, grid, ranking))
+      : calm('good', 'whole');
   }
 
-  const own = ranking.find((rival) => cutsSameCells(rival.grid, grid))?.chance ?? 0;
-  if (own >= PLAUSIBLE) return calm('neutral', map.background ? 'touches' : 'solid');
-  const fix = await fixIf(
-    (rival) =>
-      (rival.chance >= 0.5 && rival.share >= 0.8) ||
-      (rival.share >= 0.3 && spares(map, rival.grid)),
+  const isPlausible = ranking.some(
+    (rival) => rival.chance >= PLAUSIBLE && cutsSameCells(rival.grid, grid),
   );
-  if (map.background) return warning(damage, fix);
-  return damage.lost ? warning({ ...damage, cutFrames: 0 }, fix) : calm('neutral', 'solid', fix);
+  const fix = isPlausible ? null : chooseFix(map, grid, ranking);
+  // Art across an edge is a cut only if some frames could have spared it.
+  const canTell = fix
+    ? sparesArt(map, fix) || !(isFilled(map) || divides(grid, fix))
+    : !isPlausible && !isFilled(map);
+  if (canTell) return warning(damage, fix);
+  // The sheet's own grid leaves extruded edges and ruled lines in its gaps and margins.
+  const loses = isPlausible ? damage.lost === 'leftover' : damage.lost;
+  if (loses) return warning({ ...damage, cutFrames: 0, cuts: damage.losses }, fix);
+  return calm('neutral', map.background ? 'touches' : 'solid', fix);
 }
 
 /** The verdict on frames that were fitted to the art. */
