@@ -1,6 +1,6 @@
 // What happens to a clean sheet on its way to a user. Each of these takes { picture, sprites } and
 // a seeded random, and gives a picture with its truth, as roughScore.js reads it.
-import { around, heightOf, widthOf } from '../../src/slicing/sprites/boxes.js';
+import { around, heightOf, moved, widthOf } from '../../src/slicing/sprites/boxes.js';
 import {
   createPicture,
   crop,
@@ -16,13 +16,6 @@ const BACKDROP = opaque(0x878a1c);
 const INK = ~0;
 
 const mapRows = (rows, change) => rows.map((row) => row.map(change));
-
-const moved = ({ left, top, right, bottom }, x, y) => ({
-  left: left + x,
-  top: top + y,
-  right: right + x,
-  bottom: bottom + y,
-});
 
 function visibleBounds({ width, words }, cell) {
   let bounds = null;

@@ -2,6 +2,7 @@ import { createPacer } from '../../utils/pacer.js';
 import { CLEAR, findBackground } from './background.js';
 import { findLines } from './lines.js';
 import { erase, readMask, summarise } from './mask.js';
+import { wholeOf } from './questions.js';
 
 export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js';
 
@@ -34,7 +35,7 @@ async function drawMap(sheet, pace) {
     return { ...map, background: null, lines: [[], []] };
   }
 
-  const lines = findLines(map);
+  const lines = findLines(map, wholeOf(map), map);
   if (lines.flat().length === 0) return { ...map, lines };
   for (const line of lines.flat()) {
     erase(map, line);

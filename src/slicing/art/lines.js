@@ -10,7 +10,7 @@ const CLEAR_BESIDE = 0.6;
 const UNEVENNESS = 0.1;
 
 /** Thin, unbroken strokes that cut `axis` and cross most of `area`, whose profile is `counts`. */
-function strokesIn(map, area, counts, axis) {
+export function strokesIn(map, area, counts, axis) {
   const along = axis === X_AXIS ? Y_AXIS : X_AXIS;
   const lengthOf = (bounds) => bounds[along.end] - bounds[along.start];
   const span = lengthOf(area);
@@ -35,12 +35,12 @@ function strokesIn(map, area, counts, axis) {
 }
 
 /** Whether parallel strokes part the sheet evenly, with art in each part. Beams and ropes don't. */
-function areDividers(map, whole, strokes, axis) {
+function areDividers(map, area, strokes, axis) {
   const parts = [...strokes, null]
     .map((stroke, place) => ({
-      ...whole,
-      [axis.start]: strokes[place - 1]?.[axis.end] ?? 0,
-      [axis.end]: stroke?.[axis.start] ?? whole[axis.end],
+      ...area,
+      [axis.start]: strokes[place - 1]?.[axis.end] ?? area[axis.start],
+      [axis.end]: stroke?.[axis.start] ?? area[axis.end],
     }))
     .filter((part) => part[axis.end] > part[axis.start]);
   const sizes = parts.map((part) => part[axis.end] - part[axis.start]);
@@ -51,19 +51,18 @@ function areDividers(map, whole, strokes, axis) {
   );
 }
 
-/** The bounds of drawn grid lines: the upright ones, which cut the X axis, then the level ones. */
-export function findLines(map) {
-  const whole = { left: 0, top: 0, right: map.width, bottom: map.height };
-  const level = strokesIn(map, whole, map.rows, Y_AXIS);
-  let upright = strokesIn(map, whole, map.columns, X_AXIS);
+/** The bounds of the grid lines in an area with this profile: the upright ones, then the level. */
+export function findLines(map, area, { rows, columns }) {
+  const level = strokesIn(map, area, rows, Y_AXIS);
+  let upright = strokesIn(map, area, columns, X_AXIS);
   if (upright.length === 0 && level.length > 1) {
     // A ruled strip may fill little of the sheet's height.
-    const strip = { ...whole, top: level[0].top, bottom: level[level.length - 1].bottom };
+    const strip = { ...area, top: level[0].top, bottom: level[level.length - 1].bottom };
     upright = strokesIn(map, strip, artProfile(map, strip).columns, X_AXIS);
   }
   const isGrid =
     (upright.length > 0 && level.length > 0) ||
-    areDividers(map, whole, upright, X_AXIS) ||
-    areDividers(map, whole, level, Y_AXIS);
+    areDividers(map, area, upright, X_AXIS) ||
+    areDividers(map, area, level, Y_AXIS);
   return isGrid ? [upright, level] : [[], []];
 }

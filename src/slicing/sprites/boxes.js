@@ -31,6 +31,13 @@ export const grown = ({ left, top, right, bottom }, by) => ({
   bottom: bottom + by,
 });
 
+export const moved = ({ left, top, right, bottom }, x, y) => ({
+  left: left + x,
+  top: top + y,
+  right: right + x,
+  bottom: bottom + y,
+});
+
 export function around(boxes) {
   let { left, top, right, bottom } = boxes[0];
   for (const box of boxes) {

@@ -1,12 +1,33 @@
-import { artBounds, holdsArt, mapArt } from '../art/index.js';
-import { measureGrid, resolveGrid } from '../grid.js';
+import { createPacer } from '../../utils/pacer.js';
+import { holdsArt, mapArt } from '../art/index.js';
+import { wholeOf } from '../art/questions.js';
 import { includedFrames } from '../layout.js';
-import { suggestGrids } from '../suggest/index.js';
+import { rankGrids } from '../suggest/index.js';
+import { arrange, arrangeAs, countsOf } from './arrange.js';
+import { areSeveral, exactGrid } from './choice.js';
+import { findSprites } from './find.js';
+import { byRow } from './frames.js';
+import { layoutFor } from './layout.js';
 
-/** The suggestion card: { layout, sprites? }, or null where the sheet is one picture. */
-export async function suggestLayout(sheet, options) {
-  const [grid] = await suggestGrids(sheet, options);
-  return grid ? { layout: { grid, excluded: [], edited: {} } } : null;
+const SLICE_MS = 10;
+
+/**
+ * The suggestion card: a `layout`, with a summary of its `sprites` where it is more than a plain
+ * grid. Null where the sheet is one picture.
+ */
+export async function suggestLayout(sheet, { signal } = {}) {
+  const map = await mapArt(sheet, { signal });
+  const ranked = await rankGrids(sheet, { signal });
+  const pace = createPacer(signal, SLICE_MS);
+  const seen = await findSprites(map, wholeOf(map), (field) => arrange(field, pace), pace);
+  const found = areSeveral(seen, ranked) ? seen : null;
+
+  const grid = exactGrid(ranked, found, map);
+  if (grid) return { layout: { grid, excluded: [], edited: {} } };
+  const layout = found && layoutFor(map, found, countsOf(found.sprites));
+  if (!layout) return null;
+  if (layout.excluded.length + Object.keys(layout.edited).length === 0) return { layout };
+  return { layout, sprites: { count: found.sprites.length, rows: byRow(found.sprites).length } };
 }
 
 /** The frames left after the card's Apply and the offer to exclude empty cells. */
@@ -19,23 +40,16 @@ export async function suggestFrames(sheet, options) {
     .map(({ left, top, right, bottom }) => ({ left, top, right, bottom }));
 }
 
-/** A resolved grid's rows and columns, fitted to the art inside its margins. */
-export async function fitToArt(map, grid) {
-  const art = artBounds(map, {
+/** A layout with a resolved grid's rows and columns, fitted to the art inside its margins, or null. */
+export async function fitToArt(map, grid, { signal } = {}) {
+  const pace = createPacer(signal, SLICE_MS);
+  const counts = [grid.cols, grid.rows];
+  const area = {
     left: grid.marginL,
     top: grid.marginT,
     right: map.width - grid.marginR,
     bottom: map.height - grid.marginB,
-  });
-  if (!art || !map.background) return null;
-  const spec = {
-    ...grid,
-    mode: 'count',
-    marginL: art.left,
-    marginT: art.top,
-    marginR: map.width - art.right,
-    marginB: map.height - art.bottom,
   };
-  if (measureGrid(map, spec).problem) return null;
-  return { grid: resolveGrid(map, spec), excluded: [], edited: {} };
+  const found = await findSprites(map, area, (field) => arrangeAs(field, counts, pace), pace);
+  return found && layoutFor(map, found, counts);
 }

@@ -1,0 +1,118 @@
+import { median, sum } from '../art/statistics.js';
+import { Y_AXIS } from '../axes.js';
+import {
+  areaOf,
+  closePairs,
+  contains,
+  grown,
+  heightOf,
+  overlapOn,
+  sharedArea,
+  widthOf,
+} from './boxes.js';
+import { createGroups, massOf, typicalPiece } from './pieces.js';
+
+const SMALLEST_LETTER = 5;
+const SMALLEST_NUMBER = 10;
+const FEWEST_LETTERS = 3;
+// As shares of a line's height.
+const WORD_GAP = 0.9;
+const LETTER_GAP = 0.45;
+const STROKE = 0.5;
+const OFF_BASELINE = 0.1;
+// As a share of a typical sprite's bounds.
+const LARGEST_LETTER = 0.3;
+const LARGEST_NUMBER = 0.05;
+
+/** Pieces of about one height that follow each other closely. */
+function findChains(pieces) {
+  const tall = pieces.filter((piece) => heightOf(piece) >= SMALLEST_LETTER);
+  const chains = createGroups(tall);
+  for (const [a, b] of closePairs(tall, (piece) => WORD_GAP * heightOf(piece))) {
+    const taller = Math.max(heightOf(a), heightOf(b));
+    if (2 * overlapOn(Y_AXIS, a, b) >= taller) chains.join(chains.of(a), chains.of(b));
+  }
+  return chains.all();
+}
+
+const isThin = (letters, height) =>
+  massOf(letters) / sum(letters.map(({ runs }) => runs)) <= STROKE * height;
+
+/** Thin strokes, set tight on one baseline. */
+function readsAsText(chain) {
+  const letters = [...chain.members].sort((a, b) => a.left - b.left);
+  if (letters.length < FEWEST_LETTERS) return false;
+  const height = median(letters.map(heightOf));
+  const baseline = median(letters.map(({ bottom }) => bottom));
+  const standing = letters.filter(
+    ({ bottom }) => Math.abs(bottom - baseline) <= OFF_BASELINE * height,
+  );
+  const gaps = letters.slice(1).map((letter, place) => letter.left - letters[place].right);
+  return (
+    widthOf(chain) > heightOf(chain) &&
+    2 * standing.length > letters.length &&
+    median(gaps) <= LETTER_GAP * heightOf(chain) &&
+    isThin(letters, height)
+  );
+}
+
+/** Frame numbers: thin marks of one height, far apart on one baseline, that are not all alike. */
+function findNumbers(pieces) {
+  const marks = pieces
+    .filter((piece) => heightOf(piece) >= Math.max(SMALLEST_NUMBER, 1.1 * widthOf(piece)))
+    .filter((piece) => isThin([piece], heightOf(piece)));
+  const lines = createGroups(marks);
+  const sorted = [...marks].sort((a, b) => a.bottom - b.bottom);
+  sorted.slice(1).forEach((mark, place) => {
+    const isLevel = (edge) =>
+      Math.abs(mark[edge] - sorted[place][edge]) <= OFF_BASELINE * heightOf(mark);
+    if (isLevel('top') && isLevel('bottom')) lines.join(lines.of(sorted[place]), lines.of(mark));
+  });
+  return lines.all().filter(({ members }) => {
+    const masses = members.map(({ mass }) => mass);
+    return members.length >= FEWEST_LETTERS && Math.max(...masses) >= 1.25 * Math.min(...masses);
+  });
+}
+
+/** The captions among the pieces, each as its letters, dots and commas. Text is smaller than art. */
+export function findCaptions(pieces) {
+  const lines = findChains(pieces).filter(readsAsText);
+  const lettersOf = (some) => new Set(some.flatMap(({ members }) => members));
+  const lettered = lettersOf(lines);
+  const numbers = findNumbers(pieces.filter((piece) => !lettered.has(piece)));
+  if (lines.length + numbers.length === 0) return [];
+
+  // A tight row of thin sprites reads as text too, so the tallest pieces always count as art.
+  const tall = Math.max(...pieces.map(heightOf)) / 2;
+  const typical = typicalPiece(
+    pieces.filter((piece) => !lettered.has(piece) || heightOf(piece) > tall),
+  );
+  // Letters may run together, so none counts as wider than it is tall.
+  const letterArea = (piece) => heightOf(piece) * Math.min(widthOf(piece), heightOf(piece));
+  const isSmall =
+    (share) =>
+    ({ members }) =>
+      median(members.map(letterArea)) <= share * areaOf(typical);
+
+  return [
+    ...lines.filter(isSmall(LARGEST_LETTER)),
+    ...numbers.filter(isSmall(LARGEST_NUMBER)),
+  ].flatMap((line) => {
+    const height = heightOf(line);
+    const reach = {
+      ...grown(line, height / 2),
+      left: line.left - 2 * height,
+      right: line.right + 2 * height,
+    };
+    const own = pieces.filter((piece) => contains(reach, piece));
+    // Particles may fall into line by chance, but not clear of the other particles.
+    const crowd = pieces.filter(
+      (piece) =>
+        sharedArea(grown(line, height), piece) > 0 &&
+        heightOf(piece) <= 2 * height &&
+        !lettered.has(piece) &&
+        !line.members.includes(piece),
+    );
+    return 2 * crowd.length < line.members.length + 1 && own.length < pieces.length ? [own] : [];
+  });
+}

@@ -1,0 +1,99 @@
+// A field is the art of one area, ready to be sorted into sprites:
+//   map, crossings  the area's art without its captions, rules and stray specks
+//   area, pieces
+//   obstacles       the captions and lines, which frames keep clear of
+import { findIslands } from '../art/islands.js';
+import { findLines, strokesIn } from '../art/lines.js';
+import { erase } from '../art/mask.js';
+import { artProfile, countArt, holdsArt } from '../art/questions.js';
+import { X_AXIS, Y_AXIS } from '../axes.js';
+import { areaOf, around, closePairs, grown, heightOf, widthOf } from './boxes.js';
+import { findCaptions } from './captions.js';
+import { joinNested } from './join.js';
+import { createGroups, sizeOf, typicalPiece } from './pieces.js';
+import { mapCrossings } from './profiles.js';
+
+const MOST_ISLANDS = 12_000;
+const SMALLEST_BOX = 48;
+const SHORTEST_RULE = 256;
+// As shares of a typical piece's mass and size.
+const SPECK = 0.002;
+const SPECK_REACH = 0.15;
+
+/** The lines of a box or table that is drawn round art, if the island is one. */
+function boxLines(map, island) {
+  const { left, top, right, bottom } = island;
+  const side = Math.min(widthOf(island), heightOf(island));
+  const hasCorner = ([x, y]) =>
+    holdsArt(map, grown({ left: x, top: y, right: x, bottom: y }, side >> 4));
+  const corners = [
+    [left, top],
+    [right, top],
+    [left, bottom],
+    [right, bottom],
+  ];
+  if (side < SMALLEST_BOX || !corners.every(hasCorner)) return [];
+  const lines = findLines(map, island, artProfile(map, island));
+  const isRoundArt = countArt(map, grown(island, -(side >> 3))) > side;
+  return isRoundArt && lines.every(({ length }) => length > 1) ? lines.flat() : [];
+}
+
+/** Long lines that are no grid: a floor under a row, a rule over a footer, uneven dividers. */
+function findRules(map, area) {
+  const { rows, columns } = artProfile(map, area);
+  const strokes = [...strokesIn(map, area, columns, X_AXIS), ...strokesIn(map, area, rows, Y_AXIS)];
+  return strokes.filter((stroke) => Math.max(widthOf(stroke), heightOf(stroke)) >= SHORTEST_RULE);
+}
+
+const isBanner = (island, area) =>
+  widthOf(island) === widthOf(area) &&
+  widthOf(island) >= Math.max(SHORTEST_RULE, 3 * heightOf(island)) &&
+  (island.top === area.top || island.bottom === area.bottom) &&
+  3 * heightOf(island) < heightOf(area) &&
+  island.mass > 0.95 * areaOf(island);
+
+/** What the tolerance let through of a noisy background: tiny pieces far from all others. */
+function findSpecks(pieces) {
+  const typical = typicalPiece(pieces);
+  const groups = createGroups(pieces);
+  for (const [a, b] of closePairs(pieces, () => SPECK_REACH * sizeOf(typical))) {
+    groups.join(groups.of(a), groups.of(b));
+  }
+  return groups.all().flatMap(({ mass, members }) => (mass <= SPECK * typical.mass ? members : []));
+}
+
+/** The field of an area, or null if it has no art or is more like a texture than like sprites. */
+export async function readField(sheetMap, area, pace) {
+  const map = { ...sheetMap, mask: sheetMap.mask.slice() };
+  const rules = findRules(map, area);
+  rules.forEach((line) => erase(map, line));
+  let islands = await findIslands(map, area, pace);
+  if (islands.length > MOST_ISLANDS) return null;
+
+  const boxes = islands.flatMap((island) => boxLines(map, island));
+  boxes.forEach((line) => erase(map, line));
+  if (boxes.length > 0) islands = await findIslands(map, area, pace);
+
+  function without(pieces, dropped) {
+    const gone = new Set(dropped);
+    gone.forEach((piece) => erase(map, piece));
+    return pieces.filter((piece) => !gone.has(piece));
+  }
+  const banners = islands.filter((island) => isBanner(island, area));
+  let pieces = joinNested(without(islands, banners));
+  if (pieces.length === 0) return null;
+  await pace();
+  const captions = findCaptions(pieces);
+  pieces = without(pieces, captions.flat());
+  await pace();
+  if (map.background.tolerance > 0) pieces = without(pieces, findSpecks(pieces));
+
+  const obstacles = [
+    ...map.lines.flat(),
+    ...rules,
+    ...boxes,
+    ...banners,
+    ...captions.map((letters) => ({ ...around(letters), isCaption: true })),
+  ];
+  return { map, crossings: await mapCrossings(map, pace), area, pieces, obstacles };
+}

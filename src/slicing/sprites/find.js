@@ -1,0 +1,94 @@
+// Sprites are looked for on a halved map where the sheet is huge, and then measured on the real one.
+import { summarise } from '../art/mask.js';
+import { readWords } from '../art/pixels.js';
+import { artBounds } from '../art/questions.js';
+import { common } from './boxes.js';
+import { readField } from './field.js';
+
+const MOST_PIXELS = 2_500_000;
+
+function halveBits(word) {
+  let bits = (word | (word >>> 1)) & 0x55555555;
+  bits = (bits | (bits >>> 1)) & 0x33333333;
+  bits = (bits | (bits >>> 2)) & 0x0f0f0f0f;
+  bits = (bits | (bits >>> 4)) & 0x00ff00ff;
+  return (bits | (bits >>> 8)) & 0xffff;
+}
+
+const scaled = ({ left, top, right, bottom }, factor) => ({
+  left: Math.floor(left * factor),
+  top: Math.floor(top * factor),
+  right: Math.ceil(right * factor),
+  bottom: Math.ceil(bottom * factor),
+});
+
+/** Reads every second pixel of a row or a column. */
+const halveSheet = (sheet) => ({
+  readPixels(x, y, width, height) {
+    const line = {
+      left: 2 * x,
+      top: 2 * y,
+      right: 2 * (x + width) - 1,
+      bottom: 2 * (y + height) - 1,
+    };
+    const words = readWords(sheet, line);
+    const kept = new Int32Array(width * height);
+    for (let at = 0; at < kept.length; at++) kept[at] = words[2 * at];
+    return new Uint8Array(kept.buffer);
+  },
+});
+
+async function halveMap(map, pace) {
+  const [width, height, stride] = [map.width, map.height, map.stride].map((size) =>
+    Math.ceil(size / 2),
+  );
+  const mask = new Int32Array(stride * height);
+  const { mask: full, stride: fullStride } = map;
+  for (let y = 0; y < height; y++) {
+    const upper = 2 * y * fullStride;
+    const lower = Math.min(2 * y + 1, map.height - 1) * fullStride;
+    for (let column = 0; column < fullStride; column++) {
+      const word = full[upper + column] | full[lower + column];
+      if (word !== 0) mask[y * stride + (column >> 1)] |= halveBits(word) << (16 * (column & 1));
+    }
+    if (y % 64 === 0) await pace();
+  }
+  const lines = map.lines.map((some) => some.map((line) => scaled(line, 0.5)));
+  return summarise(
+    { ...map, sheet: halveSheet(map.sheet), width, height, stride, mask, lines },
+    pace,
+  );
+}
+
+/**
+ * The `sprites` that `sort(field)` makes of an area's art, with the `obstacles` among them. Null
+ * where there is no art, or no background to tell it from.
+ */
+export async function findSprites(map, area, sort, pace) {
+  if (!map.background) return null;
+  if (map.width * map.height <= MOST_PIXELS) {
+    const field = await readField(map, area, pace);
+    return field && { ...(await sort(field)), area, obstacles: field.obstacles };
+  }
+
+  const found = await findSprites(await halveMap(map, pace), scaled(area, 0.5), sort, pace);
+  if (!found) return null;
+  const sprites = [];
+  for (const sprite of found.sprites) {
+    const bounds = common(scaled(sprite, 2), area);
+    const centre = sprite.centre.map((at) => 2 * at);
+    sprites.push({
+      ...sprite,
+      ...(artBounds(map, bounds) ?? bounds),
+      mass: 4 * sprite.mass,
+      centre,
+    });
+    if (sprites.length % 16 === 0) await pace();
+  }
+  return {
+    ...found,
+    sprites,
+    area,
+    obstacles: found.obstacles.map((box) => ({ ...box, ...scaled(box, 2) })),
+  };
+}

@@ -1,0 +1,22 @@
+import { median } from '../art/statistics.js';
+import { X_AXIS, Y_AXIS } from '../axes.js';
+import { heightOf, middleOn, overlapOn } from './boxes.js';
+
+const RECENT = 15;
+
+const along = (axis) => (a, b) => middleOn(axis, a) - middleOn(axis, b);
+
+/** Sprites in reading order, as rows. */
+export function intoRows(sprites) {
+  const rows = [];
+  for (const sprite of [...sprites].sort(along(Y_AXIS))) {
+    const row = rows[rows.length - 1] ?? [];
+    const [top, bottom] = ['top', 'bottom'].map((edge) =>
+      median(row.slice(-RECENT).map((member) => member[edge])),
+    );
+    const shared = overlapOn(Y_AXIS, sprite, { top, bottom });
+    if (2 * shared >= Math.min(heightOf(sprite), bottom - top)) row.push(sprite);
+    else rows.push([sprite]);
+  }
+  return rows.map((row) => row.sort(along(X_AXIS)));
+}
