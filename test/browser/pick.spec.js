@@ -15,7 +15,7 @@ test('one character comes out of a 12×8 RPG Maker sheet in at most 10 taps and 
   await kerf.tapEach('Apply', 'Pick');
   const at = await fittedCells(kerf, sheet);
   await stroke(page, [[at(4, 3), at(7, 5)]]);
-  await kerf.tapEach('Keep only these', 'Close');
+  await kerf.tap('Keep only these');
 
   const { frames } = JSON.parse((await kerf.exportFrames()).get('sprites.json'));
   expect(frames.map(({ x, y }) => [y / 48, x / 48])).toEqual(

@@ -105,8 +105,8 @@ export default memo(function SheetCanvas({ viewport, review, marquee, withHandle
       if (!overlay) return;
 
       const { grid } = overlay;
-      drawCells(canvas, at, whole, grid, overlay.marks, inks);
-      drawEditedFrames(canvas, at, grid, overlay.paths, inks);
+      drawCells(canvas, at, whole, overlay, marquee.get(), inks);
+      drawEditedFrames(canvas, at, overlay, marquee.get(), inks);
       if (cuts) {
         const cutWidth = 1 + lineWeights(grid, at.zoom).strength;
         drawPaths(canvas, at, [cuts], { color: inks.cutWash });

@@ -15,6 +15,8 @@ import { colorUniform, fillWithShader } from './drawing.js';
 
 export const HAIRLINE = PixelRatio.roundToNearestPixel(0.7);
 
+const NOWHERE = { left: -1, top: -1, right: -1, bottom: -1 };
+
 /** Shader code for the look of an excluded frame, at a point of the screen. */
 export const HATCHING = `
   uniform float4 veil, hatch;
@@ -31,7 +33,7 @@ export const HATCHING = `
 // Each screen pixel works out its own cell, so 4,096 cells cost no more to draw than one.
 const CELLS = Skia.RuntimeEffect.Make(`
   ${HATCHING}
-  uniform float4 line, halo, outside, leftover, pickedWash, pickedLine;
+  uniform float4 line, halo, outside, leftover, pickedWash, pickedLine, marquee;
   uniform float2 origin, start, size, gap, count, limit;
   uniform float hairline, strength, pickedWidth;
   uniform shader marks;
@@ -58,7 +60,9 @@ const CELLS = Skia.RuntimeEffect.Make(`
 
     if (abs(depth) < hairline / 2) color = over(color, line, strength);
     else if (abs(depth) < hairline * 1.5) color = over(color, halo, max(0, 2 * strength - 1));
-    if (depth >= 0 && mark.g > 0.5) {
+    float2 corner = start + cell * pitch;
+    bool touched = all(lessThanEqual(corner, marquee.zw)) && all(lessThan(marquee.xy, corner + size));
+    if (depth >= 0 && (touched || mark.g > 0.5)) {
       color = over(color, depth < pickedWidth ? pickedLine : pickedWash, 1);
       // A dark rim shows the line on yellow art too.
       if (abs(depth - pickedWidth - hairline / 2) < hairline / 2) {
@@ -94,14 +98,16 @@ export function makeCellMarks({ cols, rows }, excluded, picked, edited) {
   return shader;
 }
 
-/** Draws a grid's outlines, hatching and shading over the `whole` sheet. */
-export function drawCells(canvas, view, whole, grid, marks, inks) {
+/** Draws a grid over the `whole` sheet. Cells that the `marquee` touches already look picked. */
+export function drawCells(canvas, view, whole, { grid, marks }, marquee, inks) {
   'worklet';
   const { zoom } = view;
   const { strength, pickedWidth } = lineWeights(grid, zoom);
+  const { left, top, right, bottom } = marquee ?? NOWHERE;
   const uniforms = [
     [inks.veil, inks.hatch, inks.line, inks.halo].map(colorUniform),
     [inks.outside, inks.leftover, inks.pickedWash, inks.pickedLine].map(colorUniform),
+    [left * zoom, top * zoom, right * zoom, bottom * zoom],
     [view.x, view.y],
     [grid.marginL * zoom, grid.marginT * zoom],
     [grid.frameW * zoom, grid.frameH * zoom],

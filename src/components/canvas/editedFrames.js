@@ -1,5 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { cellCount, editedFrames, runFlags } from '../../slicing/index.js';
+import { toScreen } from '../../utils/viewport.js';
 import { HAIRLINE, HATCHING, lineWeights } from './cells.js';
 import { colorUniform, drawPaths, pathOf } from './drawing.js';
 
@@ -50,7 +51,13 @@ export function createEditedTracer() {
   };
 }
 
-export function drawEditedFrames(canvas, view, grid, paths, inks) {
+function drawPicked(canvas, view, paths, width, inks) {
+  'worklet';
+  drawPaths(canvas, view, paths, { color: inks.pickedWash });
+  drawPaths(canvas, view, paths, { color: inks.pickedLine, width: width * 1.5 });
+}
+
+export function drawEditedFrames(canvas, view, { grid, paths }, marquee, inks) {
   'worklet';
   if (paths.all.length === 0) return;
   const { strength, pickedWidth } = lineWeights(grid, view.zoom);
@@ -62,6 +69,10 @@ export function drawEditedFrames(canvas, view, grid, paths, inks) {
     color: `rgba(${inks.editedLine}, ${Math.min(1, Math.max(2 * strength, inks.leastStrength))})`,
     width: strength === 1 ? 1.5 * HAIRLINE : HAIRLINE,
   });
-  drawPaths(canvas, view, paths.picked, { color: inks.pickedWash });
-  drawPaths(canvas, view, paths.picked, { color: inks.pickedLine, width: pickedWidth * 1.5 });
+  drawPicked(canvas, view, paths.picked, pickedWidth, inks);
+  if (!marquee) return;
+  canvas.save();
+  canvas.clipRect(toScreen(view, marquee), ClipOp.Intersect, false);
+  drawPicked(canvas, view, paths.all, pickedWidth, inks);
+  canvas.restore();
 }

@@ -14,7 +14,7 @@ import BottomPanel from '../BottomPanel.js';
 import RoundButton from '../RoundButton.js';
 import NumberStepper from '../stepper/NumberStepper.js';
 import StepButton from '../stepper/StepButton.js';
-import SwitchRow from '../SwitchRow.js';
+import { SwitchRow } from '../ListRow.js';
 import WideButton from '../WideButton.js';
 
 const NEIGHBOURS = [

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useStyles.js';
-import { useScreenShape } from '../../hooks/useScreenShape.js';
+import { useScreenShape } from '../../hooks/useScreen.js';
 
 const PANEL_SHARE = 0.68;
 const ROOMY_PANEL = { below: 310, beside: 260 };

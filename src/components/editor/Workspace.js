@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
@@ -57,10 +57,12 @@ export default function Workspace() {
     endGesture();
     if (panel === 'grid') flow.close();
     if (panel === 'frame') camera.leaveFrame();
-    if (panel === 'pick') pick([]);
     setTool(null);
   });
   useBackButton(panel && closePanel);
+
+  // A number field may still pick as its panel closes, so the pick is dropped after that.
+  useEffect(() => pick([]), [pick, tool]);
 
   function openFrame() {
     const { layout, selected } = editor.getState();

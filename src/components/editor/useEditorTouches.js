@@ -50,15 +50,11 @@ const DRAGS = {
 
   pick({ marquee, state: { layout, picked, actions } }) {
     return {
-      outcome({ from, to }) {
-        const region = boundsBetween(from, to);
-        marquee.set(region);
-        return joinRuns(picked, framesIn(layout, region));
-      },
-      show: actions.pick,
-      end(runs) {
+      outcome: ({ from, to }) => boundsBetween(from, to),
+      show: (region) => marquee.set(region),
+      end(region) {
+        if (region) actions.pick(joinRuns(picked, framesIn(layout, region)));
         marquee.set(null);
-        actions.pick(runs ?? picked);
       },
     };
   },

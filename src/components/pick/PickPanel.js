@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
+import { useEditor, useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { cellCount, runsOf, runsSize } from '../../slicing/index.js';
 import AppText from '../AppText.js';
 import BottomPanel from '../BottomPanel.js';
-import ChipRail from '../ChipRail.js';
 import { ToolButton } from '../editor/Toolbar.js';
-import PillChip from '../PillChip.js';
+import PillChip, { ChipRail } from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
 import NumberStepper from '../stepper/NumberStepper.js';
 import AnimationList from './AnimationList.js';
@@ -44,8 +45,8 @@ function NumberFields({ onPick }) {
   );
 }
 
-// Memoised, so that a drag over the frames renders only their count.
-const Controls = memo(function Controls({ picking, hasPick }) {
+// Memoised, so that picking one more frame renders only their count.
+const Controls = memo(function Controls({ picking, hasPick, byNumber, onByNumber }) {
   const t = useTranslator();
   const { keepOnlyAnimated } = useEditorActions();
   const hasAnimations = useEditor((state) => state.layout.animations.length > 0);
@@ -64,6 +65,7 @@ const Controls = memo(function Controls({ picking, hasPick }) {
             onPress={onPress}
           />
         ))}
+        <PillChip label={t('pick.byNumber')} aria-expanded={byNumber} onPress={onByNumber} />
       </ChipRail>
       <View style={styles.tools}>
         {INCLUSIONS.map(({ action, icon }) => (
@@ -103,38 +105,54 @@ const Controls = memo(function Controls({ picking, hasPick }) {
   );
 });
 
+/** It is away while frames are picked, where it would seem to export just those. */
+function ExportButton({ ready, onClose }) {
+  const t = useTranslator();
+  const navigation = useNavigation();
+
+  function open() {
+    onClose();
+    navigation.navigate('Export');
+  }
+
+  const colors = ready ? { fill: 'highlight', tone: 'onHighlight' } : { fill: 'well' };
+  return (
+    <RoundButton {...colors} icon="download-outline" label={t('tools.export')} onPress={open} />
+  );
+}
+
 /** Acts on many frames at once, and holds the animations. `onShow` brings bounds into view. */
 export default function PickPanel({ onShow, ...panelProps }) {
   const t = useTranslator();
+  const { editor } = useOpenProject();
+  const [firstLayout] = useState(editor.getState().layout);
+  const changed = useEditor((state) => state.layout !== firstLayout);
   const count = useEditor((state) => runsSize(state.picked));
-  const selected = useEditor((state) => state.selected);
   const [byNumber, setByNumber] = useState(false);
   const [unnamed, setUnnamed] = useState(null);
   const picking = usePicking({ onShow, onAdded: setUnnamed });
 
-  function toggleNumbers() {
-    if (count === 0) picking.pickAndShow(runsOf([selected ?? 0]));
-    setByNumber(count === 0 || !byNumber);
-  }
+  // The fields go with their pick, or the next tap on the canvas would unfold them and move the sheet.
+  if (byNumber && count === 0) setByNumber(false);
+  const toggleNumbers = useStableCallback(() => {
+    if (count === 0) picking.pickAndShow(runsOf([editor.getState().selected ?? 0]));
+    setByNumber(!byNumber);
+  });
 
-  const showsNumbers = byNumber && count > 0;
   return (
     <BottomPanel
       {...panelProps}
       title={t('tools.pick')}
       subtitle={count > 0 ? t('pick.count', { count }) : t('pick.hint')}
-      accessory={
-        <RoundButton
-          icon={showsNumbers ? 'keypad' : 'keypad-outline'}
-          fill="well"
-          label={t('pick.byNumber')}
-          aria-expanded={showsNumbers}
-          onPress={toggleNumbers}
-        />
-      }
+      accessory={count === 0 && <ExportButton ready={changed} onClose={panelProps.onClose} />}
     >
-      {showsNumbers && <NumberFields onPick={picking.pickAndShow} />}
-      <Controls picking={picking} hasPick={count > 0} />
+      {byNumber && <NumberFields onPick={picking.pickAndShow} />}
+      <Controls
+        picking={picking}
+        hasPick={count > 0}
+        byNumber={byNumber}
+        onByNumber={toggleNumbers}
+      />
       <AnimationList unnamed={unnamed} onNaming={setUnnamed} onPick={picking.pickAndShow} />
     </BottomPanel>
   );
