@@ -114,12 +114,18 @@ test('when the keyboard takes its room, the field and some canvas stay in view @
   kerf,
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
   await kerf.startKnight();
-  await kerf.tapEach('Grid', kerf.field('Spacing Y'));
-  await page.setViewportSize({ width: 320, height: 310 });
-  await expect(kerf.field('Spacing Y')).toBeInViewport({ ratio: 1 });
-  expect((await kerf.canvas().boundingBox()).height).toBeGreaterThan(60);
+  for (const [name, ...taps] of [
+    ['Spacing Y', 'Grid', 'Margins and spacing', kerf.field('Spacing Y')],
+    ['Name of animation 1', 'Close', 'Pick', 'All', 'New animation'],
+  ]) {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await kerf.tapEach(...taps);
+    await expect(kerf.field(name)).toBeFocused();
+    await page.setViewportSize({ width: 320, height: 310 });
+    await expect(kerf.field(name)).toBeInViewport({ ratio: 1 });
+    expect((await kerf.canvas().boundingBox()).height).toBeGreaterThan(60);
+  }
 });
 
 test('a panel stands under the canvas on an upright tablet, and beside it in landscape @slow', async ({
