@@ -22,16 +22,19 @@ const SETTLE_MS = 350;
 
 /** Does what a phone's text size setting does, which a browser has no switch for. */
 function enlargeText(scale) {
+  const enlargedTo = new WeakMap();
   const observer = new MutationObserver(() => {
-    for (const text of document.querySelectorAll('[dir]:not([data-enlarged])')) {
+    for (const text of document.querySelectorAll('[dir]')) {
+      if (enlargedTo.get(text) === text.style.fontSize) continue;
       const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
-      if (/ionicons/i.test(fontFamily)) continue;
-      text.dataset.enlarged = true;
-      text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      text.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      if (!/ionicons/i.test(fontFamily)) {
+        text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+        text.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      }
+      enlargedTo.set(text, text.style.fontSize);
     }
   });
-  observer.observe(document, { childList: true, subtree: true });
+  observer.observe(document, { childList: true, characterData: true, subtree: true });
 }
 
 const options = { sheet: { type: 'string' } };

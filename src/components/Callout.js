@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   strut: { width: 8, marginLeft: -16, marginVertical: 7 },
   text: { flex: 1, marginVertical: 6 },
-  action: { maxWidth: 144, marginVertical: 3, marginRight: -7, borderRadius: RADIUS.field - 3 },
+  action: { maxWidth: 144, marginVertical: 3, marginRight: -5, borderRadius: RADIUS.field - 3 },
 });
