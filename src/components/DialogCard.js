@@ -3,6 +3,7 @@ import { Dialog } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { EDGE, TYPE_SCALE } from '../constants/tokens.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
+import { useScreenShape } from '../hooks/useScreen.js';
 import AppText, { useAnnouncement } from './AppText.js';
 import { DetailsText } from './ErrorDetails.js';
 import FormScroller from './FormScroller.js';
@@ -15,24 +16,26 @@ import WideButton from './WideButton.js';
  */
 export default function DialogCard({ title, actions = [], dismissLabel, onDismiss, children }) {
   const t = useTranslator();
+  const { sideways } = useScreenShape();
   useAnnouncement(title);
   const label = dismissLabel ?? t('common.cancel');
   const buttons = actions.concat(onDismiss ? { label, variant: 'quiet', onPress: onDismiss } : []);
+  const stacked = buttons.length > 2 && !sideways;
 
   return (
-    <Overlay maxWidth={358} onDismiss={onDismiss}>
+    <Overlay maxWidth={sideways ? 520 : 358} onDismiss={onDismiss}>
       <View role="dialog" aria-modal aria-label={title} style={styles.card}>
         <FormScroller contentStyle={styles.content}>
           <Dialog.Title aria-level={2} style={styles.title}>
             {title}
           </Dialog.Title>
           {children}
-          <Dialog.Actions style={[styles.buttons, buttons.length === 2 && styles.pair]}>
-            {buttons.map(({ sharesRow, ...button }) => (
+          <Dialog.Actions style={[styles.buttons, styles.flush]}>
+            {buttons.map((button) => (
               <WideButton
                 key={button.label}
                 {...button}
-                style={[styles.button, buttons.length > 2 && !sharesRow && styles.ownRow]}
+                style={[styles.button, stacked && styles.ownRow]}
               />
             ))}
           </Dialog.Actions>
@@ -65,8 +68,8 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1 },
   content: { gap: 12, paddingBottom: EDGE },
   title: { ...TYPE_SCALE.header, marginTop: 20, marginBottom: 0, marginHorizontal: 0 },
-  buttons: { flexWrap: 'wrap', gap: 8, marginTop: 4, paddingHorizontal: 0, paddingBottom: 0 },
-  pair: { flexDirection: 'row-reverse' },
+  buttons: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: 8, marginTop: 4 },
+  flush: { paddingHorizontal: 0, paddingBottom: 0 },
   ownRow: { width: '100%' },
   button: { flexGrow: 1, flexShrink: 1, marginRight: 0 },
 });

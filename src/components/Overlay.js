@@ -44,7 +44,7 @@ export default function Overlay({ maxWidth, docked, onDismiss, children }) {
           dismissableBackButton
           overlayAccessibilityLabel={t('common.dismiss')}
           style={[styles.veil, { paddingTop }, docked && styles.docked]}
-          contentContainerStyle={[styles.surface, { width, maxHeight }]}
+          contentContainerStyle={[styles.surface, !docked && styles.edged, { width, maxHeight }]}
           onDismiss={dismiss}
         >
           {children}
@@ -73,6 +73,7 @@ export function UnderOverlays({ children }) {
 const stylesFor = (palette) =>
   StyleSheet.create({
     surface: { borderRadius: RADIUS.panel, backgroundColor: palette.card },
+    edged: { borderWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
     veil: { alignItems: 'center' },
     docked: { justifyContent: 'flex-end', marginBottom: 0 },
   });

@@ -41,7 +41,7 @@ const stylesFor = (palette) =>
       borderRadius: 22,
       backgroundColor: palette.well,
     },
-    option: { flexGrow: 1, paddingHorizontal: 10, borderRadius: RADIUS.pill },
+    option: { flexGrow: 1, minWidth: 68, paddingHorizontal: 10, borderRadius: RADIUS.pill },
     thumb: {
       position: 'absolute',
       inset: 4,
