@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures.js';
 import { tour } from './support/tour.js';
 
 const TOUR_MS = 300_000;
+const STEP_MS = 30_000;
 
 async function audit() {
   const { violations } = await window.axe.run({ resultTypes: ['violations'] });
@@ -27,6 +28,7 @@ for (const [language, colorScheme, width, height] of [
 
     test('every screen passes axe, and its controls fit a thumb', async ({ kerf, context }) => {
       test.setTimeout(TOUR_MS);
+      context.setDefaultTimeout(STEP_MS);
       await kerf.page.evaluate(axe.source);
       await context.addInitScript(axe.source);
 
