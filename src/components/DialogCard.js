@@ -45,12 +45,12 @@ export default function DialogCard({ title, actions = [], dismissLabel, onDismis
   );
 }
 
-/** Shows the question that `ask` was given. */
+/** Shows the question that `ask` was given. An element, `content`, may replace its `message`. */
 export function QuestionDialog() {
   const { question, answer } = useStore(useKerf().questionStore);
   if (!question) return null;
 
-  const { title, message, details, answers = [], dismissLabel } = question;
+  const { title, message, content, details, answers = [], dismissLabel } = question;
   return (
     <DialogCard
       title={title}
@@ -58,7 +58,7 @@ export function QuestionDialog() {
       dismissLabel={dismissLabel}
       onDismiss={() => answer(null)}
     >
-      <AppText tone="secondInk">{message}</AppText>
+      {content ?? <AppText tone="secondInk">{message}</AppText>}
       {details && <DetailsText>{details}</DetailsText>}
     </DialogCard>
   );
