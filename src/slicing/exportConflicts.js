@@ -40,15 +40,6 @@ export function frameRanges(names) {
 const namesIn = ({ prefix, digits, from, to }) =>
   Array.from({ length: to - from + 1 }, (_, step) => frameName(prefix, from + step, digits));
 
-/** Names as `{ text, count }`, with a range of frames as one: "knight_008.png … knight_031.png". */
-export const abridgeNames = (names) => [
-  ...frameRanges(names).map(({ prefix, digits, from, to }) => ({
-    text: [...new Set([from, to])].map((end) => frameName(prefix, end, digits)).join(' … '),
-    count: to - from + 1,
-  })),
-  ...names.filter((name) => !parseFrameName(name)).map((text) => ({ text, count: 1 })),
-];
-
 export const isDescriptor = ({ name }) => name.toLowerCase() === DESCRIPTOR_NAME;
 
 const prefixOf = (name) => foldedName(parseFrameName(name)?.prefix ?? '');

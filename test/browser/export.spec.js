@@ -24,6 +24,7 @@ test('overwriting asks once, and costs nothing while writes fail', async ({ kerf
   await expect(page.getByRole('dialog')).toContainText(
     'Overwriting replaces 9 files: knight_000.png … knight_007.png sprites.json ' +
       'Overwriting removes 24 old frames: knight_008.png … knight_031.png',
+    { useInnerText: true },
   );
 
   await hamperWrites(page, { allowed: 0 });

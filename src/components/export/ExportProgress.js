@@ -7,7 +7,7 @@ import ProgressTrack, { Spinner } from '../ProgressTrack.js';
 import WideButton from '../WideButton.js';
 
 // The stretch of the bar that each counted step fills.
-const STRETCHES = { cutting: [0, 0.4], writing: [0.4, 0.95], removing: [0.95, 1] };
+const STRETCHES = { cutting: [0, 0.5], writing: [0.5, 0.95], removing: [0.95, 1] };
 
 export default function ExportProgress({ progress: { step, done, total }, onCancel }) {
   const t = useTranslator();

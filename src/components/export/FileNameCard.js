@@ -2,24 +2,16 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEditorActions, useProject, useTranslator } from '../../hooks/useKerf.js';
 import { cleanStem } from '../../slicing/fileNames.js';
-import AppText from '../AppText.js';
 import Card from '../Card.js';
 import TextWell from '../TextWell.js';
-import { fewNames } from './wording.js';
+import NameList from './NameList.js';
 
 export default function FileNameCard({ plan, locked }) {
   const t = useTranslator();
   const { name, exportStem } = useProject();
   const { setFields } = useEditorActions();
   const [typed, setTyped] = useState(exportStem ?? name);
-  const names = useMemo(
-    () =>
-      fewNames(
-        t,
-        plan.files.map((file) => file.name),
-      ),
-    [t, plan],
-  );
+  const names = useMemo(() => plan.files.map((file) => file.name), [plan]);
 
   function change(text) {
     setTyped(text);
@@ -39,9 +31,7 @@ export default function FileNameCard({ plan, locked }) {
         readOnly={locked}
         onChangeText={change}
       />
-      <AppText kind="code" tone="muted" style={styles.names}>
-        {names.join('\n')}
-      </AppText>
+      <NameList names={names} style={styles.names} />
     </Card>
   );
 }

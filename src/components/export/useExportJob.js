@@ -12,7 +12,7 @@ import {
 } from '../../hooks/useKerf.js';
 import { movedTo, placeFor } from '../../services/export/place.js';
 import { stemOf } from '../../slicing/exportPlan.js';
-import { overwriteQuestion } from './wording.js';
+import { overwriteQuestion } from './overwriteQuestion.js';
 
 /** The open project's export: where it goes, its `progress` while it runs, and then its `result`. */
 export function useExportJob() {
