@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_FRAMES } from '../constants/limits.js';
 import { DESCRIPTOR_NAME, DESCRIPTOR_VERSION } from './exportPlan.js';
-import { animationPrefixes, foldedName, frameName, parseFrameName } from './fileNames.js';
+import { animationPrefixes, foldedName, frameName, namesOf, parseFrameName } from './fileNames.js';
 
 /*
  * A folder has one sprites.json, and none while an export is under way. What that cannot tell is
@@ -49,10 +49,7 @@ function readListing(plan, json, record, projectId) {
   const { image, frames = [], animations = [] } = descriptorSchema.safeParse(json).data ?? {};
   const names = frames.map(({ file }) => file.normalize('NFC'));
   const listed = [...new Set(names.map(prefixOf))];
-  const animated = animationPrefixes(
-    plan.stem,
-    animations.map(({ name }) => name),
-  );
+  const animated = animationPrefixes(plan.stem, namesOf(animations));
   const underStem = new Set([plan.stem, ...animated].map(foldedName));
   const prefixes = listed.filter((prefix) => underStem.has(prefix));
   const isSameSource = () =>
@@ -70,6 +67,7 @@ function readListing(plan, json, record, projectId) {
  *   earlier      this stem's frames: listed, recorded as unfinished, or in a numbered run from zero
  *   stale        those of `earlier` that no planned file replaces, the highest number first
  *   others       frames of other stems, which stay
+ *   prefixes     the folded prefixes that are this stem's, now or before
  */
 export function findConflicts(plan, entries, { json, record, projectId }) {
   const listing = readListing(plan, json, record, projectId);
@@ -86,7 +84,7 @@ export function findConflicts(plan, entries, { json, record, projectId }) {
 
   // Case counts here: on a disk that tells cases apart, a look-alike is someone else's file.
   const files = entries.filter(({ isFolder }) => !isFolder);
-  const runs = frameRanges(files.map(({ name }) => name)).filter(({ from }) => from === 0);
+  const runs = frameRanges(namesOf(files)).filter(({ from }) => from === 0);
   const known = new Set([...listing.names, ...[...runs, ...record.unfinished].flatMap(namesIn)]);
   const [earlier, others] = [[], []];
   for (const file of files.filter(({ name }) => known.has(name.normalize('NFC')))) {

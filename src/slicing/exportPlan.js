@@ -1,5 +1,12 @@
 import { includedFramesOf, playingOrder } from './animations.js';
-import { animationPrefixes, cleanStem, digitsFor, frameName, padded } from './fileNames.js';
+import {
+  animationPrefixes,
+  cleanStem,
+  digitsFor,
+  frameName,
+  namesOf,
+  padded,
+} from './fileNames.js';
 import { includedFrames } from './layout.js';
 
 export const DESCRIPTOR_NAME = 'sprites.json';
@@ -13,7 +20,7 @@ export const stemOf = ({ exportStem, name }) =>
 /** Numbers each animation's cells from 0, and the other cells too. Gives a Map by cell. */
 function nameCells(stem, cells, animations) {
   const animated = new Set(animations.flatMap((animation) => animation.cells));
-  const names = animations.map(({ name }) => name);
+  const names = namesOf(animations);
   const sequences = [
     { prefix: stem, tag: '', cells: cells.filter((cell) => !animated.has(cell)) },
     ...animationPrefixes(stem, names).map((prefix, place) => ({

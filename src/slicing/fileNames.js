@@ -12,6 +12,8 @@ const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 /** Names with the same key are one file on some disk. Upper case joins σ with ς, and ß with ss. */
 export const foldedName = (name) => name.normalize('NFD').toLowerCase().toUpperCase().toLowerCase();
 
+export const namesOf = (items) => items.map(({ name }) => name);
+
 /** Measured decomposed, as iOS stores a name. */
 const byteLength = (text) => new TextEncoder().encode(text.normalize('NFD')).length;
 
@@ -83,7 +85,7 @@ export function animationPrefixes(stem, names) {
 
 /** "knight", or else "knight (2)" and so on: the first name that no entry bears. */
 export function freeFolderName(stem, entries) {
-  const taken = new Set(entries.map(({ name }) => foldedName(name)));
+  const taken = new Set(namesOf(entries).map(foldedName));
   let name = stem;
   for (let copy = 2; taken.has(foldedName(name)); copy += 1) name = withEnding(stem, ` (${copy})`);
   return name;

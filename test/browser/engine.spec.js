@@ -94,6 +94,11 @@ test('every row of a character sheet is an animation in 10 taps', async ({ kerf,
   );
   expect(await pickerStarts(page)).toHaveLength(1);
   expect(kerf.taps).toBeLessThanOrEqual(10);
+
+  await kerf.tapEach('Export again', 'Export to Sprites');
+  await expect(kerf.button('Overwrite')).toBeInViewport();
+  await kerf.tap(/… 165 more$/);
+  await expect(page.getByRole('dialog')).toContainText('hero_row21_000…005.png sprites.json');
 });
 
 test('six named rows take 32 taps and their names @slow', async ({ kerf, page }) => {

@@ -120,7 +120,7 @@ describe.each(ALL_PHONES)('on %s', (profile) => {
         const app = setUpPhone(profile, MINE);
         for (const [serial, one] of exports.entries()) await exportAndCheck(app, serial, one);
       }),
-      { seed: 13, numRuns: Number(process.env.KERF_RUNS ?? 25) },
+      { seed: 13, numRuns: 25 },
     ));
 
   test('sprites.json names exactly the files written, whatever the names typed', () =>

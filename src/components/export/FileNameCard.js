@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEditorActions, useProject, useTranslator } from '../../hooks/useKerf.js';
-import { cleanStem } from '../../slicing/fileNames.js';
+import { cleanStem, namesOf } from '../../slicing/fileNames.js';
 import Card from '../Card.js';
 import TextWell from '../TextWell.js';
 import NameList from './NameList.js';
@@ -11,7 +11,7 @@ export default function FileNameCard({ plan, locked }) {
   const { name, exportStem } = useProject();
   const { setFields } = useEditorActions();
   const [typed, setTyped] = useState(exportStem ?? name);
-  const names = useMemo(() => plan.files.map((file) => file.name), [plan]);
+  const names = useMemo(() => namesOf(plan.files), [plan]);
 
   function change(text) {
     setTyped(text);

@@ -1,6 +1,12 @@
 import { MEGABYTE } from '../../constants/limits.js';
 import { BLANK_RECORD, findConflicts, isDescriptor } from '../../slicing/exportConflicts.js';
-import { foldedName, freeFolderName, nameStamp, withEnding } from '../../slicing/fileNames.js';
+import {
+  foldedName,
+  freeFolderName,
+  namesOf,
+  nameStamp,
+  withEnding,
+} from '../../slicing/fileNames.js';
 import { recordError } from '../../utils/recordError.js';
 import { refuse } from '../../utils/Refusal.js';
 import { subfolderOf } from './place.js';
@@ -11,8 +17,6 @@ const MAX_DESCRIPTOR_BYTES = 4 * MEGABYTE;
 const list = (folder) => folder.list().catch(refuse('folderUnreadable'));
 
 const hidesNames = (entries) => entries.some(({ name }) => name === null);
-
-const namesOf = (entries) => entries.map(({ name }) => name);
 
 const inTheWay = ({ replaced, descriptors }) => [...replaced.flat(), ...descriptors];
 

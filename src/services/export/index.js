@@ -30,7 +30,7 @@ function throttled(onProgress, now) {
  */
 export function createExporter({ files, cropper, now = Date.now }) {
   const records = createRecords(files);
-  // There is one staging area. It is cleared after each export, and now, in case the app was killed.
+  // The one staging area is cleared after each export, and now in case the app was killed.
   const inTurn = createTaskQueue();
   inTurn(() => clearStaging(files.staging));
 
@@ -49,7 +49,7 @@ export function createExporter({ files, cropper, now = Date.now }) {
   async function run({ project, layout, sheet, signal, confirm, onPlace, onProgress, ...request }) {
     const pace = createPacer(signal);
     const onStep = throttled(onProgress, now);
-    let result = { total: 0, path: '' };
+    const result = { total: 0, path: '' };
     let folder;
     let writer;
 
@@ -62,8 +62,8 @@ export function createExporter({ files, cropper, now = Date.now }) {
     try {
       const plan = planExport(project, layout);
       result.total = plan.files.length;
-      folder =
-        result.total > 0 && (await openPlace(request.place).catch(refuse('folderUnreadable')));
+      if (result.total === 0) return null;
+      folder = await openPlace(request.place).catch(refuse('folderUnreadable'));
       if (!folder) return null;
 
       await announce('checking');
@@ -92,7 +92,7 @@ export function createExporter({ files, cropper, now = Date.now }) {
     } catch (error) {
       // A disk can abort a read or a write too, which is no Cancel.
       if (signal?.aborted && isCancellation(error)) result.state = 'cancelled';
-      else result = { ...result, state: 'failed', error: await explain(error, folder) };
+      else Object.assign(result, { state: 'failed', error: await explain(error, folder) });
       recordError(result.error ?? error, 'exporting');
     }
     await clearStaging(files.staging);

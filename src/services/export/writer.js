@@ -1,6 +1,7 @@
 import { MEGABYTE } from '../../constants/limits.js';
 import { finishedRecord, unfinishedRecord } from '../../slicing/exportConflicts.js';
 import { DESCRIPTOR_NAME } from '../../slicing/exportPlan.js';
+import { namesOf } from '../../slicing/fileNames.js';
 import { recordError } from '../../utils/recordError.js';
 import { refuse } from '../../utils/Refusal.js';
 
@@ -43,7 +44,6 @@ export function createWriter({ plan, projectId, records }, { entries, record, co
   let brokenFiles = [];
 
   const remaining = (some) => some.filter((entry) => !removed.has(entry));
-  const namesOf = (some) => some.map(({ name }) => name);
 
   async function remove(some) {
     for (const entry of remaining(some)) {
