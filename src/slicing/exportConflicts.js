@@ -69,7 +69,7 @@ function readListing(plan, json, record, projectId) {
  *   others       frames of other stems, which stay
  *   prefixes     the folded prefixes that are this stem's, now or before
  */
-export function findConflicts(plan, entries, { json, record, projectId }) {
+export function classifyEntries(plan, entries, { json, record, projectId }) {
   const listing = readListing(plan, json, record, projectId);
   const stem = foldedName(plan.stem);
   const prefixes = new Set([

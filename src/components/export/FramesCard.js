@@ -33,7 +33,7 @@ function arrangeTiles(count, width, height) {
   return { ...best, shown: count };
 }
 
-function Tiles({ files, width }) {
+function FittedTiles({ files, width }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
   const maxHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height * SHARE_OF_WINDOW);
@@ -70,7 +70,7 @@ export default function FramesCard({ files }) {
         </AppText>
       </View>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && <Tiles files={files} width={width} />}
+        {width > 0 && <FittedTiles files={files} width={width} />}
       </View>
     </Card>
   );

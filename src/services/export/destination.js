@@ -1,5 +1,5 @@
 import { MEGABYTE } from '../../constants/limits.js';
-import { BLANK_RECORD, findConflicts, isDescriptor } from '../../slicing/exportConflicts.js';
+import { BLANK_RECORD, classifyEntries, isDescriptor } from '../../slicing/exportConflicts.js';
 import {
   foldedName,
   freeFolderName,
@@ -58,7 +58,7 @@ export async function chooseDestination(picked, job) {
       isDated,
       entries: [],
       record,
-      conflicts: findConflicts(plan, [], { record }),
+      conflicts: classifyEntries(plan, [], { record }),
     };
   }
 
@@ -67,7 +67,7 @@ export async function chooseDestination(picked, job) {
     if (hidesNames(entries)) return newSubfolder(plan.stem);
     const record = entries.length > 0 ? await records.read(folder.uri) : BLANK_RECORD;
     const json = await readDescriptor(entries);
-    const conflicts = findConflicts(plan, entries, { json, record, projectId });
+    const conflicts = classifyEntries(plan, entries, { json, record, projectId });
     // Kerf never removes a folder, so one that bears a file's name cannot be overwritten.
     const isBlocked = inTheWay(conflicts).some(({ isFolder }) => isFolder);
     return isBlocked ? newSubfolder(plan.stem) : { folder, subfolder, entries, record, conflicts };
