@@ -6,14 +6,10 @@ import Card from '../Card.js';
 import ProgressTrack, { Spinner } from '../ProgressTrack.js';
 import WideButton from '../WideButton.js';
 
-// The stretch of the bar that each counted step fills.
-const STRETCHES = { cutting: [0, 0.5], writing: [0.5, 0.95], removing: [0.95, 1] };
-
 export default function ExportProgress({ progress: { step, done, total }, onCancel }) {
   const t = useTranslator();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const label = t(`export.${step}`, { done, total });
-  const [from, to] = STRETCHES[step] ?? [];
 
   return (
     <Card floating style={styles.card}>
@@ -25,7 +21,7 @@ export default function ExportProgress({ progress: { step, done, total }, onCanc
           <Spinner />
         </View>
       )}
-      <ProgressTrack label={label} share={total > 0 ? from + ((to - from) * done) / total : 0} />
+      <ProgressTrack label={label} share={total > 0 ? done / total : 0} />
       <WideButton variant="quiet" label={t('common.cancel')} onPress={onCancel} />
     </Card>
   );
