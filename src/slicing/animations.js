@@ -1,6 +1,6 @@
 import { cleanStem, foldedName } from './fileNames.js';
 import { describeFrame } from './layout.js';
-import { joinRuns, runIndexes, runsWithout } from './runs.js';
+import { joinRuns, runIndexes, runsSize, runsWithout } from './runs.js';
 
 /*
  * An animation is { name, frames, fps, mode }, where `frames` are runs of cell indexes. A frame is
@@ -45,9 +45,11 @@ function nameGiver(animations) {
 /** Adds animations, which take their frames from the old ones. One left with no frame goes. */
 export function withAnimations(animations, added) {
   const taken = animatedRuns(added);
-  const kept = animations
-    .map((animation) => ({ ...animation, frames: runsWithout(animation.frames, taken) }))
-    .filter(({ frames }) => frames.length > 0);
+  const kept = animations.flatMap((animation) => {
+    const frames = runsWithout(animation.frames, taken);
+    if (frames.length === 0) return [];
+    return runsSize(frames) === runsSize(animation.frames) ? animation : { ...animation, frames };
+  });
   const freeName = nameGiver(kept);
   return [...kept, ...added.map((animation) => ({ ...animation, name: freeName(animation.name) }))];
 }

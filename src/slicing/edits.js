@@ -8,6 +8,7 @@ import { joinRuns, runIndexes, runsSize, runsWithout } from './runs.js';
  * of a side must keep their meaning:
  *   { index, bounds }          one frame's bounds, or null for its cell's
  *   { place, fields }          fields of one animation
+ *   { from, count, list }      animations that take the place of `count` others
  *   { border, frames, reset }  runs of frames that shrink by a border, and runs that lose their bounds
  *   anything else              whole parts of the layout
  */
@@ -31,6 +32,14 @@ function patchAnimation(layout, { place, fields }) {
   return { ...layout, animations };
 }
 
+function patchList(layout, { from, count, list }) {
+  const { animations } = layout;
+  return {
+    ...layout,
+    animations: animations.slice(0, from).concat(list, animations.slice(from + count)),
+  };
+}
+
 function patchBorders(layout, { border, frames, reset }) {
   const edited = { ...layout.edited };
   for (const index of runIndexes(frames)) edited[index] = shrunk(boundsAt(layout, index), border);
@@ -42,6 +51,7 @@ function patchBorders(layout, { border, frames, reset }) {
 export function patchLayout(layout, side) {
   if ('index' in side) return patchBounds(layout, side);
   if ('place' in side) return patchAnimation(layout, side);
+  if ('list' in side) return patchList(layout, side);
   if ('border' in side) return patchBorders(layout, side);
   return { ...layout, ...side };
 }
@@ -71,6 +81,20 @@ export const animationEdit = (layout, place, fields) => ({
   before: { place, fields: oldValues(layout.animations[place], fields) },
   after: { place, fields },
 });
+
+/** Holds only the stretch of the list that changes, since 64 columns take 50 kB. */
+export function listEdit({ animations: old }, next) {
+  const shorter = Math.min(old.length, next.length);
+  let [from, tail] = [0, 0];
+  while (from < shorter && old[from] === next[from]) from++;
+  while (from + tail < shorter && old.at(-1 - tail) === next.at(-1 - tail)) tail++;
+  const [gone, added] = [old, next].map((list) => list.slice(from, list.length - tail));
+  return {
+    kind: 'batch',
+    before: { from, count: added.length, list: gone },
+    after: { from, count: gone.length, list: added },
+  };
+}
 
 /** Sets a frame's bounds, or with null gives it back its cell's. */
 export function boundsEdit(layout, index, bounds) {

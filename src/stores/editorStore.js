@@ -10,6 +10,7 @@ import {
   frameChangedBy,
   gridEdit,
   joinRuns,
+  listEdit,
   movedBy,
   partsEdit,
   recordEdit,
@@ -85,7 +86,7 @@ export function createEditorStore({ autosave, now = Date.now, ...opened }) {
       edit((layout) => partsEdit(kind, layout, { excluded: runsFor(layout) }));
 
     const setAnimations = (listFor) =>
-      edit((layout) => partsEdit('batch', layout, { animations: listFor(layout.animations) }));
+      edit((layout) => listEdit(layout, listFor(layout.animations)));
 
     const actions = {
       select(selected) {

@@ -103,6 +103,15 @@ test('keeping only the animated frames does not bring back one that was excluded
   expect(includedFramesOf(layout(), layout().animations[0])).toEqual(included);
 });
 
+test('removing an animation stores no other, and undo puts it back in its place', () => {
+  addPer('row');
+  editor.removeAnimation(1);
+  expect(names()).toEqual(['row1', 'row4']);
+  expect(JSON.stringify(editor.state().history.entries.at(-1))).not.toMatch(/row[14]/);
+  editor.undo();
+  expect(names()).toEqual(['row1', 'row2', 'row4']);
+});
+
 test('ping-pong repeats neither end', () => {
   expect([0, 1, 2, 3].map((count) => playingOrder(count, 'pingPong'))).toEqual([
     [],

@@ -18,6 +18,7 @@ const STEPS = {
   rename({ editor }, _index, n) {
     if (editor.state().layout.animations.length > 0) editor.changeAnimation(0, { name: `run${n}` });
   },
+  remove: ({ editor }, index) => editor.removeAnimation(index % 2),
   undo: ({ editor }) => editor.undo(),
   redo: ({ editor }) => editor.redo(),
   wait: (_session, _index, n) => jest.advanceTimersByTimeAsync(n * 8),

@@ -69,14 +69,13 @@ export function useEditorTouches({ panel, flow, handles, onDoubleTap }) {
   const lastTapped = useRef(null);
 
   useEffect(() => {
-    const offerGrips = () => {
-      if (panel === 'frame')
-        target.set({ bounds: selectedFrame(editor.getState()), movable: true });
-      else if (panel === 'pick') target.set({ anywhere: true });
-      else target.set(handles ? { bounds: handles } : null);
-    };
-    offerGrips();
-    return panel === 'frame' ? editor.subscribe(offerGrips) : undefined;
+    if (panel !== 'frame') {
+      target.set(panel === 'pick' ? { anywhere: true } : handles && { bounds: handles });
+      return undefined;
+    }
+    const offerFrame = (state) => target.set({ bounds: selectedFrame(state), movable: true });
+    offerFrame(editor.getState());
+    return editor.subscribe(offerFrame);
   }, [editor, target, panel, handles]);
 
   function onDrag(drag) {

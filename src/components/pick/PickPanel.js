@@ -13,12 +13,6 @@ import NumberStepper from '../stepper/NumberStepper.js';
 import AnimationList from './AnimationList.js';
 import { usePicking } from './usePicking.js';
 
-const INCLUSIONS = [
-  { action: 'keepOnly', icon: 'checkmark-circle-outline' },
-  { action: 'include', icon: 'add-circle-outline' },
-  { action: 'exclude', icon: 'remove-circle-outline' },
-];
-
 /** Picks a range without the canvas, which is also how a screen reader picks. */
 function NumberFields({ onPick }) {
   const t = useTranslator();
@@ -53,6 +47,11 @@ const Controls = memo(function Controls({ picking, hasPick, byNumber, onByNumber
   const hasLine = useEditor((state) => state.selected !== null) || hasPick;
   const disabled = { row: !hasLine, column: !hasLine, none: !hasPick };
   const tool = { disabled: !hasPick, fill: 'well', style: styles.tool };
+  const inclusion = (action) => ({
+    ...tool,
+    label: t(`pick.${action}`),
+    onPress: () => picking.setInclusion(action),
+  });
 
   return (
     <>
@@ -68,16 +67,13 @@ const Controls = memo(function Controls({ picking, hasPick, byNumber, onByNumber
         <PillChip label={t('pick.byNumber')} aria-expanded={byNumber} onPress={onByNumber} />
       </ChipRail>
       <View style={styles.tools}>
-        {INCLUSIONS.map(({ action, icon }) => (
-          <ToolButton
-            key={action}
-            {...tool}
-            {...(hasPick && action === 'keepOnly' && { fill: 'highlight' })}
-            icon={icon}
-            label={t(`pick.${action}`)}
-            onPress={() => picking.setInclusion(action)}
-          />
-        ))}
+        <ToolButton
+          {...inclusion('keepOnly')}
+          icon="checkmark-circle-outline"
+          fill={hasPick ? 'highlight' : 'well'}
+        />
+        <ToolButton {...inclusion('include')} icon="add-circle-outline" style={styles.oneWord} />
+        <ToolButton {...inclusion('exclude')} icon="remove-circle-outline" style={styles.oneWord} />
         <ToolButton
           {...tool}
           icon="film-outline"
@@ -162,5 +158,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   tools: { flexDirection: 'row', gap: 4 },
   tool: { flex: 1, minHeight: 62, paddingVertical: 4 },
+  oneWord: { flexGrow: 0, minWidth: '23%', paddingHorizontal: 3 },
   section: { alignSelf: 'center' },
 });
