@@ -37,6 +37,7 @@ export async function createWorkedPhone(options) {
   );
   const cover = { left: 1, top: 1, right: 31, bottom: 31 };
   await phone.setCover(knight.id, cover);
+  await phone.library.sweep();
   await phone.repository.patchSettings({
     theme: 'dark',
     language: 'ru',

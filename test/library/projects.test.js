@@ -105,13 +105,15 @@ test('a file that could not be removed goes with the next sweep', async () => {
   expect(phone.files.stored.size).toBe(0);
 });
 
-test('a new cover replaces the old file once no project shows it', async () => {
+test('an old cover outlasts its replacement, and is swept once no project shows it', async () => {
   const copy = await library.duplicate(knight.id, 'copy');
   await phone.setCover(knight.id, FRAME);
   expect(await phone.coverOf(knight.id)).toEqual({ art: 'knight', ...FRAME });
   expect(await phone.coverOf(copy.id)).toMatchObject({ right: 256 });
 
   await phone.setCover(copy.id, FRAME);
+  expect(phone.files.stored.has(knight.thumbnailUri)).toBe(true);
+  await library.sweep();
   expect(phone.files.stored.size).toBe(2);
 });
 

@@ -84,7 +84,7 @@ export function createImageStore({ repository, files, crypto, imaging }) {
    * that another has yet to commit. A job must not fail after its write to the repository: on
    * failure the files that it added are removed, and on success, those no longer in use.
    */
-  const change = (job) =>
+  const change = (job, { sweeps = true } = {}) =>
     enqueue(async () => {
       const stored = await listStored();
       const added = [];
@@ -95,7 +95,7 @@ export function createImageStore({ repository, files, crypto, imaging }) {
         await removeAll(added);
         throw error;
       }
-      await removeUnused(stored).catch(leaveForLater);
+      if (sweeps) await removeUnused(stored).catch(leaveForLater);
       return result;
     });
 

@@ -50,15 +50,18 @@ export function createProjects({ repository, latest, images, autosave, newIdenti
     images.change(() => autosave.supersede([id], () => repository.deleteProject(id)));
 
   /** Draws `project.cover` for its card, unless the project has since lost that sheet. */
-  const setCover = (project, sheet, signal) =>
-    images.change(async (store) => {
-      const { id, cover, sourceHash } = project;
+  function setCover(project, sheet, signal) {
+    const { id, cover, sourceHash } = project;
+    async function draw(store) {
       const stored = await find(id);
       if (stored?.sourceHash !== sourceHash) return;
       const thumbnailUri = await store.addCover(project, sheet, signal);
-      if (thumbnailUri !== stored.thumbnailUri)
-        await repository.patchProjects([{ id, cover, thumbnailUri }]);
-    });
+      if (thumbnailUri === stored.thumbnailUri) return;
+      await repository.patchProjects([{ id, cover, thumbnailUri }]);
+    }
+    // The card may be loading its old cover just now, so that is left for the next sweep.
+    return images.change(draw, { sweeps: false });
+  }
 
   return { list, open, rename, setFavorite, duplicate, remove, setCover };
 }
