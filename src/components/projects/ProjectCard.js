@@ -54,7 +54,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
       </View>
       {imageMissing && (
         <View style={[styles.row, styles.missing]}>
-          <View style={styles.facts}>
+          <View style={styles.lack}>
             <AppText kind="control" tone="bad">
               {t('relink.missing')}
             </AppText>
@@ -86,5 +86,12 @@ const styles = StyleSheet.create({
   },
   facts: { flex: 1, gap: 2 },
   buttons: { paddingRight: 2 },
-  missing: { gap: 8, paddingHorizontal: 12, paddingBottom: 8, marginTop: -4 },
+  lack: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  missing: {
+    flexWrap: 'wrap',
+    columnGap: 8,
+    paddingHorizontal: 12,
+    paddingBottom: 8,
+    marginTop: -4,
+  },
 });

@@ -31,7 +31,9 @@ function useScrollTo(row, inView, onArrived) {
     if (row < 0 || !inView) return;
     const timer = setInterval(() => {
       missed.current = false;
-      list.current.scrollToIndex({ index: row, viewPosition: 0.3, animated: false });
+      // The first row comes with the banner above it.
+      if (row === 0) list.current.scrollToOffset({ offset: 0, animated: false });
+      else list.current.scrollToIndex({ index: row, viewPosition: 0.3, animated: false });
       if (!missed.current) arrive();
     }, SCROLL_RETRY_MS);
     return () => clearInterval(timer);
