@@ -30,14 +30,18 @@ const RULES = {
 
 export const COLOR_CHUNKS = new Set(Object.keys(RULES));
 
-/** Those of a file's colour chunks that every decoder reads alike, cut to the size of its palette. */
+// Some decoders ignore the bits that a sample has beyond its depth, and others match no pixel.
+const withinDepth = (samples, depth) =>
+  Uint8Array.from(samples, (byte, at) => byte & ((2 ** depth - 1) >> (at % 2 ? 0 : 8)));
+
+/** Those of a file's colour chunks that every decoder reads alike, fitted to its palette and depth. */
 export function soundColors(found, { colorType, depth }) {
   const { PLTE, tRNS, bKGD, ...others } = found;
   const entries = Math.min(Math.floor((PLTE?.length ?? 0) / 3), 2 ** depth, 256);
   const inOrder = Object.entries({
     ...others,
     PLTE: PLTE?.subarray(0, entries * 3),
-    tRNS: colorType === PALETTE ? tRNS?.subarray(0, entries) : tRNS,
+    tRNS: colorType === PALETTE ? tRNS?.subarray(0, entries) : tRNS && withinDepth(tRNS, depth),
     bKGD,
   });
   return Object.fromEntries(

@@ -231,14 +231,18 @@ export function createInflater(pieces) {
   input.refill();
   if (!isZlibHeader(input.readBytes(2))) throw broken();
 
+  /** Drops all that has been given but the window, and grows for a row wider than any sheet's. */
+  function makeRoom(length) {
+    const dropped = Math.max(0, given - WINDOW_BYTES);
+    const kept = output.subarray(dropped, decoded);
+    if (2 * length > output.length) output = new Uint8Array(2 * length);
+    output.set(kept);
+    given -= dropped;
+    decoded -= dropped;
+  }
+
   function next(length) {
-    if (given + length + MAX_REPEAT > output.length) {
-      const kept = output.slice(Math.max(0, given - WINDOW_BYTES), decoded);
-      if (2 * length > output.length) output = new Uint8Array(2 * length);
-      output.set(kept);
-      given -= decoded - kept.length;
-      decoded = kept.length;
-    }
+    if (given + length + MAX_REPEAT > output.length) makeRoom(length);
     const start = given;
     while (decoded < start + length && !(block.hasEnded && block.isLast)) {
       if (block.hasEnded) block = readBlockHeader(input);

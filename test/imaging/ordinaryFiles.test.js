@@ -6,7 +6,13 @@ import { identify } from '../../src/services/imaging/formats.js';
 import { decodeLossless } from '../../src/services/imaging/webp/index.js';
 import { BOMB_COLOR, webpWithGroups, withEmptyChunks } from '../support/imagesBombs.js';
 import { cellAt, changedCells, decodePng, shownDifference } from '../support/imagesCompare.js';
-import { encodeBmp, paint, QUARTERS, quartersInEveryFormat } from '../support/imagesFormats.js';
+import {
+  encodeBmp,
+  encodeGif,
+  paint,
+  QUARTERS,
+  quartersInEveryFormat,
+} from '../support/imagesFormats.js';
 import {
   isSound,
   randomPng,
@@ -16,7 +22,7 @@ import {
   uint32,
   withSize,
 } from '../support/imagesPng.js';
-import { codecs } from './phoneLike.js';
+import { codecs, system } from './phoneLike.js';
 import { cut, draw, inspect } from './setUp.js';
 
 const LAYOUT = { colorType: 3, depth: 4, chunks: [['gAMA', uint32(100_000)]] };
@@ -106,6 +112,11 @@ test.each([
   ['its second frame cut short', behindFallback().subarray(0, -40)],
 ])('a PNG with %s is drawn and cut like a clean one', (_, file) => expectLike(FILE, file));
 
+test('a transparent colour with bits beyond its depth is the same one in every reader', () => {
+  const clearing = (grey) => randomPng({ colorType: 0, depth: 2, chunks: [['tRNS', grey]] });
+  return expectLike(clearing([0, 3]), clearing([255, 255]));
+});
+
 test('an index past the palette is drawn black, as PNG readers show the frame', async () => {
   const opaque = rewriteChunk(FILE, 'tRNS', () => []);
   const black = changing('PLTE', (data) => Buffer.from(data).fill(0, 15), opaque);
@@ -188,6 +199,13 @@ describe('a file without its last bytes', () => {
   });
 });
 
+test('a damaged GIF is refused, but still opens for a project that already has it', async () => {
+  const file = withByte(encodeGif(QUARTERS), 3418, 250);
+  system.decode.mockReturnValue(QUARTERS);
+  expect(await detailOf(file)).toBe('damaged');
+  expect(shownDifference((await draw(file)).data, QUARTERS.data)).toBe(0);
+});
+
 describe('a refusal', () => {
   const tgaOf = (...start) =>
     join(start, new Uint8Array(9), [8, 0, 8, 0, 8, 0], new Uint8Array(99));
@@ -209,6 +227,7 @@ describe('a refusal', () => {
     ],
     ['It is cut short. Download or copy it again.', FILE.subarray(0, -40)],
     ['It is damaged. Save it again from the original.', withBadCrc(FILE, 'IDAT')],
+    ['It is damaged. Save it again from the original.', withByte(encodeGif(QUARTERS), 6, 0)],
   ])('adds "%s"', async (cause, file) => {
     const refusal = await inspect(file).catch((error) => error);
     expect(describeFailure(createTranslator('en'), refusal)).toBe(`${SENTENCE} ${cause}`);

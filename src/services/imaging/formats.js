@@ -39,6 +39,7 @@ export function identify(bytes) {
 
 const PROGRESSIVE_FRAME = 0xc2;
 const END_OF_IMAGE = 0xd9;
+const GIF_TRAILER = 0x3b;
 const UNCOMPRESSED_BMP = [0, 3, 6];
 
 // Padding, a stuffed zero and the restart markers stand alone. All others lead a segment.
@@ -88,8 +89,7 @@ const END_CHECKS = {
   bmp: bmpEnds,
   heic: boxesEnd,
   avif: boxesEnd,
-  // Frames are counted only when the trailer is reached.
-  gif: (bytes) => imageMeta(bytes).pages > 0,
+  gif: (bytes) => bytes.at(-1) === GIF_TRAILER,
   webp: (bytes, view) => view.getUint32(4, true) + 8 <= bytes.length,
 };
 const SMALLEST_FILE_BYTES = 26;
