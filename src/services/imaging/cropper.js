@@ -3,6 +3,8 @@ import {
   cutPng,
   cutRgba,
   cutSheet,
+  drawablePng,
+  hasEnd,
   parsePng,
   plainPng,
   profileChunks,
@@ -12,9 +14,12 @@ import { planBands } from './bands.js';
 import { identify, isComplete } from './formats.js';
 import { decodeLossless } from './webp/index.js';
 
-// The system would hold a second copy of the sheet, and a phone may not have that much memory.
 const MAX_SYSTEM_PIXELS = 4096 * 4096;
 const SCAN_PIXELS = 128 * 1024;
+
+// The system holds a second copy of the sheet, and what it makes of a file with no end is not known.
+const suitsSystem = (bytes, { width, height }) =>
+  width * height <= MAX_SYSTEM_PIXELS && isComplete(bytes);
 
 async function isOpaque({ width, height, readPixels }, signal) {
   const pace = createPacer(signal);
@@ -27,30 +32,50 @@ async function isOpaque({ width, height, readPixels }, signal) {
   return true;
 }
 
+// A cutout is written as Preview shows it, but an exact key is cleared in the file's own samples.
+const isRepainted = (cutout) => Boolean(cutout) && !cutout.key;
+
+async function* cutFromPng(bytes, cells, { sheet, cutout, ...options }) {
+  const png = parsePng(bytes);
+  const isRgb = png.pixelBits === 24 && !png.colors.tRNS;
+  const isRgba = png.pixelBits === 32 && png.depth === 8;
+  if (!(isRepainted(cutout) || isRgb || (isRgba && (await isOpaque(sheet, options.signal))))) {
+    yield* cutPng(bytes, cells, { ...options, key: cutout?.key });
+  } else if (cutout) {
+    yield* cutSheet(cutout, cells, { ...options, colors: colorSpaceOf(png) });
+  } else {
+    yield* cutSheet(sheet, cells, { ...options, colors: png.colors, asRgb: isRgb });
+  }
+}
+
+async function* cutFromWebp(header, cells, { sheet, cutout, ...rest }) {
+  const options = { ...rest, colors: profileChunks(header.webp.profile) };
+  yield* isRepainted(cutout) || (await isOpaque(sheet, options.signal))
+    ? cutSheet(cutout ?? sheet, cells, options)
+    : cutRgba(await decodeLossless(header, options), cells, { ...options, key: cutout?.key });
+}
+
+async function* disposingAfter(sheet, cutFrom) {
+  try {
+    yield* cutFrom(sheet);
+  } finally {
+    sheet.dispose();
+  }
+}
+
 /**
  * PNG and lossless WebP are cut from their own samples, because decoders premultiply alpha. Where
  * there is none to multiply by, the open sheet holds those very samples, and is much faster to read.
- * The manipulator crops the other formats. A cutout is written as Preview shows it, but an exact key
- * is cleared in the file's own samples.
+ * The manipulator crops the other formats.
  */
-export function createCropper({ files, manipulator, compress, openSheet }) {
-  async function cutFromPng(bytes, cells, { sheet, cutout, ...options }) {
+export function createCropper({ files, manipulator, compress, decode, openSheet }) {
+  function cutBand(bytes, cells, options) {
+    // On a full disk, saving a crop likely stops short without an error.
+    if (!hasEnd(bytes)) throw new Error('The system did not write all of a crop');
     const png = parsePng(bytes);
-    const isRgb = png.pixelBits === 24 && !png.colors.tRNS;
-    const isRgba = png.pixelBits === 32 && png.depth === 8;
-    const isDrawn =
-      (cutout && !cutout.key) || isRgb || (isRgba && (await isOpaque(sheet, options.signal)));
-    if (!isDrawn) return cutPng(bytes, cells, { ...options, key: cutout?.key });
-    return cutout
-      ? cutSheet(cutout, cells, { ...options, colors: colorSpaceOf(png) })
-      : cutSheet(sheet, cells, { ...options, colors: png.colors, asRgb: isRgb });
-  }
-
-  async function cutFromWebp(header, cells, { sheet, cutout, ...rest }) {
-    const options = { ...rest, colors: profileChunks(header.webp.profile) };
-    const isDrawn = (cutout && !cutout.key) || (await isOpaque(sheet, options.signal));
-    if (isDrawn) return cutSheet(cutout ?? sheet, cells, options);
-    return cutRgba(await decodeLossless(header, options), cells, { ...options, key: cutout?.key });
+    if (cells.length === 1) return [{ index: 0, bytes: plainPng(png) }];
+    const band = decode(drawablePng(png));
+    return disposingAfter(band, (sheet) => cutFromPng(bytes, cells, { ...options, sheet }));
   }
 
   async function* cutBySystem(uri, cells, { sheet, ...options }) {
@@ -69,43 +94,35 @@ export function createCropper({ files, manipulator, compress, openSheet }) {
         const png = await unlessAborted(cropping, options.signal);
         // The system crops the next band on its own thread while this one is cut.
         cropping = crop(bands[position + 1]);
-        const frames =
-          band.cells.length === 1
-            ? [{ index: 0, bytes: plainPng(parsePng(png)) }]
-            : cutPng(png, band.cells, options);
-        for await (const { index, bytes } of frames) yield { index: band.indexes[index], bytes };
+        for await (const { index, bytes } of cutBand(png, band.cells, options)) {
+          yield { index: band.indexes[index], bytes };
+        }
       }
     } finally {
       source.close();
     }
   }
 
-  async function startCutting(sourceUri, cells, { sheet, cutout, ...options }) {
+  async function* cutOpen(sourceUri, cells, options) {
+    const { sheet, cutout } = options;
     const bytes = await files.read(sourceUri);
     const header = identify(bytes);
-    if (header.type === 'png') return cutFromPng(bytes, cells, { ...options, sheet, cutout });
-    if (header.webp?.lossless) return cutFromWebp(header, cells, { ...options, sheet, cutout });
-    if (cutout) return cutSheet(cutout, cells, options);
-
-    // What a system makes of a file without an end is not known.
-    const suitsSystem = sheet.width * sheet.height <= MAX_SYSTEM_PIXELS && isComplete(bytes);
-    return suitsSystem
-      ? cutBySystem(await files.uriOf(sourceUri), cells, { ...options, sheet })
-      : cutSheet(sheet, cells, { ...options, asRgb: header.type === 'jpg' });
+    if (header.type === 'png') {
+      yield* cutFromPng(bytes, cells, options);
+    } else if (header.webp?.lossless) {
+      yield* cutFromWebp(header, cells, options);
+    } else if (cutout) {
+      yield* cutSheet(cutout, cells, options);
+    } else if (suitsSystem(bytes, sheet)) {
+      yield* cutBySystem(await files.uriOf(sourceUri), cells, options);
+    } else {
+      yield* cutSheet(sheet, cells, { ...options, asRgb: header.type === 'jpg' });
+    }
   }
 
   async function* cut(sourceUri, cells, { sheet, cutout, signal } = {}) {
-    const opened = sheet ? null : await openSheet(sourceUri);
-    try {
-      yield* await startCutting(sourceUri, cells, {
-        sheet: sheet ?? opened,
-        cutout,
-        signal,
-        compress,
-      });
-    } finally {
-      opened?.dispose();
-    }
+    const cutFrom = (open) => cutOpen(sourceUri, cells, { sheet: open, cutout, signal, compress });
+    yield* sheet ? cutFrom(sheet) : disposingAfter(await openSheet(sourceUri), cutFrom);
   }
 
   return { cut };
