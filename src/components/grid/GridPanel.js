@@ -38,7 +38,7 @@ function Footer({ review, ready, onApply }) {
         <AppText kind="row" tone={layout ? 'ink' : 'muted'} numberOfLines={1}>
           {layout ? t('count.frames', { count: includedCount(layout) }) : t('grid.noFrames')}
         </AppText>
-        <AppText kind="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        <AppText kind="detail" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
           {layout ? describeFrames(t, layout) : '—'}
         </AppText>
       </View>

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: 10, marginRight: -8 },
   text: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1, maxWidth: '100%', minHeight: 44 },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -60,7 +60,7 @@ export class KerfDriver {
   async avoidDoubleTap(control) {
     const remaining = () => this.lastTap.time + DOUBLE_TAP_MS - Date.now();
     if (remaining() <= 0) return;
-    await control.waitFor();
+    await control.scrollIntoViewIfNeeded();
     const { x, y } = await centreOf(control);
     const near = Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < SAME_SPOT;
     if (near) await this.page.waitForTimeout(Math.max(0, remaining()));
