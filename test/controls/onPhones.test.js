@@ -107,6 +107,17 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     await expectSaid(/Не больше 256/);
   });
 
+  test('a step, which leaves the field focused, starts from the number that it shows', async () => {
+    const onChange = jest.fn();
+    await show(<NumberStepper label="Right" value={384} min={1} max={512} onChange={onChange} />);
+    const input = screen.getByLabelText('Right');
+    act(() => input.props.onFocus());
+    fireEvent(input, 'keyPress', { nativeEvent: { key: 'Backspace' } });
+    fireEvent.changeText(input, '38');
+    fireEvent.press(screen.getByLabelText('Увеличить: Right'));
+    expect(onChange.mock.calls).toEqual([[39]]);
+  });
+
   test('the slider hands its name and value to the native view', async () => {
     await show(<ValueSlider label="Speed" value={12} valueText="12 fps" min={1} max={60} />);
     expect(screen.getByLabelText('Speed').props).toMatchObject({

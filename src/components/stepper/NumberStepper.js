@@ -25,10 +25,9 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
   const [focused, setFocused] = useState(false);
   // Android's text field would take the touch that begins a scrub.
   const shielded = Platform.OS === 'android' && !focused;
-  const current = Number.isNaN(number.value) ? number.min : number.value;
   const settle = () => onSettle?.();
-  const { limit, moveTo, ...typing } = useTypedNumber({ ...number, onSettle: settle });
-  const { gesture, scrubbing } = useScrub({ value: current, onChange: moveTo, onSettle: settle });
+  const { shown, limit, moveTo, ...typing } = useTypedNumber({ ...number, onSettle: settle });
+  const { gesture, scrubbing } = useScrub({ value: shown, onChange: moveTo, onSettle: settle });
   const remark = limit && t(`common.${limit.name}`, limit);
   const liveRegion = useAnnouncement(remark);
 
@@ -37,7 +36,7 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
       icon={icon}
       label={t(key, { label })}
       style={styles.underLabel}
-      onStep={() => moveTo(current + step)}
+      onStep={() => moveTo(shown + step)}
       onSettle={settle}
     />
   );

@@ -63,6 +63,7 @@ export function useTypedNumber({ value, min, max, draft, onChange, onSettle }) {
 
   const standing = reached?.limit === value ? reached : null;
   return {
+    shown: [typing?.typed, value, min].find(Number.isFinite),
     text: typing?.text ?? (Number.isNaN(value) ? '' : String(value)),
     limit: typing && !draft ? limitFor(typing.typed) : standing,
     pressKey({ nativeEvent: { key } }) {

@@ -30,20 +30,36 @@ function guideFor(kerf, language, visit) {
     await kerf.sees(say(key));
     await visit(name, kerf.page);
   }
-  return { kerf, say, tap, stop };
+  return { kerf, say, tap, stop, visit };
+}
+
+/** The earlier parts have made a save and an export fail. */
+async function tourFailures({ kerf, say, tap, stop, visit }) {
+  await kerf.page.reload();
+  await tap('settings.title', 'common.details');
+  await kerf.text(say('errorLog.title')).evaluate((title) => title.scrollIntoView());
+  await stop('error-log', 'errorLog.title');
+
+  const secondTab = await kerf.page.context().newPage();
+  await secondTab.goto(kerf.url);
+  await secondTab.getByRole('button', { name: say('common.details') }).tap();
+  await visit('database-failed', secondTab);
 }
 
 /** Walks a fresh install through every screen, panel and dialog, and calls `visit(name, page)`. */
 export async function tour(kerf, language, visit) {
   const guide = guideFor(kerf, language, visit);
-  for (const part of [tourGrid, tourEditor, tourPreview, tourExport, tourProjects, tourBackup]) {
+  for (const part of [
+    tourGrid,
+    tourEditor,
+    tourPreview,
+    tourExport,
+    tourProjects,
+    tourBackup,
+    tourFailures,
+  ]) {
     await part(guide);
   }
-
-  const secondTab = await kerf.page.context().newPage();
-  await secondTab.goto(kerf.url);
-  await secondTab.getByText(guide.say('failure.database.title')).waitFor();
-  await visit('database-failed', secondTab);
 }
 
 /** Takes any sheet from import to the Export screen, and accepts what Kerf offers on the way. */
