@@ -58,5 +58,5 @@ export function ErrorLogSection() {
 const stylesFor = (palette) =>
   StyleSheet.create({
     details: { padding: 12, borderRadius: RADIUS.field, backgroundColor: palette.well },
-    log: { gap: 4, padding: 12 },
+    log: { gap: 8, padding: 12 },
   });

@@ -10,6 +10,7 @@ const MAX_ENTRIES = 20;
 const MAX_DETAILS_LENGTH = 2000;
 const MAX_CAUSES = 3;
 const STACK_LINES = 5;
+const BUNDLE_PATH = /[^\s(]+:(?=\d+:\d+\)?$)/;
 
 const storedEntries = z.array(
   z.object({ time: z.number(), where: z.string(), details: z.string(), count: z.number() }),
@@ -30,17 +31,19 @@ function addEntries(newestFirst) {
 
 function describe(error) {
   if (typeof error !== 'object' || error === null) return String(error);
-  const { name = 'Error', code, message, stack = '' } = error;
-  const calls = String(stack).match(/^\s+at .*/gm) ?? [];
-  const heading = [...new Set([name, code, message])].filter((part) => typeof part === 'string');
-  return [heading.join(': '), ...calls.slice(0, STACK_LINES)].join('\n');
+  const parts = new Set([error.name ?? 'Error', error.code, error.message]);
+  return [...parts].filter((part) => typeof part === 'string').join(': ');
 }
 
-/** What a developer needs to know of whatever was thrown, and of its causes. */
+/** What a developer needs to know of whatever was thrown: its causes, and where the first arose. */
 export function detailsOf(error) {
   const chain = [error];
   while (chain.at(-1)?.cause && chain.length <= MAX_CAUSES) chain.push(chain.at(-1).cause);
-  return chain.map(describe).join('\nCaused by ').slice(0, MAX_DETAILS_LENGTH);
+  const calls = String(chain.findLast((link) => link?.stack)?.stack).match(/^\s+at .*/gm) ?? [];
+  // The app is one bundle, so its long path says nothing.
+  const places = calls.slice(0, STACK_LINES).map((call) => call.replace(BUNDLE_PATH, '').trim());
+  const causes = chain.map(describe).join('\nCaused by ');
+  return [causes, ...places].join('\n').slice(0, MAX_DETAILS_LENGTH);
 }
 
 /** A cancellation is no failure, and a refusal that no error caused says all there is to say. */

@@ -20,7 +20,7 @@ test('an entry holds the place, the error, its calls and its cause', async () =>
   recordError(new Refusal('writeFailed', {}, { cause }), 'exporting');
   expect(entries()).toMatchObject([{ where: 'exporting', count: 1 }]);
   expect(entries()[0].details).toMatch(
-    /^Refusal: writeFailed\n +at .*Caused by Error: ENOSPC: No space/s,
+    /^Refusal: writeFailed\nCaused by Error: ENOSPC: No space\nat \S+ \(\d+:\d+\)\n/,
   );
 });
 
