@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import NothingIncluded from '../components/NothingIncluded.js';
+import { NothingIncluded } from '../components/BlankSlate.js';
 import Page from '../components/Page.js';
 import Player from '../components/preview/Player.js';
 import TopBar from '../components/TopBar.js';
 import { useEditor, useOpenProject, useTranslator } from '../hooks/useKerf.js';
-import { useScreenShape } from '../hooks/useScreenShape.js';
+import { useScreenShape } from '../hooks/useScreen.js';
 import { reelsOf } from '../slicing/playback.js';
 
 export default function PreviewScreen() {

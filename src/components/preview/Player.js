@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/tokens.js';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
 import { playingOrder } from '../../slicing/animations.js';
-import ChipRail from '../ChipRail.js';
-import PillChip from '../PillChip.js';
+import PillChip, { ChipRail } from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
 import FrameStrip from './FrameStrip.js';
 import PlaybackCard from './PlaybackCard.js';
@@ -85,7 +84,7 @@ export default function Player({ reels, reel, beside, onChoose }) {
       <PreviewStage reel={reel} playhead={playback.playhead} />
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.scroller, beside && styles.side]}
+        style={[styles.scroller, beside ? styles.side : styles.below]}
         contentContainerStyle={styles.controls}
       >
         {reels.length > 1 && <ReelChips reels={reels} chosen={reel} onChoose={onChoose} />}
@@ -102,8 +101,9 @@ const styles = StyleSheet.create({
   player: { flex: 1, rowGap: 10, columnGap: EDGE, padding: EDGE, paddingTop: 0 },
   sideBySide: { flexDirection: 'row' },
   // It reaches into the gutters, so that the cards' shadows are not cut off.
-  scroller: { flexGrow: 0, maxHeight: '56%', margin: -EDGE, marginTop: 0 },
-  side: { width: '50%', maxWidth: 390, maxHeight: undefined },
+  scroller: { flexGrow: 0, margin: -EDGE, marginTop: 0 },
+  side: { width: '50%', maxWidth: 390 },
+  below: { maxHeight: '56%' },
   controls: { gap: 10, padding: EDGE, paddingTop: 0 },
   transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 24 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_TOLERANCE } from '../../constants/limits.js';
 import {
   useEditorActions,
   useOpenProject,
@@ -7,13 +8,13 @@ import {
 } from '../../hooks/useKerf.js';
 import { useResolved } from '../../hooks/useResolved.js';
 import { useStyles } from '../../hooks/useStyles.js';
-import { MAX_TOLERANCE, paintedBackground } from '../../slicing/cutout/index.js';
+import { paintedBackground } from '../../slicing/cutout/index.js';
 import AppText from '../AppText.js';
 import Callout from '../Callout.js';
 import Card from '../Card.js';
 import RoundButton from '../RoundButton.js';
-import Spinner from '../Spinner.js';
-import SwitchRow from '../SwitchRow.js';
+import { Spinner } from '../ProgressTrack.js';
+import { SwitchRow } from '../ListRow.js';
 import ValueSlider from '../ValueSlider.js';
 import { useCutout } from './useCutout.js';
 
