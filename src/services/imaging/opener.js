@@ -26,7 +26,9 @@ async function refusingFailure(bytes, work) {
     return await work();
   } catch (cause) {
     if (cause instanceof Refusal || isCancellation(cause)) throw cause;
-    throw new Refusal('imageUnreadable', { detail: detailOf(bytes) }, { cause });
+    const detail = detailOf(bytes);
+    // Only damage leaves more to tell, and may hide a fault of Kerf's own.
+    throw new Refusal('imageUnreadable', { detail }, detail === 'damaged' ? { cause } : undefined);
   }
 }
 
