@@ -76,12 +76,13 @@ test('the draft is drawn at each keystroke, and dropped with the panel @slow', a
   await kerf.startKnight();
   await kerf.draftGrid({ Rows: 1, Columns: 1 });
   await kerf.sees('256×128 px each');
-  const outline = (await kerf.look(YELLOW)).count;
+  const lineOrCut = (...color) => YELLOW(...color) || CUT_RED(...color);
+  const outline = (await kerf.look(lineOrCut)).count;
 
   await kerf.field('Columns').press('End');
   await kerf.field('Columns').press('6');
   await kerf.sees('16×128 px each');
-  await kerf.expectOnCanvas(YELLOW).toBeGreaterThan(outline + 15 * 150);
+  await kerf.expectOnCanvas(lineOrCut).toBeGreaterThan(outline + 15 * 150);
 
   await kerf.tap('Close');
   await kerf.expectOnCanvas(YELLOW).toBe(0);
