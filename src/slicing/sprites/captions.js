@@ -1,4 +1,6 @@
-import { median, sum } from '../art/statistics.js';
+import { distanceFrom, fromHex, middleColor, readWords } from '../art/pixels.js';
+import { artAt } from '../art/questions.js';
+import { median, quantile, sum } from '../art/statistics.js';
 import { Y_AXIS } from '../axes.js';
 import {
   areaOf,
@@ -15,6 +17,8 @@ import { createGroups, massOf, typicalPiece } from './pieces.js';
 const SMALLEST_LETTER = 5;
 const SMALLEST_NUMBER = 10;
 const FEWEST_LETTERS = 3;
+const LONG_LINE = 6;
+const OFF_INK = 24;
 // As shares of a line's height.
 const WORD_GAP = 0.9;
 const LETTER_GAP = 0.45;
@@ -74,12 +78,38 @@ function findNumbers(pieces) {
   });
 }
 
+/** Whether a line is drawn in one ink, or in greys. A tight row of small sprites is not. */
+function isOneInk(map, line) {
+  const words = [0.25, 0.5, 0.75].flatMap((share) => {
+    const top = line.top + Math.floor(share * heightOf(line));
+    const row = readWords(map.sheet, { ...line, top, bottom: top + 1 });
+    return [...row.filter((_, at) => artAt(map, line.left + at, top))];
+  });
+  const ground = map.background.colors.slice(0, 1).map(fromHex);
+  const strengthOf = distanceFrom(ground);
+  const strong = quantile(words.map(strengthOf), 0.8);
+  const ink = middleColor(words.filter((word) => strengthOf(word) >= strong));
+  // A letter's soft edge is a blend of its ink and the ground.
+  const offInk = distanceFrom([...ground, ink].sort((a, b) => sum(a) - sum(b)));
+  const offGrey = distanceFrom([
+    [0, 0, 0],
+    [255, 255, 255],
+  ]);
+  const inked = words.filter((word) => offInk(word) <= OFF_INK || offGrey(word) <= OFF_INK / 2);
+  return inked.length >= 0.85 * words.length;
+}
+
 /** The captions among the pieces, each as its letters, dots and commas. Text is smaller than art. */
-export function findCaptions(pieces) {
-  const lines = findChains(pieces).filter(readsAsText);
+export function findCaptions(map, pieces) {
+  // Generated titles are shaded and JPEG smears colour, so there a long line needs no more proof.
+  const isInked = (line) =>
+    (map.background.tolerance > 0 && line.members.length >= LONG_LINE) || isOneInk(map, line);
+  const lines = findChains(pieces).filter(readsAsText).filter(isInked);
   const lettersOf = (some) => new Set(some.flatMap(({ members }) => members));
   const lettered = lettersOf(lines);
-  const numbers = findNumbers(pieces.filter((piece) => !lettered.has(piece)));
+  const numbers = findNumbers(pieces.filter((piece) => !lettered.has(piece))).filter((line) =>
+    isOneInk(map, line),
+  );
   if (lines.length + numbers.length === 0) return [];
 
   // A tight row of thin sprites reads as text too, so the tallest pieces always count as art.

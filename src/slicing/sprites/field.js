@@ -83,7 +83,7 @@ export async function readField(sheetMap, area, pace) {
   let pieces = joinNested(without(islands, banners));
   if (pieces.length === 0) return null;
   await pace();
-  const captions = findCaptions(pieces);
+  const captions = findCaptions(map, pieces);
   pieces = without(pieces, captions.flat());
   await pace();
   if (map.background.tolerance > 0) pieces = without(pieces, findSpecks(pieces));

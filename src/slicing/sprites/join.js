@@ -3,14 +3,20 @@ import { X_AXIS, Y_AXIS } from '../axes.js';
 import { areaOf, closePairs, heightOf, middleOn, overlapOn, sharedArea, widthOf } from './boxes.js';
 import { createGroups, sizeOf, typicalPiece } from './pieces.js';
 
-const INSIDE = 0.6;
+const INSIDE = 0.5;
 // Masses, as shares of a typical piece's.
 const BODY = 0.25;
+const PROP = 0.04;
 const DUST = 0.02;
 // Distances, as shares of the usual gap between bodies and of a piece's size.
 const NEARER_THAN_USUAL = 0.6;
 const CLOSE = 0.15;
-const FURTHEST = 1;
+const STACKED = 0.3;
+const FURTHEST = 0.6;
+
+const SERIES = 3;
+const SMALLEST_SPRITE = 12;
+const ALIKE = 2.5;
 
 const heavierFirst = (a, b) => (a.mass >= b.mass ? [a, b] : [b, a]);
 
@@ -33,11 +39,6 @@ export function joinNested(islands) {
   return groups.all();
 }
 
-export function findBodies(pieces) {
-  const { mass } = typicalPiece(pieces);
-  return pieces.filter((piece) => piece.mass >= BODY * mass);
-}
-
 function usualGap(bodies) {
   const nearest = new Map();
   for (const [a, b, gap] of closePairs(bodies, (body) => 2 * sizeOf(body)).reverse()) {
@@ -56,27 +57,30 @@ function standInLine(a, b) {
   );
 }
 
-/** Small pieces that are sprites all the same: four or more alike, in a line. */
+/** Small pieces that are sprites all the same: several alike, in a line. */
 function findSeries(pieces, pairs) {
   const series = createGroups(pieces);
   for (const [a, b] of pairs) {
     const [heavy, light] = heavierFirst(a, b);
-    if (light.mass >= 12 && heavy.mass <= 2.5 * light.mass && standInLine(a, b)) {
+    if (light.mass >= SMALLEST_SPRITE && heavy.mass <= ALIKE * light.mass && standInLine(a, b)) {
       series.join(series.of(a), series.of(b));
     }
   }
-  return series.all().flatMap(({ members }) => (members.length >= 4 ? members : []));
+  return series.all().flatMap(({ members }) => (members.length >= SERIES ? members : []));
 }
 
 /** The sprites that pieces make when each spark, shadow or dropped weapon goes with its body. */
 export function joinToBodies(pieces) {
   const typical = typicalPiece(pieces);
-  const bodies = findBodies(pieces);
+  const bodies = pieces.filter(({ mass }) => mass >= BODY * typical.mass);
   const nearby = NEARER_THAN_USUAL * usualGap(bodies);
-  const pairs = closePairs(pieces, (piece) => Math.max(nearby, FURTHEST * sizeOf(piece)));
+  const scaleOf = (piece) => Math.min(sizeOf(piece), sizeOf(typical));
+  const pairs = closePairs(pieces, (piece) => Math.max(nearby, FURTHEST * scaleOf(piece)));
   const groups = createGroups(pieces);
-  const apart = pairs.filter(([, , gap]) => gap >= nearby);
-  const settled = new Set([...bodies, ...findSeries(pieces, apart)].map(groups.of));
+  const distinct = pairs.filter(
+    ([a, b, gap]) => gap >= nearby || Math.min(a.mass, b.mass) >= PROP * typical.mass,
+  );
+  const settled = new Set([...bodies, ...findSeries(pieces, distinct)].map(groups.of));
 
   function joinWhere(belongs) {
     for (const [a, b, gap] of pairs) {
@@ -86,14 +90,12 @@ export function joinToBodies(pieces) {
     }
   }
 
-  joinWhere((host, guest, gap) => gap < nearby);
-  joinWhere(
-    (host, guest, gap) =>
-      guest.mass < DUST * Math.min(host.mass, typical.mass) ||
-      (gap <= CLOSE * sizeOf(host) && !standInLine(host, guest) && guest.mass < BODY * host.mass) ||
-      (gap <= 0.3 * sizeOf(host) &&
-        2 * overlapOn(X_AXIS, host, guest) > widthOf(guest) &&
-        guest.mass < BODY * host.mass),
-  );
+  joinWhere((_host, _guest, gap) => gap < nearby);
+  joinWhere((host, guest, gap) => {
+    if (guest.mass < DUST * Math.min(host.mass, typical.mass)) return true;
+    if (guest.mass >= BODY * host.mass || standInLine(host, guest)) return false;
+    const isStacked = 2 * overlapOn(X_AXIS, host, guest) > widthOf(guest);
+    return gap <= (isStacked ? STACKED : CLOSE) * scaleOf(host);
+  });
   return joinNested(groups.all());
 }
