@@ -1,7 +1,7 @@
 import { checkerColors } from './checker.js';
 import { ceilingFor, measureNoise } from './noise.js';
 import { distanceFrom, middleColor, sampleLines, spreadIndexes, toHex } from './pixels.js';
-import { median } from './statistics.js';
+import { greatestDivisor, median } from './statistics.js';
 
 const VOTES_PER_LINE = 64;
 const LONGEST_STRETCH = 1024;
@@ -71,8 +71,6 @@ function liesBehindArt(votes, isOpen) {
   });
   return surrounds || runsPast || meetsFooter;
 }
-
-const greatestDivisor = (a, b) => (b === 0 ? a : greatestDivisor(b, a % b));
 
 /** Whether a colour comes only in whole tiles, on a sheet whose other colours are drawn finer. */
 function fillsWholeTiles(lines, isOpen) {

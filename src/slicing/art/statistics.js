@@ -1,5 +1,7 @@
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 
+export const greatestDivisor = (a, b) => (b === 0 ? a : greatestDivisor(b, a % b));
+
 /** The value that `share` of the values lie below. */
 export const quantile = (values, share) =>
   new Float64Array(values).sort()[Math.min(values.length - 1, Math.floor(share * values.length))];

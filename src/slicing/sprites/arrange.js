@@ -1,6 +1,7 @@
 // There are two ways to sort pieces into sprites. Joining small pieces to bodies suits any packing,
 // but not particles or sprites that touch. A lattice suits those, where the art has a rhythm.
-import { median } from '../art/statistics.js';
+import { median, sum } from '../art/statistics.js';
+import { X_AXIS, Y_AXIS } from '../axes.js';
 import { areaOf, around, closePairs, heightOf, sharedArea, widthOf } from './boxes.js';
 import { withCentres } from './centres.js';
 import { joinToBodies } from './join.js';
@@ -10,8 +11,17 @@ import { readProfile } from './profiles.js';
 import { findRhythms, fitRhythm } from './rhythm.js';
 import { intoRows } from './rows.js';
 
-const WEIGHTS = { joining: -4.5, oddSizes: -7, onePiece: -3, stretch: -5, crowding: -4 };
+const WEIGHTS = {
+  joining: -4.5,
+  oddSizes: -7,
+  onePiece: -3,
+  stretch: -4,
+  crowding: -4,
+  oneRow: -3,
+};
 const LEAST_TO_MERGE = -7;
+const LARGEST_GROUP = 3;
+const HEAVIEST_PARTICLE = 80;
 const FEWEST_IN_A_ROW = 3;
 
 const numbered = (rows) =>
@@ -41,18 +51,32 @@ function crowding(cells, joined) {
     if (!held.has(sprite) && 2 * sharedArea(cell, sprite) > areaOf(sprite))
       held.get(cell)?.push(sprite);
   }
-  const isCrowded = (sprites) =>
-    (sprites.length <= 3 || whole > 150) && sprites.filter(({ mass }) => mass >= whole).length > 1;
-  return [...held.values()].filter(isCrowded).length / cells.length;
+  const extras = [...held.values()]
+    .filter(({ length }) => length <= LARGEST_GROUP || whole > HEAVIEST_PARTICLE)
+    .map((sprites) => Math.max(0, sprites.filter(({ mass }) => mass >= whole).length - 1));
+  return Math.sqrt(sum(extras) / cells.length);
+}
+
+/** One axis of a grid may be exact where the other is not, as under a title. */
+function hintsFrom(ranked, { before, size, spacing, count }, { scale = 1 }) {
+  const hints = new Map();
+  for (const { grid, chance } of ranked) {
+    if (grid[count] === 1 || chance < 0.01) continue;
+    const cut = (grid[before] - (grid[spacing] >> 1)) / scale;
+    const pitch = (grid[size] + grid[spacing]) / scale;
+    const key = `${cut} ${pitch}`;
+    hints.set(key, { cut, pitch, chance: chance + (hints.get(key)?.chance ?? 0) });
+  }
+  return [...hints.values()];
 }
 
 /** The lattice that explains a field better than its `joined` sprites do, or null. */
-async function findLattice(field, joined, pace, isOneRow) {
+async function findLattice(field, joined, pace, isOneRow, ranked = []) {
   const profiles = [0, 1].map((way) => readProfile(field, field.area, way));
-  const across = await findRhythms(profiles[0], pace);
+  const across = await findRhythms(profiles[0], hintsFrom(ranked, X_AXIS, field.map), pace);
   const down = isOneRow
-    ? [{ ...fitRhythm(profiles[1], 1), score: -2 }]
-    : await findRhythms(profiles[1], pace);
+    ? [{ ...fitRhythm(profiles[1], 1), score: WEIGHTS.oneRow }]
+    : await findRhythms(profiles[1], hintsFrom(ranked, Y_AXIS, field.map), pace);
 
   let best = null;
   let toBeat = scoreJoined(joined);
@@ -66,7 +90,7 @@ async function findLattice(field, joined, pace, isOneRow) {
       x.score +
       y.score +
       WEIGHTS.stretch * stretchOf(median(sprites.map(widthOf)), median(sprites.map(heightOf))) +
-      WEIGHTS.crowding * crowding(sprites, joined) ** 0.5;
+      WEIGHTS.crowding * crowding(sprites, joined);
     const merges = sprites.length < joined.length;
     if (score > toBeat && (!merges || score > LEAST_TO_MERGE))
       [best, toBeat] = [{ sprites, rhythms, score }, score];
@@ -94,10 +118,10 @@ async function rowByRow(field, joined, pace) {
  * A field's `sprites` in reading order, with a `score` for how well they explain its art, and the
  * number of sprites that stand `apart` from each other.
  */
-export async function arrange(field, pace) {
+export async function arrange(field, pace, ranked) {
   const joined = joinToBodies(field.pieces);
   await pace();
-  const lattice = await findLattice(field, joined, pace, false);
+  const lattice = await findLattice(field, joined, pace, false, ranked);
   const { sprites, rhythms, score } = lattice ?? {
     sprites: await rowByRow(field, joined, pace),
     score: scoreJoined(joined),

@@ -4,6 +4,7 @@ import { median, quantile, sum } from '../art/statistics.js';
 import { Y_AXIS } from '../axes.js';
 import {
   areaOf,
+  gapBetween,
   closePairs,
   contains,
   grown,
@@ -17,6 +18,8 @@ import { createGroups, massOf, typicalPiece } from './pieces.js';
 const SMALLEST_LETTER = 5;
 const SMALLEST_NUMBER = 10;
 const FEWEST_LETTERS = 3;
+const SMALLEST_WATERMARK = 16;
+const WATERMARK_CORNER = 0.09;
 const LONG_LINE = 6;
 const OFF_INK = 24;
 // As shares of a line's height.
@@ -42,10 +45,17 @@ function findChains(pieces) {
 const isThin = (letters, height) =>
   massOf(letters) / sum(letters.map(({ runs }) => runs)) <= STROKE * height;
 
+/** Letters that run together still show by their strokes. */
+const lettersIn = (piece) =>
+  Math.max(
+    1,
+    Math.min(piece.runs / heightOf(piece) / 1.5, (1.2 * widthOf(piece)) / heightOf(piece)),
+  );
+
 /** Thin strokes, set tight on one baseline. */
 function readsAsText(chain) {
   const letters = [...chain.members].sort((a, b) => a.left - b.left);
-  if (letters.length < FEWEST_LETTERS) return false;
+  if (sum(letters.map(lettersIn)) < FEWEST_LETTERS) return false;
   const height = median(letters.map(heightOf));
   const baseline = median(letters.map(({ bottom }) => bottom));
   const standing = letters.filter(
@@ -55,7 +65,7 @@ function readsAsText(chain) {
   return (
     widthOf(chain) > heightOf(chain) &&
     2 * standing.length > letters.length &&
-    median(gaps) <= LETTER_GAP * heightOf(chain) &&
+    (median(gaps) ?? 0) <= LETTER_GAP * heightOf(chain) &&
     isThin(letters, height)
   );
 }
@@ -99,50 +109,71 @@ function isOneInk(map, line) {
   return inked.length >= 0.85 * words.length;
 }
 
-/** The captions among the pieces, each as its letters, dots and commas. Text is smaller than art. */
-export function findCaptions(map, pieces) {
-  // Generated titles are shaded and JPEG smears colour, so there a long line needs no more proof.
-  const isInked = (line) =>
-    (map.background.tolerance > 0 && line.members.length >= LONG_LINE) || isOneInk(map, line);
-  const lines = findChains(pieces).filter(readsAsText).filter(isInked);
-  const lettersOf = (some) => new Set(some.flatMap(({ members }) => members));
-  const lettered = lettersOf(lines);
-  const numbers = findNumbers(pieces.filter((piece) => !lettered.has(piece))).filter((line) =>
-    isOneInk(map, line),
+/** Particles may fall into line by chance, but not clear of the other particles. */
+function standsClear(line, others) {
+  const height = heightOf(line);
+  const near = grown(line, height);
+  const crowd = others.filter(
+    (piece) =>
+      sharedArea(near, piece) > 0 && heightOf(piece) <= 2 * height && !line.members.includes(piece),
   );
-  if (lines.length + numbers.length === 0) return [];
+  return 2 * crowd.length <= line.members.length;
+}
+
+/** The captions among the pieces, each as its letters, dots and commas. */
+export function findCaptions(map, pieces) {
+  const isLong = ({ members }) => members.length >= LONG_LINE;
+  // Generated titles are shaded and JPEG smears colour, so there a long line needs no more proof.
+  const isInked = (line) => (map.background.tolerance > 0 && isLong(line)) || isOneInk(map, line);
+  const lines = findChains(pieces).filter(readsAsText).filter(isInked);
+  const lettered = new Set(lines.flatMap(({ members }) => members));
+  const others = pieces.filter((piece) => !lettered.has(piece));
 
   // A tight row of thin sprites reads as text too, so the tallest pieces always count as art.
   const tall = Math.max(...pieces.map(heightOf)) / 2;
-  const typical = typicalPiece(
-    pieces.filter((piece) => !lettered.has(piece) || heightOf(piece) > tall),
-  );
+  const typical = typicalPiece([
+    ...others,
+    ...[...lettered].filter((piece) => heightOf(piece) > tall),
+  ]);
   // Letters may run together, so none counts as wider than it is tall.
   const letterArea = (piece) => heightOf(piece) * Math.min(widthOf(piece), heightOf(piece));
-  const isSmall =
-    (share) =>
-    ({ members }) =>
-      median(members.map(letterArea)) <= share * areaOf(typical);
+  const isSmall = ({ members }) =>
+    median(members.map(letterArea)) <= LARGEST_LETTER * areaOf(typical);
+  const isTitle = (line) =>
+    isLong(line) &&
+    others.length > 0 &&
+    others.every(({ top }) => top > line.bottom) &&
+    median(line.members.map(widthOf)) < 0.75 * heightOf(line);
+  const numbers = findNumbers(
+    others.filter((piece) => areaOf(piece) <= LARGEST_NUMBER * areaOf(typical)),
+  );
 
   return [
-    ...lines.filter(isSmall(LARGEST_LETTER)),
-    ...numbers.filter(isSmall(LARGEST_NUMBER)),
-  ].flatMap((line) => {
-    const height = heightOf(line);
-    const reach = {
-      ...grown(line, height / 2),
-      left: line.left - 2 * height,
-      right: line.right + 2 * height,
-    };
-    const own = pieces.filter((piece) => contains(reach, piece));
-    // Particles may fall into line by chance, but not clear of the other particles.
-    const crowd = pieces.filter(
-      (piece) =>
-        sharedArea(grown(line, height), piece) > 0 &&
-        heightOf(piece) <= 2 * height &&
-        !lettered.has(piece) &&
-        !line.members.includes(piece),
-    );
-    return 2 * crowd.length < line.members.length + 1 && own.length < pieces.length ? [own] : [];
-  });
+    ...lines.filter((line) => isSmall(line) || isTitle(line)),
+    ...numbers.filter((line) => isOneInk(map, line)),
+  ]
+    .filter((line) => standsClear(line, others))
+    .map((line) => {
+      const height = heightOf(line);
+      const reach = {
+        ...grown(line, height / 2),
+        left: line.left - 2 * height,
+        right: line.right + 2 * height,
+      };
+      return pieces.filter((piece) => contains(reach, piece));
+    });
+}
+
+/** A generator's mark, as a caption of one piece: small, alone, and in the bottom right corner. */
+export function findWatermark({ width, height }, pieces) {
+  const side = WATERMARK_CORNER * Math.sqrt(width * height);
+  const corner = { left: width - side, top: height - side, right: width, bottom: height };
+  const [mark, ...more] = pieces.filter((piece) => contains(corner, piece));
+  const isMark =
+    mark &&
+    more.length === 0 &&
+    heightOf(mark) >= SMALLEST_WATERMARK &&
+    areaOf(mark) <= LARGEST_NUMBER * areaOf(typicalPiece(pieces)) &&
+    pieces.every((piece) => piece === mark || gapBetween(piece, mark) > 0);
+  return isMark ? [[mark]] : [];
 }

@@ -5,6 +5,9 @@ import { AXES } from '../axes.js';
 import { around, heightOf } from './boxes.js';
 import { byRow } from './frames.js';
 
+/** Larger frames than this, on a sheet with no exact grid, are likely an image generator's. */
+export const LARGEST_DRAWN_FRAME = 128;
+
 /** Thick columns count for more than their pixels, so that a sword or a tail counts for little. */
 function bodyCentre({ left }, columns) {
   let weights = 0;
@@ -47,7 +50,7 @@ export function withCentres({ map, area }, sprites, rhythms) {
     floors[at] - (tallest >> 1),
   ]);
 
-  if (rhythms) {
+  if (rhythms && rhythms[0].pitch <= LARGEST_DRAWN_FRAME) {
     const ofCells = sprites.map(({ col, row }) =>
       rhythms.map(
         ({ origin, pitch }, way) =>

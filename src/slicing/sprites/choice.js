@@ -3,32 +3,36 @@ import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
 import { cellBounds, cellCount } from '../grid.js';
 import { around, contains, grown, middleOn, sharedArea } from './boxes.js';
+import { LARGEST_DRAWN_FRAME } from './centres.js';
 import { slideAt, STEADY } from './layout.js';
 import { heaviestFirst } from './pieces.js';
 
 // Chances of a grid.
 const PLAUSIBLE = 0.4;
+const LIKELY = 0.6;
 const SURE = 0.9;
 const CERTAIN = 0.98;
 // Scores of an arrangement.
+const STRIKING = 0;
 const TIDY = -5;
 const HOPELESS = -8;
 
+const FEWEST_TOUCHING = 4;
 const MANY = 8;
 const SMALLEST_SECOND = 0.1;
-const LARGEST_DRAWN_FRAME = 128;
 const EXTRUSION = 2;
 
 const chanceOfAny = (ranked) => sum(ranked.map(({ chance }) => chance));
 
 /** Whether the sprites are a sheet of them, and not one picture in several pieces. */
 export function areSeveral(found, ranked) {
-  if (!(found?.sprites.length > 1)) return false;
-  const [first, second] = heaviestFirst(found.sprites);
-  const standOut = found.apart >= MANY || (found.apart > 1 && found.score > HOPELESS);
-  return (
-    (standOut && second.mass >= SMALLEST_SECOND * first.mass) || chanceOfAny(ranked) >= PLAUSIBLE
-  );
+  if (!found || found.sprites.length < 2) return false;
+  if (chanceOfAny(ranked) >= PLAUSIBLE) return true;
+  const { sprites, apart, score } = found;
+  const [first, second] = heaviestFirst(sprites);
+  if (second.mass < SMALLEST_SECOND * first.mass) return false;
+  if (apart === 1) return sprites.length >= FEWEST_TOUCHING && score > TIDY;
+  return apart >= MANY || score > HOPELESS;
 }
 
 /** Each sprite with the `col`, `row` and bounds of the grid's `cell` that its middle falls in. */
@@ -51,38 +55,41 @@ function coversTitle(grid, { sprites, obstacles }) {
   );
 }
 
-/**
- * The exact grid that a sheet has, or null. The tidier the sprites `found` in it, and the worse
- * the grid treats them, the surer it must be.
- */
+/** The tidier the sprites, and the worse a grid treats them, the surer that grid must be. */
+function chanceNeeded(grid, found, isNoisy) {
+  const { sprites, apart, score } = found;
+  if (score <= HOPELESS) return PLAUSIBLE;
+  if (coversTitle(grid, found)) return Infinity;
+
+  const placed = placedIn(grid, sprites);
+  const heldShare = (slack) =>
+    placed.filter((sprite) => contains(grown(sprite.cell, slack), sprite)).length / placed.length;
+  const cellsUsed = new Set(placed.map(({ col, row }) => row * grid.cols + col)).size;
+  const partsAll = cellsUsed === sprites.length;
+  const holdsAll = heldShare(0) === 1;
+  const isSteady = slideAt(placed, grid.frameW + grid.spacingX) <= STEADY * grid.frameW;
+  if (partsAll && holdsAll && isSteady) return 0;
+
+  // Large frames that nearly keep to a grid are what image generators make.
+  const isLarge = Math.max(grid.frameW, grid.frameH) > LARGEST_DRAWN_FRAME;
+  const cutsNeedlessly = apart >= sprites.length && heldShare(EXTRUSION) < 1;
+  if (isLarge && (isNoisy || (cutsNeedlessly && !isSteady && score > TIDY))) return Infinity;
+  if (isLarge && cutsNeedlessly && score > TIDY) return CERTAIN;
+  if (2 * cellsUsed <= sprites.length && score > STRIKING) return Infinity;
+
+  // The objects of a tile set span several cells each.
+  const areTiled = !isNoisy && heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
+  if (score < TIDY || areTiled || (partsAll && isSteady)) return LIKELY;
+  if (partsAll && holdsAll) return isLarge ? SURE : PLAUSIBLE;
+  return holdsAll ? SURE : CERTAIN;
+}
+
+/** The exact grid that a sheet has, or null. `found` are its sprites, if it has several. */
 export function exactGrid(ranked, found, { background }) {
   if (chanceOfAny(ranked) < PLAUSIBLE) return null;
   const [{ grid, chance }] = ranked;
-  if (!found) return grid;
-  if (found.score > HOPELESS && coversTitle(grid, found)) return null;
-
-  const placed = placedIn(grid, found.sprites);
-  const share = (test) => placed.filter(test).length / placed.length;
-  const heldWithin = (slack) => share((sprite) => contains(grown(sprite.cell, slack), sprite));
-  const parts = new Set(placed.map(({ col, row }) => row * grid.cols + col)).size / placed.length;
-  const isSteady = slideAt(placed, grid.frameW + grid.spacingX) <= STEADY * grid.frameW;
-  // The objects of a tile set span several cells each.
-  const areTiled = heldWithin(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
-  const isLarge = Math.max(grid.frameW, grid.frameH) > LARGEST_DRAWN_FRAME;
-  const isNoisy = background.tolerance > 0;
-
-  function chanceNeeded() {
-    if (parts === 1 && isSteady && heldWithin(0) === 1) return 0;
-    // Large frames that nearly keep to a grid are what image generators make.
-    if (
-      isLarge &&
-      found.score > HOPELESS &&
-      (isNoisy || (found.apart >= placed.length && !isSteady && heldWithin(EXTRUSION) < 1))
-    )
-      return Infinity;
-    if (found.score < TIDY || (areTiled && !isNoisy)) return 0.6;
-    if (parts === 1 && heldWithin(0) === 1) return isLarge ? SURE : PLAUSIBLE;
-    return parts === 1 && isSteady ? 0.6 : heldWithin(0) === 1 ? SURE : CERTAIN;
-  }
-  return chance >= chanceNeeded() ? grid : null;
+  return !found ||
+    chance >= chanceNeeded(grid, found, ['noisy', 'checker'].includes(background.kind))
+    ? grid
+    : null;
 }

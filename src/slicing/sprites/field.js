@@ -8,7 +8,7 @@ import { erase } from '../art/mask.js';
 import { artProfile, countArt, holdsArt } from '../art/questions.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
 import { areaOf, around, closePairs, grown, heightOf, widthOf } from './boxes.js';
-import { findCaptions } from './captions.js';
+import { findCaptions, findWatermark } from './captions.js';
 import { joinNested } from './join.js';
 import { createGroups, sizeOf, typicalPiece } from './pieces.js';
 import { mapCrossings } from './profiles.js';
@@ -65,14 +65,14 @@ function findSpecks(pieces) {
 /** The field of an area, or null if it has no art or is more like a texture than like sprites. */
 export async function readField(sheetMap, area, pace) {
   const map = { ...sheetMap, mask: sheetMap.mask.slice() };
-  const rules = findRules(map, area);
-  rules.forEach((line) => erase(map, line));
   let islands = await findIslands(map, area, pace);
   if (islands.length > MOST_ISLANDS) return null;
 
-  const boxes = islands.flatMap((island) => boxLines(map, island));
-  boxes.forEach((line) => erase(map, line));
-  if (boxes.length > 0) islands = await findIslands(map, area, pace);
+  const erased = (lines) => lines.map((line) => (erase(map, line), line));
+  const lines = erased(islands.flatMap((island) => boxLines(map, island)));
+  await pace();
+  lines.push(...erased(findRules(map, area)));
+  if (lines.length > 0) islands = await findIslands(map, area, pace);
 
   function without(pieces, dropped) {
     const gone = new Set(dropped);
@@ -83,17 +83,17 @@ export async function readField(sheetMap, area, pace) {
   let pieces = joinNested(without(islands, banners));
   if (pieces.length === 0) return null;
   await pace();
-  const captions = findCaptions(map, pieces);
+  const captions = [...findCaptions(map, pieces), ...findWatermark(map, pieces)];
   pieces = without(pieces, captions.flat());
+  if (pieces.length === 0) return null;
   await pace();
   if (map.background.tolerance > 0) pieces = without(pieces, findSpecks(pieces));
 
   const obstacles = [
     ...map.lines.flat(),
-    ...rules,
-    ...boxes,
+    ...lines,
     ...banners,
     ...captions.map((letters) => ({ ...around(letters), isCaption: true })),
   ];
-  return { map, crossings: await mapCrossings(map, pace), area, pieces, obstacles };
+  return { map, crossings: await mapCrossings(map, pace), area, pieces, lines, obstacles };
 }

@@ -2,7 +2,8 @@
 import { summarise } from '../art/mask.js';
 import { readWords } from '../art/pixels.js';
 import { artBounds } from '../art/questions.js';
-import { common } from './boxes.js';
+import { X_AXIS, Y_AXIS } from '../axes.js';
+import { around, common, grown, heightOf, sharedArea, widthOf } from './boxes.js';
 import { readField } from './field.js';
 
 const MOST_PIXELS = 2_500_000;
@@ -55,9 +56,27 @@ async function halveMap(map, pace) {
   }
   const lines = map.lines.map((some) => some.map((line) => scaled(line, 0.5)));
   return summarise(
-    { ...map, sheet: halveSheet(map.sheet), width, height, stride, mask, lines },
+    {
+      ...map,
+      sheet: halveSheet(map.sheet),
+      scale: 2 * (map.scale ?? 1),
+      width,
+      height,
+      stride,
+      mask,
+      lines,
+    },
     pace,
   );
+}
+
+/** A sprite that stands on a line, or leans on one, goes on to the line's middle. */
+function reachInto(sprite, line) {
+  const depth = Math.min(widthOf(line), heightOf(line)) >> 1;
+  if (depth < 2 || sharedArea(grown(sprite, 1), line) === 0) return sprite;
+  const axis = widthOf(line) > heightOf(line) ? Y_AXIS : X_AXIS;
+  const reached = around([sprite, common(grown(sprite, depth), line)]);
+  return { ...sprite, [axis.start]: reached[axis.start], [axis.end]: reached[axis.end] };
 }
 
 /**
@@ -68,7 +87,15 @@ export async function findSprites(map, area, sort, pace) {
   if (!map.background) return null;
   if (map.width * map.height <= MOST_PIXELS) {
     const field = await readField(map, area, pace);
-    return field && { ...(await sort(field)), area, obstacles: field.obstacles };
+    if (!field) return null;
+    const { obstacles, lines } = field;
+    const found = await sort(field);
+    return {
+      ...found,
+      sprites: found.sprites.map((sprite) => lines.reduce(reachInto, sprite)),
+      area,
+      obstacles,
+    };
   }
 
   const found = await findSprites(await halveMap(map, pace), scaled(area, 0.5), sort, pace);

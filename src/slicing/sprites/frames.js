@@ -7,6 +7,7 @@ import {
   around,
   closePairs,
   common,
+  contains,
   gapBetween,
   grown,
   heightOf,
@@ -29,7 +30,7 @@ export function byRow(sprites) {
 }
 
 /** As much of `wanted` as holds the sprite and takes in no more of its neighbours. */
-function roomFor(sprite, wanted, neighbours, padding) {
+export function roomFor(sprite, wanted, neighbours, padding) {
   let room = wanted;
   neighbours.sort((a, b) => gapBetween(sprite, a) - gapBetween(sprite, b));
   for (const neighbour of neighbours) {
@@ -89,7 +90,10 @@ function edgesOn(axis, rows, padding) {
       : Array(row.length).fill(row.map(({ room }) => room).reduce(common));
   function seat(row, span) {
     const play = axis === X_AXIS ? LARGEST_NUDGE * lengthOn(axis, span) : Infinity;
-    return roomsOf(row).map((room) => nudgedInto(axis, span, room, play));
+    return roomsOf(row).map((room, at) => {
+      const edges = nudgedInto(axis, span, room, play);
+      return edges && contains({ ...row[at].own, ...edges }, row[at].own) ? edges : null;
+    });
   }
   function bestSpan(some, seated) {
     const spans = paddings.map((by) => grown(reachOf(some.flat()), by));

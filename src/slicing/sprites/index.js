@@ -19,7 +19,7 @@ export async function suggestLayout(sheet, { signal } = {}) {
   const map = await mapArt(sheet, { signal });
   const ranked = await rankGrids(sheet, { signal });
   const pace = createPacer(signal, SLICE_MS);
-  const seen = await findSprites(map, wholeOf(map), (field) => arrange(field, pace), pace);
+  const seen = await findSprites(map, wholeOf(map), (field) => arrange(field, pace, ranked), pace);
   const found = areSeveral(seen, ranked) ? seen : null;
 
   const grid = exactGrid(ranked, found, map);

@@ -5,10 +5,11 @@ import { cellBounds, cellCount, measureGrid, resolveGrid } from '../grid.js';
 import { sameBounds } from '../layout.js';
 import { runsOf } from '../runs.js';
 import { around, sharedArea } from './boxes.js';
-import { byRow, frameEach, paddingFor } from './frames.js';
+import { byRow, frameEach, paddingFor, roomFor } from './frames.js';
 
 /** How far a sprite may wander in its frame while a row plays, as a share of the frame's width. */
 export const STEADY = 0.03;
+const ROOMY = 5;
 const PLACES = ['col', 'row'];
 
 const spread = (values) => Math.max(...values) - Math.min(...values);
@@ -34,7 +35,7 @@ function pitchesOf(sprites, way) {
 /** One axis of a grid that holds each sprite: with frames that meet, or else just large enough. */
 function fitAxis(sprites, area, count, way, isTight) {
   const axis = AXES[way];
-  const padding = paddingFor(sprites);
+  const padding = paddingFor(sprites) * (count === 1 && !isTight ? ROOMY : 1);
   for (const pitch of count > 1 ? pitchesOf(sprites, way) : [0]) {
     const inFirstCell = (read) =>
       sprites.map((sprite) => read(sprite) - sprite[PLACES[way]] * pitch);
@@ -78,8 +79,15 @@ export function layoutFor(sheet, { sprites, area, obstacles }, counts) {
     edited,
   });
 
+  const art = around(sprites);
+  const room = roomFor(
+    art,
+    area,
+    obstacles.filter((box) => sharedArea(box, art) === 0),
+    0,
+  );
   for (const isTight of [false, true]) {
-    const spans = counts.map((count, way) => fitAxis(sprites, area, count, way, isTight));
+    const spans = counts.map((count, way) => fitAxis(sprites, room, count, way, isTight));
     const grid = spans.every(Boolean) && gridOver(sheet, counts, spans);
     const isClear = (index) =>
       obstacles.every((box) => sharedArea(box, cellBounds(grid, index)) === 0);

@@ -12,13 +12,13 @@ const OVERHANG = 0.35;
 const SLIGHT = 0.15;
 const KEPT = 3;
 const WEIGHTS = {
-  cutting: -2.5,
-  echo: 7.5,
+  cutting: -1.5,
+  echo: 6,
   crossed: -7.5,
-  near: -4,
+  near: -5,
   halving: -2,
-  fills: 0.5,
-  about: 1.5,
+  fitsSheet: 2,
+  chance: 2.5,
   wholeHalving: -5,
 };
 
@@ -173,8 +173,14 @@ function halving({ crossing, inkUpTo, end, thickness }, { origin, pitch, count }
   return total / inkUpTo(end);
 }
 
+/** Whether the last part ends with the sheet, or the sheet was trimmed so that it could not. */
+function fitsSheet({ ink: { length }, start, end }, { origin, pitch }) {
+  const parts = (length - origin) / pitch;
+  return Math.abs(parts - Math.round(parts)) * pitch < 0.5 || end - start === length;
+}
+
 function scored(line, rhythm) {
-  const { pitch, count, fills } = rhythm;
+  const { pitch, count, chance = 0 } = rhythm;
   if (count === 1) return { ...rhythm, score: WEIGHTS.wholeHalving * halving(line, rhythm) };
   const { crossed, near } = damage(line, rhythm);
   const echo = Math.max(sameShade(line, Math.floor(pitch)), sameShade(line, Math.ceil(pitch)));
@@ -184,26 +190,20 @@ function scored(line, rhythm) {
     WEIGHTS.crossed * Math.sqrt(crossed) +
     WEIGHTS.near * near +
     WEIGHTS.halving * halving(line, rhythm) +
-    (fills ? WEIGHTS.fills : 0) +
-    (Math.abs(line.ink.length / pitch - Math.round(line.ink.length / pitch)) < 0.02 ||
-    line.end - line.start === line.ink.length
-      ? WEIGHTS.about
-      : 0);
+    WEIGHTS.fitsSheet * fitsSheet(line, rhythm) +
+    WEIGHTS.chance * chance;
   return { ...rhythm, score };
 }
 
 const evenly = ({ start, end }, count) => ({ origin: start, pitch: (end - start) / count, count });
 
-const filling = (line, count) => ({
-  ...rhythmThrough(line, 0, line.ink.length / count),
-  fills: true,
-});
+const filling = (line, count) => rhythmThrough(line, 0, line.ink.length / count);
 
 const bestFirst = (line, rhythms) =>
   rhythms.map((rhythm) => scored(line, rhythm)).sort((a, b) => b.score - a.score);
 
 /** The few likeliest rhythms of a profile, and the rhythm of one part, best first. */
-export async function findRhythms(profile, pace) {
+export async function findRhythms(profile, hints, pace) {
   const line = withTotals(profile);
   const { length } = profile.ink;
   const pitches = await likelyPitches(line, pace);
@@ -213,14 +213,19 @@ export async function findRhythms(profile, pace) {
   const rhythms = [...new Set([...USUAL_COUNTS, ...counts])]
     .filter((count) => length / count >= SMALLEST_PITCH)
     .map((count) => filling(line, count));
+  for (const { cut, pitch, chance } of hints)
+    rhythms.push({ ...rhythmThrough(line, cut, pitch), chance });
   for (const lag of pitches) {
+    rhythms.push(rhythmThrough(line, length, lag));
     rhythms.push(leastDamaging(line, pitchesNear(line, lag), (count) => count > 1));
     await pace();
   }
   const likeliest = bestFirst(
     line,
     rhythms.filter((rhythm) => rhythm?.count > 1),
-  ).slice(0, KEPT);
+  )
+    .filter(({ count }, at, all) => all.findIndex((other) => other.count === count) === at)
+    .slice(0, KEPT);
   return [...likeliest, scored(line, evenly(line, 1))].sort((a, b) => b.score - a.score);
 }
 
