@@ -1,4 +1,5 @@
 import { createRandom } from '../../scripts/grids/random.js';
+import { paintSheet } from '../browser/support/sheets.js';
 
 export const FIGURE = 48;
 
@@ -45,4 +46,10 @@ export function laidOn(ground, artAt, noise = 3) {
     );
     return Uint8ClampedArray.of(...flat.map((value) => value + random.between(-noise, noise)), 255);
   };
+}
+
+/** A PNG file of two rows of three knights on a noisy ground. */
+export function knightsOn(ground) {
+  const artAt = (x, y) => partAt(x, y % FIGURE, { outlined: true });
+  return paintSheet('knights.png', 3 * FIGURE, 2 * FIGURE, laidOn(GROUNDS[ground], artAt));
 }

@@ -30,9 +30,11 @@ const PALE_TINT = 215;
 // What a rim that is washed all round lowers: the share that counts as solid, and the art's own tint.
 const BLEED = { solid: 400, tint: 60 };
 
+const someOf = (places, count) => spreadIndexes(places.length, count).map((index) => places[index]);
+
 function partThat(places, holds) {
-  const sample = spreadIndexes(places.length, SAMPLES);
-  return sample.filter((index) => holds(places[index])).length / (sample.length || 1);
+  const sample = someOf(places, SAMPLES);
+  return sample.filter(holds).length / (sample.length || 1);
 }
 
 /** Takes the ground's colour out of the rim, and out of what lies behind a pixel below `seeThrough`. */
@@ -63,23 +65,28 @@ async function softenOnPlain(band, ground, queue) {
 async function softenOnVivid(band, ground, queue) {
   const { words, states } = band;
   const { tintOf } = ground.vivid;
-  const firstRim = spreadIndexes(queue.length, SAMPLES)
-    .map((index) => queue[index])
-    .filter(band.isExposed);
+  const sampleRim = () =>
+    someOf(queue, 4 * SAMPLES).filter((at) => states[at] !== CLEARED && band.isExposed(at));
+  const firstRim = sampleRim();
   await clearWashed(band, ground, queue);
   const bleed = partThat(firstRim, (at) => states[at] === CLEARED && tintOf(words[at]) < PALE_TINT);
-  const spiltAt = (at) => spiltShare(band, tintOf, at, bleed * BLEED.tint);
+  const bledTint = bleed * BLEED.tint;
+  const spiltAt = (at) => spiltShare(band, tintOf, at, bledTint);
+
+  const rimSample = sampleRim();
+  const isSoft = partThat(rimSample, (at) => tintOf(words[at]) > STRONG_TINT) > SOFT_ON_VIVID;
+  const isSpilt = partThat(rimSample, (at) => spiltAt(at) < TINGED) > SPILT;
+  await thinHaze(band, ground, queue, { isSoft, bledTint });
 
   const rim = await band.rimAmong(queue);
-  if (partThat(rim, (at) => tintOf(words[at]) > STRONG_TINT) > SOFT_ON_VIVID) {
-    await thinHaze(band, ground, queue);
-    await unmixRim(band, ground, await band.rimAmong(queue), {
+  if (isSoft) {
+    await unmixRim(band, ground, rim, {
       shareAt: (at, under) => Math.min(mixedShare(band, ground, under, at), spiltAt(at)),
       clear: SOFT_RAMP.clear,
       solid: Math.max(CRISP_RAMP.solid, SOFT_RAMP.solid - bleed * BLEED.solid),
       seeThrough: UNMIXED,
     });
-  } else if (partThat(rim, (at) => spiltAt(at) < TINGED) > SPILT) {
+  } else if (isSpilt) {
     await unmixRim(band, ground, rim, { ...CRISP_RAMP, shareAt: spiltAt, seeThrough: UNMIXED });
   }
 }

@@ -13,7 +13,7 @@ const HUE_STRAY = 1.35;
 const EVEN_HAZE = 0.6;
 // How far a washed pixel's tint is at least, on the way from the art's to the ground's.
 const LEAST_WASHED = 0.33;
-const LUMA_SLACK = { least: 3, perTolerance: 0.28 };
+const LUMA_SLACK = { least: 9, perTolerance: 0.33 };
 const GLOW = { start: 64, thick: 160, end: 250, noise: 10, steepest: 48 };
 
 /** The least tint of the solid art within two pixels. */
@@ -43,7 +43,7 @@ export function spiltShare(band, tintOf, at, bledTint) {
  */
 export async function clearWashed(band, { words: [key], tolerance, vivid: { tintOf } }, queue) {
   const { words, states } = band;
-  const slack = LUMA_SLACK.least + LUMA_SLACK.perTolerance * tolerance;
+  const slack = Math.max(LUMA_SLACK.least, LUMA_SLACK.perTolerance * tolerance);
   const [darkest, lightest] = [lumaOf(key) - slack, lumaOf(key) + slack];
   await band.drain(queue, (at) => {
     const luma = lumaOf(words[at]);
@@ -61,8 +61,11 @@ export async function clearWashed(band, { words: [key], tolerance, vivid: { tint
   });
 }
 
-/** Makes translucent what the ground shows through: shadows, blurs and glows, however wide. */
-export async function thinHaze(band, { words: [key], vivid }, queue) {
+/**
+ * Makes translucent what the ground shows through: shadows, blurs and glows, however wide. Crisp art
+ * loses only what is mostly ground.
+ */
+export async function thinHaze(band, { words: [key], vivid }, queue, { isSoft, bledTint }) {
   const { words, states, sides } = band;
   const { tintOf, leanOf, thinnestOf } = vivid;
   const shareAt = (at) => Math.max(thinnestOf(words[at]), 255 - leanOf(words[at]));
@@ -88,6 +91,7 @@ export async function thinHaze(band, { words: [key], vivid }, queue) {
   function showsGround(at) {
     const tint = tintOf(words[at]);
     const isOwnHue = tint >= FAINT_TINT && leanOf(words[at]) <= HUE_STRAY * tint;
+    if (!isSoft) return isOwnHue && tint >= STRONG_TINT + bledTint && band.isExposed(at);
     if (!band.isExposed(at)) return isOwnHue && tint >= HOLE_TINT;
     return tint >= STRONG_TINT || (isOwnHue && leastTintNear(band, tintOf, at) > EVEN_HAZE * tint);
   }
@@ -99,7 +103,7 @@ export async function thinHaze(band, { words: [key], vivid }, queue) {
     return floors[at] > 0;
   }
 
-  for (const isHaze of [isGlow, showsGround]) {
+  for (const isHaze of isSoft ? [isGlow, showsGround] : [showsGround]) {
     await band.drain(queue, (at) => {
       if (states[at] >= OUTSIDE) return;
       // Haze may yet come to it from another side.
