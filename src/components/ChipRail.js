@@ -1,1 +1,0 @@
-export { ChipRail as default } from './PillChip.js';

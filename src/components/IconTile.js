@@ -1,1 +1,0 @@
-export { IconTile as default } from './Icon.js';

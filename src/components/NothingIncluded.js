@@ -1,1 +1,0 @@
-export { NothingIncluded as default } from './BlankSlate.js';

@@ -1,1 +1,0 @@
-export { PageSection as default } from './Page.js';

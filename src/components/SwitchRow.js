@@ -1,1 +1,0 @@
-export { SwitchRow as default } from './ListRow.js';

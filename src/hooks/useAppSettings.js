@@ -1,1 +1,0 @@
-export { useAppSettings } from './useJob.js';

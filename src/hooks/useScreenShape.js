@@ -1,1 +1,0 @@
-export { useScreenShape } from './useScreen.js';
