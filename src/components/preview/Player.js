@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EDGE } from '../../constants/tokens.js';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
 import { playingOrder } from '../../slicing/animations.js';
@@ -11,6 +11,9 @@ import PlaybackCard from './PlaybackCard.js';
 import PreviewStage from './PreviewStage.js';
 import RemoveBackground from './RemoveBackground.js';
 import { usePlayback } from './usePlayback.js';
+
+// On a screen shorter than this, the controls scroll sooner to leave the stage half of it.
+const SHORT_SCREEN = 700;
 
 function ReelChips({ reels, chosen, onChoose }) {
   const t = useTranslator();
@@ -78,13 +81,14 @@ export default function Player({ reels, reel, beside, onChoose }) {
   const order = useMemo(() => playingOrder(frames.length, mode), [frames, mode]);
   const playback = usePlayback({ order, fps, repeats: mode !== 'once' });
   useSelectionOnLeaving(playback, frames);
+  const maxHeight = useWindowDimensions().height < SHORT_SCREEN ? '49%' : '56%';
 
   return (
     <View style={[styles.player, beside && styles.sideBySide]}>
       <PreviewStage reel={reel} playhead={playback.playhead} />
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.scroller, beside ? styles.side : styles.below]}
+        style={[styles.scroller, beside ? styles.side : { maxHeight }]}
         contentContainerStyle={styles.controls}
       >
         {reels.length > 1 && <ReelChips reels={reels} chosen={reel} onChoose={onChoose} />}
@@ -103,7 +107,6 @@ const styles = StyleSheet.create({
   // It reaches into the gutters, so that the cards' shadows are not cut off.
   scroller: { flexGrow: 0, margin: -EDGE, marginTop: 0 },
   side: { width: '50%', maxWidth: 390 },
-  below: { maxHeight: '56%' },
   controls: { gap: 10, padding: EDGE, paddingTop: 0 },
   transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 24 },
 });

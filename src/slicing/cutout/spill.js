@@ -13,7 +13,7 @@ const HUE_STRAY = 1.35;
 const EVEN_HAZE = 0.6;
 // How far a washed pixel's tint is at least, on the way from the art's to the ground's.
 const LEAST_WASHED = 0.33;
-const LUMA_SLACK = { least: 9, perTolerance: 0.33 };
+const LUMA_SLACK = { least: 3, perTolerance: 0.26 };
 const GLOW = { start: 64, thick: 160, end: 250, noise: 10, steepest: 48 };
 
 /** The least tint of the solid art within two pixels. */
@@ -43,7 +43,7 @@ export function spiltShare(band, tintOf, at, bledTint) {
  */
 export async function clearWashed(band, { words: [key], tolerance, vivid: { tintOf } }, queue) {
   const { words, states } = band;
-  const slack = Math.max(LUMA_SLACK.least, LUMA_SLACK.perTolerance * tolerance);
+  const slack = LUMA_SLACK.least + LUMA_SLACK.perTolerance * tolerance;
   const [darkest, lightest] = [lumaOf(key) - slack, lumaOf(key) + slack];
   await band.drain(queue, (at) => {
     const luma = lumaOf(words[at]);
