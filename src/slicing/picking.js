@@ -43,20 +43,28 @@ export function framesIn(layout, region) {
   return joinRuns(runsWithout(cells, edited.runs), runsOf(touched));
 }
 
-const framesAt = (layout, point) => runIndexes(framesIn(layout, boundsBetween(point, point)));
+const framesNear = (layout, { x, y }, reach) =>
+  runIndexes(
+    framesIn(layout, { left: x - reach, top: y - reach, right: x + reach, bottom: y + reach }),
+  );
 
-/** Of the frames under a point, the index of the one whose middle is nearest, or null. */
+/**
+ * The index of the frame that a tap at `{ x, y, reach }` means, or null: of those under it, or else
+ * within its reach, the one whose middle is nearest.
+ */
 export function nearestFrame(layout, point) {
   const distance = (index) => {
     const { left, top, right, bottom } = boundsAt(layout, index);
     return Math.hypot((left + right) / 2 - point.x, (top + bottom) / 2 - point.y);
   };
-  return framesAt(layout, point).sort((a, b) => distance(a) - distance(b))[0] ?? null;
+  const under = framesNear(layout, point, 0);
+  const hits = under.length > 0 ? under : framesNear(layout, point, point.reach ?? 0);
+  return hits.sort((a, b) => distance(a) - distance(b))[0] ?? null;
 }
 
 /** The index that a tap selects, or null. Where frames overlap, each tap gives the next. */
 export function tappedFrame(layout, point, selected) {
-  const hits = framesAt(layout, point);
+  const hits = framesNear(layout, point, 0);
   const place = hits.indexOf(selected);
   return place < 0 ? nearestFrame(layout, point) : hits[(place + 1) % hits.length];
 }

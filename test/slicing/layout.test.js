@@ -32,6 +32,11 @@ test.each([
   expect(tappedFrame(plain, { x, y }, null)).toBe(index);
 });
 
+test('a tap in a gap selects the nearest frame within its reach', () => {
+  const tapped = (x) => tappedFrame(plain, { x, y: 5, reach: 3 }, null);
+  expect([12.5, 13.5, 38, 39.5].map(tapped)).toEqual([0, 1, 2, null]);
+});
+
 test('tapping again goes through overlapping frames', () => {
   const point = { x: 19, y: 7 };
   expect([null, 1, 5].map((selected) => tappedFrame(stretched, point, selected))).toEqual([

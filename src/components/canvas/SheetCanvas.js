@@ -41,7 +41,7 @@ function canvasInks(palette, draft) {
     label: palette.card,
     onLabel: palette.ink,
     line: draft ? '#FFB300' : `rgba(${fore}, 0.55)`,
-    leastStrength: draft ? 0.85 : 0,
+    lineBoost: draft ? 2 : 1,
     halo: draft ? 'rgba(27, 27, 31, 0.3)' : `rgba(${back}, 0.35)`,
     outside: `rgba(18, 18, 21, ${draft ? 0.38 : 0.2})`,
     leftover: `rgba(255, 150, 40, ${draft ? 0.35 : 0.2})`,
@@ -108,7 +108,7 @@ export default memo(function SheetCanvas({ viewport, review, marquee, withHandle
       drawCells(canvas, at, whole, overlay, marquee.get(), inks);
       drawEditedFrames(canvas, at, overlay, marquee.get(), inks);
       if (cuts) {
-        const cutWidth = 1 + lineWeights(grid, at.zoom).strength;
+        const cutWidth = lineWeights(grid, at.zoom).boldWidth;
         drawPaths(canvas, at, [cuts], { color: inks.cutWash });
         drawPaths(canvas, at, [cuts], { color: inks.cutCasing, width: 2 * cutWidth });
         drawPaths(canvas, at, [cuts], { color: inks.cutLine, width: cutWidth });

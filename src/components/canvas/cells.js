@@ -35,7 +35,7 @@ const CELLS = Skia.RuntimeEffect.Make(`
   ${HATCHING}
   uniform float4 line, halo, outside, leftover, pickedWash, pickedLine, marquee;
   uniform float2 origin, start, size, gap, count, limit;
-  uniform float hairline, strength, pickedWidth;
+  uniform float hairline, strength, boldWidth;
   uniform shader marks;
 
   half4 main(float2 screen) {
@@ -63,9 +63,9 @@ const CELLS = Skia.RuntimeEffect.Make(`
     float2 corner = start + cell * pitch;
     bool touched = all(lessThanEqual(corner, marquee.zw)) && all(lessThan(marquee.xy, corner + size));
     if (depth >= 0 && (touched || mark.g > 0.5)) {
-      color = over(color, depth < pickedWidth ? pickedLine : pickedWash, 1);
+      color = over(color, depth < boldWidth ? pickedLine : pickedWash, 1);
       // A dark rim shows the line on yellow art too.
-      if (abs(depth - pickedWidth - hairline / 2) < hairline / 2) {
+      if (abs(depth - boldWidth - hairline / 2) < hairline / 2) {
         color = over(color, float4(0, 0, 0, 0.7), strength);
       }
     }
@@ -77,7 +77,7 @@ const CELLS = Skia.RuntimeEffect.Make(`
 export function lineWeights(grid, zoom) {
   'worklet';
   const side = Math.min(grid.frameW, grid.frameH) * zoom;
-  return { strength: clamp(side / 40, 0.2, 1), pickedWidth: clamp(side / 14, HAIRLINE, 2.5) };
+  return { strength: clamp(side / 40, 0.2, 1), boldWidth: clamp(side / 14, HAIRLINE, 2.5) };
 }
 
 /** One texel a cell: red if it is excluded, green if picked, and blue if its frame is drawn elsewhere. */
@@ -102,7 +102,7 @@ export function makeCellMarks({ cols, rows }, excluded, picked, edited) {
 export function drawCells(canvas, view, whole, { grid, marks }, marquee, inks) {
   'worklet';
   const { zoom } = view;
-  const { strength, pickedWidth } = lineWeights(grid, zoom);
+  const { strength, boldWidth } = lineWeights(grid, zoom);
   const { left, top, right, bottom } = marquee ?? NOWHERE;
   const uniforms = [
     [inks.veil, inks.hatch, inks.line, inks.halo].map(colorUniform),
@@ -114,7 +114,7 @@ export function drawCells(canvas, view, whole, { grid, marks }, marquee, inks) {
     [grid.spacingX * zoom, grid.spacingY * zoom],
     [grid.cols, grid.rows],
     [(whole.right - grid.marginR) * zoom, (whole.bottom - grid.marginB) * zoom],
-    [HAIRLINE, Math.max(strength, inks.leastStrength), pickedWidth],
+    [HAIRLINE, Math.min(1, strength * inks.lineBoost), boldWidth],
   ].flat(2);
 
   const { x, y, width, height } = toScreen(view, whole);

@@ -60,19 +60,19 @@ function drawPicked(canvas, view, paths, width, inks) {
 export function drawEditedFrames(canvas, view, { grid, paths }, marquee, inks) {
   'worklet';
   if (paths.all.length === 0) return;
-  const { strength, pickedWidth } = lineWeights(grid, view.zoom);
+  const { strength, boldWidth } = lineWeights(grid, view.zoom);
   const uniforms = [inks.veil, inks.hatch].flatMap(colorUniform).concat(view.zoom);
   drawPaths(canvas, view, paths.excluded, { shader: HATCH.makeShader(uniforms) });
   if (strength === 1)
     drawPaths(canvas, view, paths.all, { color: inks.halo, width: 3.5 * HAIRLINE });
   drawPaths(canvas, view, paths.all, {
-    color: `rgba(${inks.editedLine}, ${Math.min(1, Math.max(2 * strength, inks.leastStrength))})`,
+    color: `rgba(${inks.editedLine}, ${Math.min(1, 2 * strength)})`,
     width: strength === 1 ? 1.5 * HAIRLINE : HAIRLINE,
   });
-  drawPicked(canvas, view, paths.picked, pickedWidth, inks);
+  drawPicked(canvas, view, paths.picked, boldWidth, inks);
   if (!marquee) return;
   canvas.save();
   canvas.clipRect(toScreen(view, marquee), ClipOp.Intersect, false);
-  drawPicked(canvas, view, paths.all, pickedWidth, inks);
+  drawPicked(canvas, view, paths.all, boldWidth, inks);
   canvas.restore();
 }

@@ -7,6 +7,7 @@ import { panView, toContent, zoomView } from '../../utils/viewport.js';
 import { gripAt } from './grips.js';
 
 const TAP_SLOP = 10;
+const TAP_REACH = 16;
 const DOUBLE_TAP = { ms: 300, slop: 24 };
 
 const NO_TOUCH = { start: { x: 0, y: 0 }, crowded: false, grip: null };
@@ -27,7 +28,8 @@ function repeatsTap(lastTap, x, y) {
  * All touches on a canvas, so that no two parts of it can act on them at once. Two fingers always
  * move the view. One does too, unless it lands on a grip of `target`, a shared value (see `gripAt`).
  *
- * `onTap(point, repeated)` gets a point of the content, and whether the tap is the second of two.
+ * `onTap(point, repeated)` gets a point of the content with a finger's `reach`, and whether the tap is
+ * the second of two.
  * `onDrag({ phase, grip, from, to })` hears 'start', 'move's, and then 'drop' or 'cancel'.
  */
 export function useCanvasGesture(viewport, { target, onTap, onDrag }) {
@@ -98,7 +100,8 @@ export function useCanvasGesture(viewport, { target, onTap, onDrag }) {
       .onEnd(({ x, y }, succeeded) => {
         'worklet';
         if (!succeeded || touch.get().crowded) return;
-        scheduleOnRN(tapped, toContent(view.get(), { x, y }), repeatsTap(lastTap, x, y));
+        const point = { ...toContent(view.get(), { x, y }), reach: TAP_REACH / view.get().zoom };
+        scheduleOnRN(tapped, point, repeatsTap(lastTap, x, y));
       });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
