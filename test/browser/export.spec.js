@@ -112,6 +112,8 @@ test('a full disk or a killed app leaves what the next export mends @slow', asyn
   expect(files.map(([name, bytes]) => name.endsWith('.png') && bytes.length > 0)).toEqual(
     Array(5).fill(true),
   );
+  await kerf.tapEach('Export again', AGAIN, 'Overwrite');
+  await kerf.sees(/An earlier export is incomplete: 5 of its frames are still there/);
 
   await kerf.tap('Back to the editor');
   await kerf.applyGrid({ Rows: 8, Columns: 16 });

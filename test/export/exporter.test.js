@@ -226,6 +226,16 @@ describe('stopping', () => {
   });
 });
 
+test('the records that 1.1.0 stores are understood', async () => {
+  const { run, files, contents } = setUpExport({ 'knight_walk_000.png': '', 'knight_005.png': '' });
+  const stored =
+    '[{"projectId":"knight","owners":[["knight","knight"],["knight_walk","knight"]],' +
+    '"unfinished":[{"prefix":"knight","digits":3,"from":5,"to":9}],"uri":"memory://Sprites"}]';
+  files.stored.set('exports.json', bytesOf(stored));
+  await run(2);
+  expect(contents()).toEqual(knightExport(2));
+});
+
 test('an unreadable sprites.json and damaged records are logged, and stop no export', async () => {
   const { run, files, folder, contents } = setUpExport(earlierExport(3));
   files.stored.set('exports.json', bytesOf('[{"uri":'));

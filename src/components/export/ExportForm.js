@@ -23,7 +23,7 @@ export default function ExportForm({ exporting }) {
   const layout = useEditor((state) => state.layout);
   const [{ hasExported }] = useAppSettings();
   const plan = useMemo(() => planExport(project, layout), [project, layout]);
-  const { place, progress, busy } = exporting;
+  const { place, running, busy } = exporting;
   const path = pathOf(place?.name, subfolderOf(place, plan.stem)?.name);
   const toPlace = t(path ? 'export.startIn' : 'export.startInChosen', { path });
 
@@ -63,8 +63,8 @@ export default function ExportForm({ exporting }) {
         </FormScroller>
       )}
       <View style={styles.footer}>
-        {progress ? (
-          <ExportProgress progress={progress} onCancel={exporting.cancel} />
+        {running ? (
+          <ExportProgress store={exporting.progressStore} onCancel={exporting.cancel} />
         ) : (
           <WideButton
             icon="folder-open-outline"

@@ -1,13 +1,15 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useTranslator } from '../../hooks/useKerf.js';
 import AppText, { LiveText } from '../AppText.js';
 import Card from '../Card.js';
 import ProgressTrack, { Spinner } from '../ProgressTrack.js';
 import WideButton from '../WideButton.js';
 
-export default function ExportProgress({ progress: { step, done, total }, onCancel }) {
+export default function ExportProgress({ store, onCancel }) {
   const t = useTranslator();
+  const { step, done, total } = useStore(store);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const label = t(`export.${step}`, { done, total });
 

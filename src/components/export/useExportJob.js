@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { createStore } from 'zustand';
 import { useAppSettings, useJob } from '../../hooks/useJob.js';
 import {
   useAsk,
@@ -14,7 +15,7 @@ import { movedTo, placeFor } from '../../services/export/place.js';
 import { stemOf } from '../../slicing/exportPlan.js';
 import { overwriteQuestion } from './overwriteQuestion.js';
 
-/** The open project's export: where it goes, its `progress` while it runs, and then its `result`. */
+/** The open project's export: where it goes, its progress while `running`, and then its `result`. */
 export function useExportJob() {
   const t = useTranslator();
   const ask = useAsk();
@@ -25,7 +26,10 @@ export function useExportJob() {
   const { setFields } = useEditorActions();
   const [settings, changeSettings] = useAppSettings();
   const { run, busy } = useJob();
-  const [{ progress, result }, setJob] = useState({});
+  const [running, setRunning] = useState(false);
+  const [result, setResult] = useState(null);
+  // Reports share the thread with the export, so they redraw only the bar.
+  const [progressStore] = useState(() => createStore(() => ({})));
   const controller = useRef(null);
   const place = placeFor(project, settings);
 
@@ -33,7 +37,7 @@ export function useExportJob() {
   useEffect(() => cancel, []);
 
   // Stopping stays on the screen, whose result says what the folder was left with.
-  usePreventRemove(Boolean(progress), async () => {
+  usePreventRemove(running, async () => {
     const question = {
       title: t('export.leaveTitle'),
       message: t('export.stopMessage'),
@@ -65,7 +69,7 @@ export function useExportJob() {
       const { signal } = controller.current;
 
       async function confirm(question) {
-        setJob({});
+        setRunning(false);
         const answer = await ask(overwriteQuestion(t, question), { signal });
         if (answer === 'subfolder' && question.isForeign) changeSettings({ useSubfolders: true });
         return answer;
@@ -79,14 +83,29 @@ export function useExportJob() {
         signal,
         confirm,
         onPlace: remember,
-        onProgress: (report) => setJob({ progress: report }),
+        onProgress(report) {
+          progressStore.setState(report);
+          setRunning(true);
+        },
       });
       // Nothing is left to stop, and this withdraws the question whether to.
       cancel();
-      setJob({ result: ended });
+      setRunning(false);
+      setResult(ended);
       if (ended?.state === 'done' && !settings.hasExported) changeSettings({ hasExported: true });
     });
 
-  const reset = () => setJob({});
-  return { place, progress, result, busy, changeFolder, setInSubfolder, start, cancel, reset };
+  const reset = () => setResult(null);
+  return {
+    place,
+    running,
+    progressStore,
+    result,
+    busy,
+    changeFolder,
+    setInSubfolder,
+    start,
+    cancel,
+    reset,
+  };
 }
