@@ -124,7 +124,14 @@ test('a double tap never falls through a dialog, a menu or a card', async ({ ker
   await expectNothingElse(4);
 
   await kerf.deleteProjects('a', 'b', 'c', 'd');
-  await kerf.tap('Try a sample sheet');
+  await kerf.tapEach('Try a sample sheet', 'Adjust');
+  await kerf.sees('Frame width');
+  const fields = await boxesOf(page.getByRole('textbox'));
+  await kerf.tap('Close');
+  await doubleTap(page, await sharedPoint(kerf.button('Adjust'), fields));
+  await expect(page.locator('input:focus')).toHaveCount(0);
+
+  await kerf.tap('Close');
   await doubleTap(page, await centreOf(kerf.button('Apply')));
   await expect(kerf.button('Exclude 3 empty frames')).toBeVisible();
 });

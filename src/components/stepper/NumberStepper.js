@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/tokens.js';
+import { repeatsPress } from '../../hooks/useDeliberatePress.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles, usePalette } from '../../hooks/useStyles.js';
 import { useScrub } from './useScrub.js';
@@ -64,7 +65,7 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
           accessible={false}
           tabIndex={-1}
           style={[styles.field, shielded && styles.shield]}
-          onPress={() => input.current.focus()}
+          onPress={() => (repeatsPress() ? input.current.blur() : input.current.focus())}
         >
           <TextInput
             ref={input}
