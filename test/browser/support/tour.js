@@ -3,7 +3,7 @@ import { tourEditor } from './tour/editor.js';
 import { tourExport } from './tour/export.js';
 import { tourGrid } from './tour/grid.js';
 import { tourBackup, tourProjects } from './tour/library.js';
-import { tourPreview } from './tour/preview.js';
+import { tourFullPreview, tourPreview } from './tour/preview.js';
 
 const SUGGESTION_MS = 15_000;
 const EMPTIES_MS = 2000;
@@ -33,9 +33,10 @@ function guideFor(kerf, language, visit) {
   return { kerf, say, tap, stop, visit };
 }
 
+const restart = ({ kerf }) => kerf.page.reload();
+
 /** The earlier parts have made a save and an export fail. */
 async function tourFailures({ kerf, say, tap, stop, visit }) {
-  await kerf.page.reload();
   await tap('settings.title', 'common.details');
   await kerf.text(say('errorLog.title')).evaluate((title) => title.scrollIntoView());
   await stop('error-log', 'errorLog.title');
@@ -56,6 +57,8 @@ export async function tour(kerf, language, visit) {
     tourExport,
     tourProjects,
     tourBackup,
+    restart,
+    tourFullPreview,
     tourFailures,
   ]) {
     await part(guide);
