@@ -8,7 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { startKerf } from '../stores/startKerf.js';
-import { keepErrorLog, recordError } from '../utils/recordError.js';
+import { keepErrorLog, recordError, saveErrorLog } from '../utils/recordError.js';
 
 const FONT_FILES = {
   Montserrat_500Medium,
@@ -46,6 +46,7 @@ export function useStartup(platform, settingsStore) {
     // Timers stop in the background, so the write cannot wait for its delay.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') kerf?.autosave.saveNow();
+      saveErrorLog();
     });
     return () => subscription.remove();
   }, [kerf]);

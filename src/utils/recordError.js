@@ -59,6 +59,9 @@ export function recordError(error, where) {
 
 export const clearErrorLog = () => errorLogStore.setState({ entries: [] });
 
+/** Tries again to store what a full disk refused. */
+export const saveErrorLog = () => errorLogStore.setState({});
+
 async function readEntries(files) {
   if (!(await files.list()).includes(ERROR_LOG_FILE)) return [];
   const text = new TextDecoder().decode(await files.read(ERROR_LOG_FILE));
