@@ -15,9 +15,9 @@ import { createEditedTracer, drawEditedFrames } from './editedFrames.js';
 import PictureCanvas from './PictureCanvas.js';
 import {
   animationLabels,
-  drawHighlight,
   drawIndexes,
   drawLabels,
+  drawMarquee,
   drawSelection,
   packFrames,
   TAG_FONT_SIZE,
@@ -122,7 +122,7 @@ export default memo(function SheetCanvas({ viewport, review, marquee, withHandle
         const tag = `${withHandles ? '  ' : ''}${selection.index}`;
         drawSelection(canvas, paint, font, tag, toScreen(at, selection), inks);
       }
-      if (marquee.get()) drawHighlight(canvas, paint, toScreen(at, marquee.get()), 1, inks);
+      if (marquee.get()) drawMarquee(canvas, paint, toScreen(at, marquee.get()), inks);
     }),
   );
 

@@ -1,6 +1,5 @@
-import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { cellCount, editedFrames, runFlags } from '../../slicing/index.js';
-import { toScreen } from '../../utils/viewport.js';
 import { HAIRLINE, HATCHING, lineWeights } from './cells.js';
 import { colorUniform, drawPaths, pathOf } from './drawing.js';
 
@@ -51,13 +50,7 @@ export function createEditedTracer() {
   };
 }
 
-function drawPicked(canvas, view, paths, width, inks) {
-  'worklet';
-  drawPaths(canvas, view, paths, { color: inks.pickedWash });
-  drawPaths(canvas, view, paths, { color: inks.pickedLine, width: width * 1.5 });
-}
-
-export function drawEditedFrames(canvas, view, { grid, paths }, marquee, inks) {
+export function drawEditedFrames(canvas, view, { grid, paths }, inks) {
   'worklet';
   if (paths.all.length === 0) return;
   const { strength, boldWidth } = lineWeights(grid, view.zoom);
@@ -69,10 +62,6 @@ export function drawEditedFrames(canvas, view, { grid, paths }, marquee, inks) {
     color: `rgba(${inks.editedLine}, ${Math.min(1, 2 * strength)})`,
     width: strength === 1 ? 1.5 * HAIRLINE : HAIRLINE,
   });
-  drawPicked(canvas, view, paths.picked, boldWidth, inks);
-  if (!marquee) return;
-  canvas.save();
-  canvas.clipRect(toScreen(view, marquee), ClipOp.Intersect, false);
-  drawPicked(canvas, view, paths.all, boldWidth, inks);
-  canvas.restore();
+  drawPaths(canvas, view, paths.picked, { color: inks.pickedWash });
+  drawPaths(canvas, view, paths.picked, { color: inks.pickedLine, width: boldWidth * 1.5 });
 }

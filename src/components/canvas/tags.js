@@ -130,7 +130,7 @@ export function drawLabels(canvas, paint, font, view, area, labels, inks) {
 }
 
 /** A yellow line with a dark rim, which shows on any art. */
-export function drawHighlight(canvas, paint, rect, width, inks) {
+function drawHighlight(canvas, paint, rect, width, inks) {
   'worklet';
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(width * 1.8);
@@ -140,6 +140,13 @@ export function drawHighlight(canvas, paint, rect, width, inks) {
   paint.setColor(Skia.Color(inks.highlight));
   canvas.drawRect(rect, paint);
   paint.setStyle(PaintStyle.Fill);
+}
+
+export function drawMarquee(canvas, paint, rect, inks) {
+  'worklet';
+  paint.setColor(Skia.Color(inks.pickedWash));
+  canvas.drawRect(rect, paint);
+  drawHighlight(canvas, paint, rect, 1, inks);
 }
 
 export function drawSelection(canvas, paint, font, tag, rect, inks) {
