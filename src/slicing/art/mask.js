@@ -4,14 +4,13 @@ import { artProfile, BAND, bitsBetween } from './questions.js';
 
 const PIXELS_PER_READ = 128 * 1024;
 const FAINT_PER_TOLERANCE = 3;
-const BANDS_PER_PACE = 4;
+const BANDS_PER_PACE = 8;
 
 /**
- * A table with 1 for each alpha, or else each 24-bit colour, that is background. One look-up is the
- * cheapest test that there is without a JIT, and the table's untouched pages take no memory.
+ * A table with 1 for each 24-bit colour that is background. One look-up is the cheapest test that
+ * there is without a JIT, and the table's untouched pages take no memory.
  */
 export function blankTable({ colors, tolerance }) {
-  if (colors.length === 0) return new Uint8Array(256).fill(1, 0, tolerance + 1);
   const table = new Uint8Array(1 << 24);
   const [from, to = from] = colors.map(fromHex);
   // A checkerboard's squares blend where they meet.
@@ -31,9 +30,7 @@ export function blankTable({ colors, tolerance }) {
   return table;
 }
 
-function markRows(words, width, table, mask) {
-  const bits = table.length - 1;
-  const shift = table.length === 256 ? 24 : 0;
+function markByColor(words, width, table, mask) {
   let target = 0;
   for (let rowEnd = width; rowEnd <= words.length; rowEnd += width) {
     for (let start = rowEnd - width; start < rowEnd; start += 32) {
@@ -43,18 +40,61 @@ function markRows(words, width, table, mask) {
       while (at - start >= 8) {
         blank =
           (blank << 8) |
-          (table[(words[--at] >> shift) & bits] << 7) |
-          (table[(words[--at] >> shift) & bits] << 6) |
-          (table[(words[--at] >> shift) & bits] << 5) |
-          (table[(words[--at] >> shift) & bits] << 4) |
-          (table[(words[--at] >> shift) & bits] << 3) |
-          (table[(words[--at] >> shift) & bits] << 2) |
-          (table[(words[--at] >> shift) & bits] << 1) |
-          table[(words[--at] >> shift) & bits];
+          (table[words[--at] & 0xffffff] << 7) |
+          (table[words[--at] & 0xffffff] << 6) |
+          (table[words[--at] & 0xffffff] << 5) |
+          (table[words[--at] & 0xffffff] << 4) |
+          (table[words[--at] & 0xffffff] << 3) |
+          (table[words[--at] & 0xffffff] << 2) |
+          (table[words[--at] & 0xffffff] << 1) |
+          table[words[--at] & 0xffffff];
       }
-      while (at > start) blank = (blank << 1) | table[(words[--at] >> shift) & bits];
+      while (at > start) blank = (blank << 1) | table[words[--at] & 0xffffff];
       mask[target++] = ~blank;
     }
+  }
+}
+
+/** For each two alphas side by side, two bits that say which of them are above the tolerance. */
+function alphaPairTable(tolerance) {
+  const pairs = new Uint8Array(1 << 16);
+  for (let second = 0; second < 256; second++) {
+    const high = second > tolerance ? 2 : 0;
+    pairs.fill(high | 1, second << 8, (second + 1) << 8);
+    pairs.fill(high, second << 8, (second << 8) + tolerance + 1);
+  }
+  return pairs;
+}
+
+function markByAlpha(words, width, pairs, mask) {
+  // Native copies pick out the alphas, so that the loop takes four pixels at a step: moved by three
+  // bytes, each word has its alpha lowest, which is all that a byte array keeps of it.
+  const shifted = new Int32Array(words.length);
+  new Uint8Array(shifted.buffer).set(
+    new Uint8Array(words.buffer, words.byteOffset + 3, words.byteLength - 3),
+  );
+  const fours = new Int32Array(8 * mask.length);
+  const alphas = new Uint8Array(fours.buffer);
+  const paddedWidth = 32 * Math.ceil(width / 32);
+  for (let row = 0; row * width < words.length; row++) {
+    alphas.set(shifted.subarray(row * width, (row + 1) * width), row * paddedWidth);
+  }
+  for (let target = 0; target < mask.length; target++) {
+    let word = 0;
+    for (let at = 8 * target, bit = 0; bit < 32; at += 2, bit += 8) {
+      const low = fours[at];
+      const high = fours[at + 1];
+      if ((low | high) === 0) continue;
+      const eight =
+        (low & high) === ~0
+          ? 255
+          : pairs[low & 0xffff] |
+            (pairs[low >>> 16] << 2) |
+            (pairs[high & 0xffff] << 4) |
+            (pairs[high >>> 16] << 6);
+      word |= eight << bit;
+    }
+    mask[target] = word;
   }
 }
 
@@ -80,8 +120,8 @@ function clearRinging(words, width, isFaint, mask) {
   }
 }
 
-/** One bit for each pixel, set where a `blankTable` has 0. Each row starts a new word. */
-export async function maskByTable(sheet, table, pace, refine) {
+/** One bit for each pixel, as `mark(words, rows)` sets them for a few rows at a time. */
+async function buildMask(sheet, mark, pace) {
   const { width, height } = sheet;
   const stride = Math.ceil(width / 32);
   const mask = new Int32Array(stride * height);
@@ -90,21 +130,30 @@ export async function maskByTable(sheet, table, pace, refine) {
     await pace();
     const bottom = Math.min(height, top + rowsPerRead);
     const words = readWords(sheet, { left: 0, top, right: width, bottom });
-    const rows = mask.subarray(top * stride, bottom * stride);
-    markRows(words, width, table, rows);
-    refine?.(words, rows);
+    mark(words, mask.subarray(top * stride, bottom * stride));
   }
   return { width, height, stride, mask };
 }
 
-/** One bit for each pixel, set where it is neither background nor the background's noise. */
+/** A mask of the pixels for whose colour a `blankTable` has 0. */
+export const maskByTable = (sheet, table, pace) =>
+  buildMask(sheet, (words, rows) => markByColor(words, sheet.width, table, rows), pace);
+
+/** A mask of the pixels that are neither background nor the background's noise. */
 export function readMask(sheet, background, pace) {
-  const distanceOf = distanceFrom(background.colors.map(fromHex));
-  const faint = Math.min(ceilingFor(background.colors), FAINT_PER_TOLERANCE * background.tolerance);
+  const { colors, tolerance } = background;
+  const [markBy, table] =
+    colors.length === 0
+      ? [markByAlpha, alphaPairTable(tolerance)]
+      : [markByColor, blankTable(background)];
+  const distanceOf = distanceFrom(colors.map(fromHex));
+  const faint = Math.min(ceilingFor(colors), FAINT_PER_TOLERANCE * tolerance);
   const isFaint = (word) => distanceOf(word) <= faint;
-  return maskByTable(sheet, blankTable(background), pace, (words, rows) => {
-    if (faint > 0) clearRinging(words, sheet.width, isFaint, rows);
-  });
+  function mark(words, rows) {
+    markBy(words, sheet.width, table, rows);
+    if (faint > tolerance) clearRinging(words, sheet.width, isFaint, rows);
+  }
+  return buildMask(sheet, mark, pace);
 }
 
 export function erase({ mask, stride }, { left, top, right, bottom }) {

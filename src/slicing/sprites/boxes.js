@@ -62,21 +62,3 @@ export const gapBetween = (a, b) =>
     Math.max(0, a.left - b.right, b.left - a.right),
     Math.max(0, a.top - b.bottom, b.top - a.bottom),
   );
-
-/** Every two boxes that lie within `reachOf` either of them, as [a, b, gap], nearest first. */
-export function closePairs(boxes, reachOf) {
-  const spans = boxes
-    .map((box) => ({ box, reach: reachOf(box), ...grown(box, reachOf(box)) }))
-    .sort((a, b) => a.left - b.left);
-  const pairs = [];
-  spans.forEach(({ box, reach, top, right, bottom }, place) => {
-    for (let next = place + 1; next < spans.length; next++) {
-      const other = spans[next];
-      if (other.left > right) break;
-      if (other.top > bottom || other.bottom < top) continue;
-      const gap = gapBetween(box, other.box);
-      if (gap <= Math.max(reach, other.reach)) pairs.push([box, other.box, gap]);
-    }
-  });
-  return pairs.sort((a, b) => a[2] - b[2]);
-}

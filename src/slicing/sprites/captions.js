@@ -4,16 +4,15 @@ import { median, quantile, sum } from '../art/statistics.js';
 import { Y_AXIS } from '../axes.js';
 import {
   areaOf,
-  gapBetween,
-  closePairs,
   contains,
+  gapBetween,
   grown,
   heightOf,
   overlapOn,
   sharedArea,
   widthOf,
 } from './boxes.js';
-import { createGroups, massOf, typicalPiece } from './pieces.js';
+import { closePairs, createGroups, massOf, typicalPiece } from './pieces.js';
 
 const SMALLEST_LETTER = 5;
 const SMALLEST_NUMBER = 10;
@@ -32,10 +31,10 @@ const LARGEST_LETTER = 0.3;
 const LARGEST_NUMBER = 0.05;
 
 /** Pieces of about one height that follow each other closely. */
-function findChains(pieces) {
+async function findChains(pieces, pace) {
   const tall = pieces.filter((piece) => heightOf(piece) >= SMALLEST_LETTER);
   const chains = createGroups(tall);
-  for (const [a, b] of closePairs(tall, (piece) => WORD_GAP * heightOf(piece))) {
+  for (const [a, b] of await closePairs(tall, (piece) => WORD_GAP * heightOf(piece), pace)) {
     const taller = Math.max(heightOf(a), heightOf(b));
     if (2 * overlapOn(Y_AXIS, a, b) >= taller) chains.join(chains.of(a), chains.of(b));
   }
@@ -121,11 +120,11 @@ function standsClear(line, others) {
 }
 
 /** The captions among the pieces, each as its letters, dots and commas. */
-export function findCaptions(map, pieces) {
+export async function findCaptions(map, pieces, pace) {
   const isLong = ({ members }) => members.length >= LONG_LINE;
   // Generated titles are shaded and JPEG smears colour, so there a long line needs no more proof.
   const isInked = (line) => (map.background.tolerance > 0 && isLong(line)) || isOneInk(map, line);
-  const lines = findChains(pieces).filter(readsAsText).filter(isInked);
+  const lines = (await findChains(pieces, pace)).filter(readsAsText).filter(isInked);
   const lettered = new Set(lines.flatMap(({ members }) => members));
   const others = pieces.filter((piece) => !lettered.has(piece));
 

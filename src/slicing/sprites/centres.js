@@ -1,9 +1,8 @@
 // A sprite's `centre` is the point [x, y] that must lie at the same place in every frame.
 import { artProfile } from '../art/questions.js';
 import { sum } from '../art/statistics.js';
-import { AXES } from '../axes.js';
 import { around, heightOf } from './boxes.js';
-import { byRow } from './frames.js';
+import { byRow } from './rows.js';
 
 /** Larger frames than this, on a sheet with no exact grid, are likely an image generator's. */
 export const LARGEST_DRAWN_FRAME = 128;
@@ -20,13 +19,13 @@ function bodyCentre({ left }, columns) {
   return left + Math.round(weights > 0 ? moment / weights : columns.length / 2);
 }
 
-/** How well each sprite covers the next one in its row, when their `xs` are laid together. */
-function agreement(sprites, inks, xs) {
+/** How well each sprite covers the next one in its row, when their centres are laid together. */
+function agreement(sprites, inks) {
   return sum(
     sprites.slice(1).map((next, at) => {
       if (next.row !== sprites[at].row) return 0;
       const [a, b] = [inks[at], inks[at + 1]];
-      const shift = sprites[at].left - xs[at] - (next.left - xs[at + 1]);
+      const shift = sprites[at].left - sprites[at].centre[0] - (next.left - next.centre[0]);
       let shared = 0;
       for (let x = Math.max(0, -shift); x < a.length && x + shift < b.length; x++) {
         shared += a[x] < b[x + shift] ? a[x] : b[x + shift];
@@ -40,32 +39,29 @@ function agreement(sprites, inks, xs) {
  * Centres each sprite on its body, at its own height above its row's floor. But cells that line the
  * sprites up as well as that are the artist's own, so then the centres are the cells'.
  */
-export function withCentres({ map, area }, sprites, rhythms) {
-  const inks = sprites.map((sprite) => artProfile(map, sprite).columns);
+export async function withCentres({ map, area }, sprites, rhythms, pace) {
   const rows = byRow(sprites);
   const tallest = Math.max(...rows.map((row) => heightOf(around(row))));
-  const floors = rows.flatMap((row) => Array(row.length).fill(around(row).bottom));
-  let centres = sprites.map((sprite, at) => [
-    bodyCentre(sprite, inks[at]),
-    floors[at] - (tallest >> 1),
-  ]);
-
-  if (rhythms && rhythms[0].pitch <= LARGEST_DRAWN_FRAME) {
-    const ofCells = sprites.map(({ col, row }) =>
-      rhythms.map(
-        ({ origin, pitch }, way) =>
-          area[AXES[way].start] + Math.round(origin + [col, row][way] * pitch) + (pitch >> 1),
-      ),
-    );
-    const [byCells, byBodies] = [ofCells, centres].map((some) =>
-      agreement(
-        sprites,
-        inks,
-        some.map(([x]) => x),
-      ),
-    );
-    const onePixel = 1 / rhythms[0].pitch;
-    if (byCells >= (1 - onePixel) * byBodies) centres = ofCells;
+  const inks = [];
+  const onBodies = [];
+  for (const row of rows) {
+    const y = around(row).bottom - (tallest >> 1);
+    for (const sprite of row) {
+      const { columns } = artProfile(map, sprite);
+      inks.push(columns);
+      onBodies.push({ ...sprite, centre: [bodyCentre(sprite, columns), y] });
+    }
+    await pace();
   }
-  return sprites.map((sprite, at) => ({ ...sprite, centre: centres[at] }));
+  if (!rhythms || rhythms[0].pitch > LARGEST_DRAWN_FRAME) return onBodies;
+
+  const middle = ({ origin, pitch }, place) => Math.round(origin + place * pitch) + (pitch >> 1);
+  const onCells = sprites.map((sprite) => ({
+    ...sprite,
+    centre: [area.left + middle(rhythms[0], sprite.col), area.top + middle(rhythms[1], sprite.row)],
+  }));
+  const onePixel = 1 / rhythms[0].pitch;
+  return agreement(onCells, inks) >= (1 - onePixel) * agreement(onBodies, inks)
+    ? onCells
+    : onBodies;
 }

@@ -18,11 +18,16 @@ const TIDY = -5;
 const HOPELESS = -8;
 
 const FEWEST_TOUCHING = 4;
-const MANY = 8;
+const MANY = 6;
+const VERY_MANY = 512;
 const SMALLEST_SECOND = 0.1;
 const EXTRUSION = 2;
 
 const chanceOfAny = (ranked) => sum(ranked.map(({ chance }) => chance));
+
+/** So many cells do not repeat by chance, and finding each one's sprite would take seconds. */
+export const isBeyondDoubt = ([best]) =>
+  best?.chance >= CERTAIN && cellCount(best.grid) >= VERY_MANY;
 
 /** Whether the sprites are a sheet of them, and not one picture in several pieces. */
 export function areSeveral(found, ranked) {
@@ -58,8 +63,7 @@ function coversTitle(grid, { sprites, obstacles }) {
 /** The tidier the sprites, and the worse a grid treats them, the surer that grid must be. */
 function chanceNeeded(grid, found, isNoisy) {
   const { sprites, apart, score } = found;
-  if (score <= HOPELESS) return PLAUSIBLE;
-  if (coversTitle(grid, found)) return Infinity;
+  if (score > HOPELESS && coversTitle(grid, found)) return Infinity;
 
   const placed = placedIn(grid, sprites);
   const heldShare = (slack) =>
@@ -73,15 +77,16 @@ function chanceNeeded(grid, found, isNoisy) {
   // Large frames that nearly keep to a grid are what image generators make.
   const isLarge = Math.max(grid.frameW, grid.frameH) > LARGEST_DRAWN_FRAME;
   const cutsNeedlessly = apart >= sprites.length && heldShare(EXTRUSION) < 1;
-  if (isLarge && (isNoisy || (cutsNeedlessly && !isSteady && score > TIDY))) return Infinity;
+  if (isLarge && ((isNoisy && score > HOPELESS) || (cutsNeedlessly && !isSteady && score > TIDY)))
+    return Infinity;
   if (isLarge && cutsNeedlessly && score > TIDY) return CERTAIN;
-  if (2 * cellsUsed <= sprites.length && score > STRIKING) return Infinity;
+  if (2 * cellsUsed <= sprites.length) return score > STRIKING ? Infinity : SURE;
 
   // The objects of a tile set span several cells each.
   const areTiled = !isNoisy && heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
   if (score < TIDY || areTiled || (partsAll && isSteady)) return LIKELY;
   if (partsAll && holdsAll) return isLarge ? SURE : PLAUSIBLE;
-  return holdsAll ? SURE : CERTAIN;
+  return CERTAIN;
 }
 
 /** The exact grid that a sheet has, or null. `found` are its sprites, if it has several. */

@@ -1,19 +1,20 @@
 // A field is the art of one area, ready to be sorted into sprites:
 //   map, crossings  the area's art without its captions, rules and stray specks
 //   area, pieces
-//   obstacles       the captions and lines, which frames keep clear of
+//   lines           the rules and boxes that were erased
+//   obstacles       the captions and all lines, which frames keep clear of
 import { findIslands } from '../art/islands.js';
 import { findLines, strokesIn } from '../art/lines.js';
 import { erase } from '../art/mask.js';
 import { artProfile, countArt, holdsArt } from '../art/questions.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { areaOf, around, closePairs, grown, heightOf, widthOf } from './boxes.js';
+import { areaOf, around, grown, heightOf, widthOf } from './boxes.js';
 import { findCaptions, findWatermark } from './captions.js';
 import { joinNested } from './join.js';
-import { createGroups, sizeOf, typicalPiece } from './pieces.js';
+import { closePairs, createGroups, sizeOf, typicalPiece } from './pieces.js';
 import { mapCrossings } from './profiles.js';
 
-const MOST_ISLANDS = 12_000;
+const MOST_ISLANDS = 8000;
 const SMALLEST_BOX = 48;
 const SHORTEST_RULE = 256;
 // As shares of a typical piece's mass and size.
@@ -53,10 +54,10 @@ const isBanner = (island, area) =>
   island.mass > 0.95 * areaOf(island);
 
 /** What the tolerance let through of a noisy background: tiny pieces far from all others. */
-function findSpecks(pieces) {
+async function findSpecks(pieces, pace) {
   const typical = typicalPiece(pieces);
   const groups = createGroups(pieces);
-  for (const [a, b] of closePairs(pieces, () => SPECK_REACH * sizeOf(typical))) {
+  for (const [a, b] of await closePairs(pieces, () => SPECK_REACH * sizeOf(typical), pace)) {
     groups.join(groups.of(a), groups.of(b));
   }
   return groups.all().flatMap(({ mass, members }) => (mass <= SPECK * typical.mass ? members : []));
@@ -68,26 +69,26 @@ export async function readField(sheetMap, area, pace) {
   let islands = await findIslands(map, area, pace);
   if (islands.length > MOST_ISLANDS) return null;
 
-  const erased = (lines) => lines.map((line) => (erase(map, line), line));
+  function erased(boxes) {
+    boxes.forEach((box) => erase(map, box));
+    return boxes;
+  }
   const lines = erased(islands.flatMap((island) => boxLines(map, island)));
   await pace();
   lines.push(...erased(findRules(map, area)));
   if (lines.length > 0) islands = await findIslands(map, area, pace);
 
   function without(pieces, dropped) {
-    const gone = new Set(dropped);
-    gone.forEach((piece) => erase(map, piece));
+    const gone = new Set(erased(dropped));
     return pieces.filter((piece) => !gone.has(piece));
   }
   const banners = islands.filter((island) => isBanner(island, area));
-  let pieces = joinNested(without(islands, banners));
+  let pieces = await joinNested(without(islands, banners), pace);
   if (pieces.length === 0) return null;
-  await pace();
-  const captions = [...findCaptions(map, pieces), ...findWatermark(map, pieces)];
+  const captions = [...(await findCaptions(map, pieces, pace)), ...findWatermark(map, pieces)];
   pieces = without(pieces, captions.flat());
   if (pieces.length === 0) return null;
-  await pace();
-  if (map.background.tolerance > 0) pieces = without(pieces, findSpecks(pieces));
+  if (map.background.tolerance > 0) pieces = without(pieces, await findSpecks(pieces, pace));
 
   const obstacles = [
     ...map.lines.flat(),

@@ -1,11 +1,9 @@
-// From sprites to frames. Each sprite has bounds, a `row`, a `col`, and the `centre` [x, y] that
-// must lie at the same place in every frame.
+// From sprites to frames. Each sprite has bounds, a `row`, a `col` and a `centre`.
 import { median, sum } from '../art/statistics.js';
 import { AXES, X_AXIS } from '../axes.js';
 import {
   areaOf,
   around,
-  closePairs,
   common,
   contains,
   gapBetween,
@@ -16,18 +14,13 @@ import {
   sharedArea,
   widthOf,
 } from './boxes.js';
-import { sizeOf } from './pieces.js';
+import { closePairs, sizeOf } from './pieces.js';
+import { byRow } from './rows.js';
 
 const PADDING = 0.04;
 const LARGEST_NUDGE = 0.03;
 
 export const paddingFor = (sprites) => Math.floor(PADDING * median(sprites.map(sizeOf)));
-
-export function byRow(sprites) {
-  const rows = [];
-  for (const sprite of sprites) (rows[sprite.row] ??= []).push(sprite);
-  return rows.filter(Boolean);
-}
 
 /** As much of `wanted` as holds the sprite and takes in no more of its neighbours. */
 export function roomFor(sprite, wanted, neighbours, padding) {
@@ -114,7 +107,7 @@ function edgesOn(axis, rows, padding) {
 }
 
 /** A frame for each sprite, of one size wherever its neighbours leave room. */
-export function frameEach(sprites, area, obstacles) {
+export async function frameEach(sprites, area, obstacles, pace) {
   const padding = paddingFor(sprites);
   const fromCentre = (box, { centre: [x, y] }) => moved(box, -x, -y);
   const reach = around(sprites.map((sprite) => fromCentre(sprite, sprite)));
@@ -129,16 +122,24 @@ export function frameEach(sprites, area, obstacles) {
       met: [],
     }));
   });
-  for (const [a, b] of closePairs([...wishes.flat(), ...sprites, ...obstacles], () => 0)) {
+  for (const [a, b] of await closePairs(
+    [...wishes.flat(), ...sprites, ...obstacles],
+    () => 0,
+    pace,
+  )) {
     const [wish, other] = a.met ? [a, b] : [b, a];
     if (!other.met && other !== wish.sprite) wish.met?.push(other);
   }
-  const rows = wishes.map((row) =>
-    row.map(({ sprite, met, ...wanted }) => ({
-      own: fromCentre(sprite, sprite),
-      room: fromCentre(roomFor(sprite, wanted, met, padding), sprite),
-    })),
-  );
+  const rows = [];
+  for (const row of wishes) {
+    await pace();
+    rows.push(
+      row.map(({ sprite, met, ...wanted }) => ({
+        own: fromCentre(sprite, sprite),
+        room: fromCentre(roomFor(sprite, wanted, met, padding), sprite),
+      })),
+    );
+  }
 
   const [across, down] = AXES.map((axis) => edgesOn(axis, rows, padding));
   return sprites.map(({ centre }, at) => moved({ ...across[at], ...down[at] }, ...centre));

@@ -3,11 +3,11 @@ import { holdsArt, mapArt } from '../art/index.js';
 import { wholeOf } from '../art/questions.js';
 import { includedFrames } from '../layout.js';
 import { rankGrids } from '../suggest/index.js';
-import { arrange, arrangeAs, countsOf } from './arrange.js';
-import { areSeveral, exactGrid } from './choice.js';
+import { arrange, arrangeAs } from './arrange.js';
+import { areSeveral, exactGrid, isBeyondDoubt } from './choice.js';
 import { findSprites } from './find.js';
-import { byRow } from './frames.js';
 import { layoutFor } from './layout.js';
+import { byRow, countsOf } from './rows.js';
 
 const SLICE_MS = 10;
 
@@ -19,12 +19,14 @@ export async function suggestLayout(sheet, { signal } = {}) {
   const map = await mapArt(sheet, { signal });
   const ranked = await rankGrids(sheet, { signal });
   const pace = createPacer(signal, SLICE_MS);
-  const seen = await findSprites(map, wholeOf(map), (field) => arrange(field, pace, ranked), pace);
+  const seen =
+    !isBeyondDoubt(ranked) &&
+    (await findSprites(map, wholeOf(map), (field) => arrange(field, ranked, pace), pace));
   const found = areSeveral(seen, ranked) ? seen : null;
 
   const grid = exactGrid(ranked, found, map);
   if (grid) return { layout: { grid, excluded: [], edited: {} } };
-  const layout = found && layoutFor(map, found, countsOf(found.sprites));
+  const layout = found && (await layoutFor(map, found, countsOf(found.sprites), pace));
   if (!layout) return null;
   if (layout.excluded.length + Object.keys(layout.edited).length === 0) return { layout };
   return { layout, sprites: { count: found.sprites.length, rows: byRow(found.sprites).length } };
@@ -51,5 +53,5 @@ export async function fitToArt(map, grid, { signal } = {}) {
     bottom: map.height - grid.marginB,
   };
   const found = await findSprites(map, area, (field) => arrangeAs(field, counts, pace), pace);
-  return found && layoutFor(map, found, counts);
+  return found && layoutFor(map, found, counts, pace);
 }

@@ -1,50 +1,42 @@
 import { median } from '../art/statistics.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { areaOf, closePairs, heightOf, middleOn, overlapOn, sharedArea, widthOf } from './boxes.js';
-import { createGroups, sizeOf, typicalPiece } from './pieces.js';
+import { areaOf, heightOf, middleOn, overlapOn, sharedArea } from './boxes.js';
+import { closePairs, createGroups, sizeOf, typicalPiece } from './pieces.js';
 
-const INSIDE = 0.5;
 // Masses, as shares of a typical piece's.
-const BODY = 0.25;
-const PROP = 0.04;
-const DUST = 0.02;
-// Distances, as shares of the usual gap between bodies and of a piece's size.
-const NEARER_THAN_USUAL = 0.6;
-const CLOSE = 0.15;
-const STACKED = 0.3;
+const BODY = 0.2;
+const SPARK = 0.02;
+// Distances, as shares of the usual gap between bodies, and of a piece's size.
+const NEARER_THAN_USUAL = 0.4;
+const CLOSE = 0.2;
 const FURTHEST = 0.6;
 
-const SERIES = 3;
-const SMALLEST_SPRITE = 12;
-const ALIKE = 2.5;
+const nesting = (a, b) => sharedArea(a, b) / Math.min(areaOf(a), areaOf(b));
 
 const heavierFirst = (a, b) => (a.mass >= b.mass ? [a, b] : [b, a]);
 
 /** Joins each island that lies mostly within another's bounds to it, since no frame can part them. */
-export function joinNested(islands) {
+export async function joinNested(islands, pace) {
   const groups = createGroups(islands);
-  const overlapping = closePairs(islands, () => 0)
-    .map(([a, b]) => [a, b, sharedArea(a, b) / Math.min(areaOf(a), areaOf(b))])
+  const overlapping = (await closePairs(islands, () => 0, pace))
+    .map(([a, b]) => [a, b, nesting(a, b)])
     .sort((a, b) => b[2] - a[2]);
-  for (const pair of overlapping) {
-    const [host, guest] = heavierFirst(groups.of(pair[0]), groups.of(pair[1]));
-    if (
-      host !== guest &&
-      sharedArea(host, guest) >= INSIDE * Math.min(areaOf(host), areaOf(guest))
-    ) {
-      host.runs += guest.runs;
-      groups.join(host, guest);
-    }
+  for (const [a, b] of overlapping) {
+    const [host, guest] = heavierFirst(groups.of(a), groups.of(b));
+    if (host === guest || nesting(host, guest) < 0.5) continue;
+    host.runs += guest.runs;
+    groups.join(host, guest);
   }
   return groups.all();
 }
 
-function usualGap(bodies) {
-  const nearest = new Map();
-  for (const [a, b, gap] of closePairs(bodies, (body) => 2 * sizeOf(body)).reverse()) {
-    nearest.set(a, gap).set(b, gap);
+async function usualGap(bodies, pace) {
+  const nearest = new Map(bodies.map((body) => [body, 2 * sizeOf(body)]));
+  for (const [a, b, gap] of await closePairs(bodies, (body) => nearest.get(body), pace)) {
+    if (gap < nearest.get(a)) nearest.set(a, gap);
+    if (gap < nearest.get(b)) nearest.set(b, gap);
   }
-  return median(bodies.map((body) => nearest.get(body) ?? 2 * sizeOf(body)));
+  return median([...nearest.values()]);
 }
 
 /** Whether two pieces stand next to each other, on one floor or one middle line. */
@@ -57,45 +49,38 @@ function standInLine(a, b) {
   );
 }
 
-/** Small pieces that are sprites all the same: several alike, in a line. */
-function findSeries(pieces, pairs) {
-  const series = createGroups(pieces);
-  for (const [a, b] of pairs) {
-    const [heavy, light] = heavierFirst(a, b);
-    if (light.mass >= SMALLEST_SPRITE && heavy.mass <= ALIKE * light.mass && standInLine(a, b)) {
-      series.join(series.of(a), series.of(b));
-    }
-  }
-  return series.all().flatMap(({ members }) => (members.length >= SERIES ? members : []));
-}
-
 /** The sprites that pieces make when each spark, shadow or dropped weapon goes with its body. */
-export function joinToBodies(pieces) {
+export async function joinToBodies(pieces, pace) {
   const typical = typicalPiece(pieces);
   const bodies = pieces.filter(({ mass }) => mass >= BODY * typical.mass);
-  const nearby = NEARER_THAN_USUAL * usualGap(bodies);
-  const scaleOf = (piece) => Math.min(sizeOf(piece), sizeOf(typical));
-  const pairs = closePairs(pieces, (piece) => Math.max(nearby, FURTHEST * scaleOf(piece)));
-  const groups = createGroups(pieces);
-  const distinct = pairs.filter(
-    ([a, b, gap]) => gap >= nearby || Math.min(a.mass, b.mass) >= PROP * typical.mass,
-  );
-  const settled = new Set([...bodies, ...findSeries(pieces, distinct)].map(groups.of));
+  if (bodies.length === pieces.length) return pieces;
 
-  function joinWhere(belongs) {
+  const nearby = NEARER_THAN_USUAL * (await usualGap(bodies, pace));
+  const scaleOf = (piece) => Math.min(sizeOf(piece), sizeOf(typical));
+  const pairs = await closePairs(
+    pieces,
+    (piece) => Math.max(nearby, FURTHEST * scaleOf(piece)),
+    pace,
+  );
+  const groups = createGroups(pieces);
+  const embodied = new Set(bodies.map(groups.of));
+
+  async function joinWhere(belongs) {
+    await pace();
     for (const [a, b, gap] of pairs) {
       let [host, guest] = heavierFirst(groups.of(a), groups.of(b));
-      if (settled.has(guest)) [host, guest] = [guest, host];
-      if (!settled.has(guest) && belongs(host, guest, gap)) groups.join(host, guest);
+      if (embodied.has(guest)) [host, guest] = [guest, host];
+      if (host !== guest && !embodied.has(guest) && belongs(gap, host, guest))
+        groups.join(host, guest);
     }
   }
 
-  joinWhere((_host, _guest, gap) => gap < nearby);
-  joinWhere((host, guest, gap) => {
-    if (guest.mass < DUST * Math.min(host.mass, typical.mass)) return true;
-    if (guest.mass >= BODY * host.mass || standInLine(host, guest)) return false;
-    const isStacked = 2 * overlapOn(X_AXIS, host, guest) > widthOf(guest);
-    return gap <= (isStacked ? STACKED : CLOSE) * scaleOf(host);
-  });
-  return joinNested(groups.all());
+  // Particles first gather into clouds, and a cloud may be heavy enough to be a sprite.
+  await joinWhere((gap) => gap < nearby);
+  await joinWhere(
+    (gap, host, guest) =>
+      guest.mass < SPARK * Math.min(host.mass, typical.mass) ||
+      (guest.mass < BODY * host.mass && gap <= CLOSE * scaleOf(host) && !standInLine(host, guest)),
+  );
+  return joinNested(groups.all(), pace);
 }

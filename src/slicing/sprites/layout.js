@@ -5,10 +5,12 @@ import { cellBounds, cellCount, measureGrid, resolveGrid } from '../grid.js';
 import { sameBounds } from '../layout.js';
 import { runsOf } from '../runs.js';
 import { around, sharedArea } from './boxes.js';
-import { byRow, frameEach, paddingFor, roomFor } from './frames.js';
+import { frameEach, paddingFor, roomFor } from './frames.js';
+import { byRow } from './rows.js';
 
 /** How far a sprite may wander in its frame while a row plays, as a share of the frame's width. */
 export const STEADY = 0.03;
+// A lone row has no pitch to give its height, and a glow may fade out far from its sprite.
 const ROOMY = 5;
 const PLACES = ['col', 'row'];
 
@@ -70,7 +72,7 @@ function gridOver(sheet, counts, spans) {
  * A layout of `counts` columns and rows for sprites in reading order: a uniform grid if one holds
  * each of them steadily, or else bounds for each. Spare cells are excluded. Null if it has too many.
  */
-export function layoutFor(sheet, { sprites, area, obstacles }, counts) {
+export async function layoutFor(sheet, { sprites, area, obstacles }, counts, pace) {
   const indexes = sprites.map(({ row, col }) => row * counts[0] + col);
   const used = new Set(indexes);
   const withGrid = (grid, edited) => ({
@@ -87,6 +89,7 @@ export function layoutFor(sheet, { sprites, area, obstacles }, counts) {
     0,
   );
   for (const isTight of [false, true]) {
+    await pace();
     const spans = counts.map((count, way) => fitAxis(sprites, room, count, way, isTight));
     const grid = spans.every(Boolean) && gridOver(sheet, counts, spans);
     const isClear = (index) =>
@@ -94,7 +97,7 @@ export function layoutFor(sheet, { sprites, area, obstacles }, counts) {
     if (grid && indexes.every(isClear)) return withGrid(grid, {});
   }
 
-  const frames = frameEach(sprites, area, obstacles);
+  const frames = await frameEach(sprites, area, obstacles, pace);
   const all = around(frames);
   const grid = gridOver(
     sheet,

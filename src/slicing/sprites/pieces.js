@@ -1,12 +1,14 @@
 // A piece is some of a sheet's art: its bounds, and its `mass` in pixels.
 import { sum } from '../art/statistics.js';
-import { areaOf, around } from './boxes.js';
+import { areaOf, around, gapBetween } from './boxes.js';
+
+const BOXES_PER_PACE = 64;
 
 export const massOf = (pieces) => sum(pieces.map(({ mass }) => mass));
 
 export const sizeOf = (piece) => Math.sqrt(areaOf(piece));
 
-export const united = (pieces) => ({ ...around(pieces), mass: massOf(pieces) });
+export const united = (pieces) => Object.assign(around(pieces), { mass: massOf(pieces) });
 
 export const heaviestFirst = (pieces) => [...pieces].sort((a, b) => b.mass - a.mass);
 
@@ -17,6 +19,30 @@ export function typicalPiece(pieces) {
   const weights = sorted.map(({ mass }) => Math.min(mass, third));
   let left = sum(weights) / 2;
   return sorted[weights.findIndex((weight) => (left -= weight) <= 0)];
+}
+
+/** Every two boxes that lie within `reachOf` either of them, as [a, b, gap], nearest first. */
+export async function closePairs(boxes, reachOf, pace) {
+  const sorted = boxes.map((box) => ({ box, reach: reachOf(box) }));
+  sorted.sort((a, b) => a.box.left - a.reach - (b.box.left - b.reach));
+  const lefts = sorted.map(({ box, reach }) => box.left - reach);
+  const tops = sorted.map(({ box, reach }) => box.top - reach);
+  const bottoms = sorted.map(({ box, reach }) => box.bottom + reach);
+  // By whole pixels of gap, since sorting so many could not pause.
+  const byGap = [];
+  for (let place = 0; place < sorted.length; place++) {
+    if (place % BOXES_PER_PACE === 0) await pace();
+    const { box, reach } = sorted[place];
+    const [top, right, bottom] = [tops[place], box.right + reach, bottoms[place]];
+    for (let next = place + 1; next < lefts.length && lefts[next] <= right; next++) {
+      if (tops[next] > bottom || bottoms[next] < top) continue;
+      const other = sorted[next];
+      const gap = gapBetween(box, other.box);
+      if (gap <= reach || gap <= other.reach)
+        (byGap[Math.round(gap)] ??= []).push([box, other.box, gap]);
+    }
+  }
+  return byGap.flat();
 }
 
 /** Pieces, each at first a group of its own. A group is a piece with its `members`. */

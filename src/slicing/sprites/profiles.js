@@ -3,13 +3,14 @@
 //   crossing  those of them that run on from the position before
 //   shades    the brightness along a few lines through the art, one line after another
 //   probes    a sample of the places in `shades` that are art
+//   start, end, total, inkUpTo(position), thickness
 import { readWords, spreadIndexes } from '../art/pixels.js';
 import { artProfile } from '../art/questions.js';
-import { X_AXIS, Y_AXIS } from '../axes.js';
+import { AXES, X_AXIS } from '../axes.js';
 import { lengthOn } from './boxes.js';
 
 const SHADED_LINES = 24;
-const PROBES = 320;
+const PROBES = 256;
 const NO_SHADE = -1000;
 
 /** Two more maps: of the art that runs on from the left, and of the art that runs on from above. */
@@ -48,13 +49,40 @@ function readShades({ sheet, mask, stride }, area, [axis, across], inkAcross) {
   return { shades, probes: spreadIndexes(art.length, PROBES).map((at) => art[at]) };
 }
 
-/** The profile of part of a field along the X axis (`way` 0) or the Y axis (1). */
-export function readProfile({ map, crossings }, area, way) {
-  const [along, aside] = way === 0 ? ['columns', 'rows'] : ['rows', 'columns'];
-  const counts = artProfile(map, area);
+/** A profile with the `start` and `end` of its art, and sums that are asked for often. */
+function withTotals(profile) {
+  const { ink } = profile;
+  const before = new Float64Array(ink.length + 1);
+  let squares = 0;
+  let end = 0;
+  for (let at = 0; at < ink.length; at++) {
+    before[at + 1] = before[at] + ink[at];
+    squares += ink[at] * ink[at];
+    if (ink[at] > 0) end = at + 1;
+  }
+  const total = before[ink.length];
   return {
-    ink: counts[along],
-    crossing: artProfile(crossings[way], area)[along],
-    ...readShades(map, area, way === 0 ? [X_AXIS, Y_AXIS] : [Y_AXIS, X_AXIS], counts[aside]),
+    ...profile,
+    start: before.lastIndexOf(0),
+    end,
+    total,
+    inkUpTo: (at) => (at <= 0 ? 0 : at >= end ? total : before[(at + 0.5) | 0]),
+    // The ink at the position of an average pixel of art.
+    thickness: squares / total,
   };
+}
+
+/** A field's profile along each axis. */
+export async function readProfiles({ map, crossings, area }, pace) {
+  const { columns, rows } = artProfile(map, area);
+  const inks = [columns, rows];
+  const profiles = [];
+  for (const way of [0, 1]) {
+    await pace();
+    const crossing = artProfile(crossings[way], area)[way === 0 ? 'columns' : 'rows'];
+    await pace();
+    const shading = readShades(map, area, [AXES[way], AXES[1 - way]], inks[1 - way]);
+    profiles.push(withTotals({ ink: inks[way], crossing, ...shading }));
+  }
+  return profiles;
 }

@@ -20,3 +20,17 @@ export function intoRows(sprites) {
   }
   return rows.map((row) => row.sort(along(X_AXIS)));
 }
+
+/** The sprites of rows, each with its `row` and `col`. */
+export const numbered = (rows) =>
+  rows.flatMap((sprites, row) => sprites.map((sprite, col) => ({ ...sprite, row, col })));
+
+export function byRow(sprites) {
+  const rows = [];
+  for (const sprite of sprites) (rows[sprite.row] ??= []).push(sprite);
+  return rows.filter(Boolean);
+}
+
+/** The columns and rows that numbered sprites need. */
+export const countsOf = (sprites) =>
+  ['col', 'row'].map((place) => 1 + Math.max(...sprites.map((sprite) => sprite[place])));
