@@ -4,7 +4,7 @@ import { holdsArt } from './art/index.js';
 import { AXES } from './axes.js';
 import { cellCount } from './grid.js';
 import { boundsAt, editedFrames } from './layout.js';
-import { joinRuns, runIndexes, runsOf, runsWithout } from './runs.js';
+import { joinRuns, runIndexes, runsHold, runsOf, runsWithout } from './runs.js';
 
 // Ways to choose frames. Several frames are always runs of their indexes.
 
@@ -50,7 +50,7 @@ const framesNear = (layout, { x, y }, reach) =>
 
 /**
  * The index of the frame that a tap at `{ x, y, reach }` means, or null: of those under it, or else
- * within its reach, the one whose middle is nearest.
+ * within its reach, an included one first, and then the one whose middle is nearest.
  */
 export function nearestFrame(layout, point) {
   const distance = (index) => {
@@ -59,7 +59,8 @@ export function nearestFrame(layout, point) {
   };
   const under = framesNear(layout, point, 0);
   const hits = under.length > 0 ? under : framesNear(layout, point, point.reach ?? 0);
-  return hits.sort((a, b) => distance(a) - distance(b))[0] ?? null;
+  const excluded = (index) => Number(runsHold(layout.excluded, index));
+  return hits.sort((a, b) => excluded(a) - excluded(b) || distance(a) - distance(b))[0] ?? null;
 }
 
 /** The index that a tap selects, or null. Where frames overlap, each tap gives the next. */
@@ -71,7 +72,7 @@ export function tappedFrame(layout, point, selected) {
 
 export const allFrames = (layout) => [[0, cellCount(layout.grid) - 1]];
 
-export const framesWithArt = (map, layout, runs) =>
+const framesWithArt = (map, layout, runs) =>
   runsOf(runIndexes(runs).filter((index) => holdsArt(map, boundsAt(layout, index))));
 
 export const framesWithoutArt = (map, layout) =>

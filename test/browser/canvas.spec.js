@@ -134,3 +134,15 @@ test('a sheet of many megapixels draws whole from afar, and exactly up close @sl
     .poll(() => Promise.all([0, 1, 2, 3, 4].map(blueInColumn)))
     .toEqual([16, 0, 16, 0, 16]);
 });
+
+test('an excluded cell is not veiled where an included frame lies over it @slow', async ({
+  kerf,
+}) => {
+  await kerf.importSheet(TARGET);
+  await kerf.applyGrid({ Rows: 1, Columns: 2 });
+  await kerf.tapEach('Frame', kerf.role('switch', 'Include in export'));
+  await kerf.expectOnCanvas(RED).toBe(0);
+  await kerf.tap('Next frame');
+  await kerf.fill({ Left: 90 });
+  await kerf.expectOnCanvas(RED).toBeGreaterThan(100);
+});

@@ -37,10 +37,10 @@ test('a tap in a gap selects the nearest frame within its reach', () => {
   expect([12.5, 13.5, 38, 39.5].map(tapped)).toEqual([0, 1, 2, null]);
 });
 
-test('tapping again goes through overlapping frames', () => {
+test('tapping again goes through overlapping frames, from an included one', () => {
   const point = { x: 19, y: 7 };
-  expect([null, 1, 5].map((selected) => tappedFrame(stretched, point, selected))).toEqual([
-    1, 5, 1,
+  expect([null, 5, 1].map((selected) => tappedFrame(stretched, point, selected))).toEqual([
+    5, 1, 5,
   ]);
 });
 

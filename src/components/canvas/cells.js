@@ -1,5 +1,6 @@
 import {
   AlphaType,
+  ClipOp,
   ColorType,
   FilterMode,
   MipmapMode,
@@ -9,7 +10,7 @@ import {
 import { PixelRatio } from 'react-native';
 import { clamp } from '../../utils/clamp.js';
 import { toScreen } from '../../utils/viewport.js';
-import { colorUniform, fillWithShader } from './drawing.js';
+import { clipToPath, colorUniform, fillWithShader } from './drawing.js';
 
 // Draws the frames that lie where the grid puts them.
 
@@ -35,7 +36,7 @@ const CELLS = Skia.RuntimeEffect.Make(`
   ${HATCHING}
   uniform float4 line, halo, outside, leftover, pickedWash, pickedLine, marquee;
   uniform float2 origin, start, size, gap, count, limit;
-  uniform float hairline, strength, boldWidth;
+  uniform float hairline, strength, boldWidth, skipExcluded;
   uniform shader marks;
 
   half4 main(float2 screen) {
@@ -47,7 +48,7 @@ const CELLS = Skia.RuntimeEffect.Make(`
     float2 depths = min(within, size - within);
     float depth = min(depths.x, depths.y);
     float3 mark = marks.eval(cell + 0.5).rgb;
-    if (mark.b > 0.5) return half4(0);
+    if (mark.b + mark.r * skipExcluded > 0.5) return half4(0);
 
     float4 color = float4(0);
     if (depth < 0) {
@@ -99,7 +100,7 @@ export function makeCellMarks({ cols, rows }, excluded, picked, edited) {
 }
 
 /** Draws a grid over the `whole` sheet. Cells that the `marquee` touches already look picked. */
-export function drawCells(canvas, view, whole, { grid, marks }, marquee, inks) {
+export function drawCells(canvas, view, whole, { grid, marks, paths }, marquee, inks) {
   'worklet';
   const { zoom } = view;
   const { strength, boldWidth } = lineWeights(grid, zoom);
@@ -120,5 +121,17 @@ export function drawCells(canvas, view, whole, { grid, marks }, marquee, inks) {
   const { x, y, width, height } = toScreen(view, whole);
   const rim = HAIRLINE / 2;
   const rect = { x: x - rim, y: y - rim, width: width + 2 * rim, height: height + 2 * rim };
-  fillWithShader(canvas, rect, CELLS.makeShaderWithChildren(uniforms, [marks]));
+  // An included frame that lies over an excluded cell must not look excluded itself.
+  for (const skipExcluded of paths.strays ? [0, 1] : [0]) {
+    canvas.save();
+    if (paths.strays) {
+      clipToPath(canvas, view, paths.strays, skipExcluded ? ClipOp.Intersect : ClipOp.Difference);
+    }
+    fillWithShader(
+      canvas,
+      rect,
+      CELLS.makeShaderWithChildren(uniforms.concat(skipExcluded), [marks]),
+    );
+    canvas.restore();
+  }
 }

@@ -67,6 +67,16 @@ export function pathOf(boundsList) {
   return path;
 }
 
+/** Clips by a path of the sheet, and leaves the canvas in points. */
+export function clipToPath(canvas, { x, y, zoom }, path, operation) {
+  'worklet';
+  canvas.translate(x, y);
+  canvas.scale(zoom, zoom);
+  canvas.clipPath(path, operation, false);
+  canvas.scale(1 / zoom, 1 / zoom);
+  canvas.translate(-x, -y);
+}
+
 /** Fills paths of the sheet with a `color` or `shader`, or strokes them `width` points wide. */
 export function drawPaths(canvas, view, paths, { color, shader, width }) {
   'worklet';

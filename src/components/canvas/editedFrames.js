@@ -1,7 +1,7 @@
-import { Skia } from '@shopify/react-native-skia';
-import { cellCount, editedFrames, runFlags } from '../../slicing/index.js';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { cellBounds, cellCount, editedFrames, runFlags } from '../../slicing/index.js';
 import { HAIRLINE, HATCHING, lineWeights } from './cells.js';
-import { colorUniform, drawPaths, pathOf } from './drawing.js';
+import { clipToPath, colorUniform, drawPaths, pathOf } from './drawing.js';
 
 // Draws the frames that have bounds of their own, which may be all 4,096.
 
@@ -30,9 +30,18 @@ function createBatcher() {
   };
 }
 
-/** Returns a function from a layout and its picked runs to what `drawEditedFrames` takes. */
+function leavesCell(grid, index, { left, top, right, bottom }) {
+  const cell = cellBounds(grid, index);
+  return left < cell.left || top < cell.top || right > cell.right || bottom > cell.bottom;
+}
+
+/**
+ * Returns a function from a layout and its picked runs to the paths of its edited frames. `strays` is
+ * one path, or none, of the included frames that may lie over an excluded one.
+ */
 export function createEditedTracer() {
   const batchers = [createBatcher(), createBatcher(), createBatcher()];
+  const traceStrays = createBatcher();
   return (layout, pickedRuns) => {
     const { indexes, bounds } = editedFrames(layout);
     const count = cellCount(layout.grid);
@@ -46,7 +55,11 @@ export function createEditedTracer() {
         return batchers[kind](lists);
       },
     );
-    return { all, excluded, picked };
+    const isExcluded = runFlags(layout.excluded, count);
+    const straying = (layout.excluded.length > 0 ? bounds : []).filter(
+      (one, place) => !isExcluded[indexes[place]] && leavesCell(layout.grid, indexes[place], one),
+    );
+    return { all, excluded, picked, strays: traceStrays([straying])[0] };
   };
 }
 
@@ -55,7 +68,10 @@ export function drawEditedFrames(canvas, view, { grid, paths }, inks) {
   if (paths.all.length === 0) return;
   const { strength, boldWidth } = lineWeights(grid, view.zoom);
   const uniforms = [inks.veil, inks.hatch].flatMap(colorUniform).concat(view.zoom);
+  canvas.save();
+  if (paths.strays) clipToPath(canvas, view, paths.strays, ClipOp.Difference);
   drawPaths(canvas, view, paths.excluded, { shader: HATCH.makeShader(uniforms) });
+  canvas.restore();
   if (strength === 1)
     drawPaths(canvas, view, paths.all, { color: inks.halo, width: 3.5 * HAIRLINE });
   drawPaths(canvas, view, paths.all, {
