@@ -135,9 +135,7 @@ test('a sheet of many megapixels draws whole from afar, and exactly up close @sl
     .toEqual([16, 0, 16, 0, 16]);
 });
 
-test('an excluded cell is not veiled where an included frame lies over it @slow', async ({
-  kerf,
-}) => {
+test('an excluded cell is not veiled where an included frame lies over it', async ({ kerf }) => {
   await kerf.importSheet(TARGET);
   await kerf.applyGrid({ Rows: 1, Columns: 2 });
   await kerf.tapEach('Frame', kerf.role('switch', 'Include in export'));

@@ -106,7 +106,7 @@ export default memo(function SheetCanvas({ viewport, review, marquee, withHandle
 
       const { grid } = overlay;
       drawCells(canvas, at, whole, overlay, marquee.get(), inks);
-      drawEditedFrames(canvas, at, overlay, marquee.get(), inks);
+      drawEditedFrames(canvas, at, overlay, inks);
       if (cuts) {
         const cutWidth = lineWeights(grid, at.zoom).boldWidth;
         drawPaths(canvas, at, [cuts], { color: inks.cutWash });
