@@ -7,7 +7,6 @@ import { useStore } from 'zustand';
 import { RADIUS } from '../../constants/tokens.js';
 import { useEditor, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { usePalette, useStyles } from '../../hooks/useStyles.js';
-import { imageOf } from '../../services/imaging/pictures.js';
 import { placeInBox } from '../../slicing/playback.js';
 import { toScreen } from '../../utils/viewport.js';
 import AppText from '../AppText.js';
@@ -15,6 +14,7 @@ import { drawChecker, drawPixels, recordPicture } from '../canvas/drawing.js';
 import PictureCanvas from '../canvas/PictureCanvas.js';
 import TouchArea from '../canvas/TouchArea.js';
 import { useViewport } from '../canvas/useViewport.js';
+import { createFrameImages } from './frameImages.js';
 import { useCutout } from './useCutout.js';
 
 const PLAIN_GROUNDS = { black: ['#000000', '#000000'], white: ['#FFFFFF', '#FFFFFF'] };
@@ -26,32 +26,31 @@ function replaceShown(shown, next) {
   'worklet';
   const old = shown.get();
   shown.set(next);
-  old?.cutImage?.dispose();
+  if (old?.cut && !old.cut.isKept) old.cut.image.dispose();
 }
 
-/**
- * A shared value of `{ source, target, cutImage }` for the frame at the playhead. A cutout's frame
- * is read when its turn comes, since a second copy of the whole sheet may not fit in memory.
- */
+/** A shared value for the `frame` at the playhead, with its `cut` image if there is a cutout. */
 function useShownFrame({ frames, box }, playhead) {
   const { cutout } = useCutout();
   const shown = useSharedValue(null);
 
   useEffect(() => {
     if (cutout === undefined) return undefined;
+    const images = cutout && createFrameImages(cutout);
     function show({ place }) {
       const frame = frames[place];
-      const cutImage = cutout && imageOf(cutout, frame);
-      const source = cutImage
-        ? { left: 0, top: 0, right: cutImage.width(), bottom: cutImage.height() }
-        : frame;
-      scheduleOnUI(replaceShown, shown, { source, target: placeInBox(frame, box), cutImage });
+      const target = placeInBox(frame, box);
+      scheduleOnUI(replaceShown, shown, { frame, target, cut: images?.get(frame) });
     }
     show(playhead.getState());
-    return playhead.subscribe(show);
+    const unsubscribe = playhead.subscribe(show);
+    return () => {
+      unsubscribe();
+      scheduleOnUI(replaceShown, shown, null);
+      images?.clear();
+    };
   }, [frames, box, playhead, cutout, shown]);
 
-  useEffect(() => () => scheduleOnUI(replaceShown, shown, null), [shown]);
   return shown;
 }
 
@@ -93,10 +92,10 @@ export default function PreviewStage({ reel, playhead }) {
     recordPicture((canvas, paint) => {
       drawChecker(canvas, { x: 0, y: 0, ...area.get() }, ground);
       if (!shown.get()) return;
-      const { source, target, cutImage } = shown.get();
+      const { frame, target, cut } = shown.get();
       const rect = toScreen(view.get(), target);
       drawEdge(canvas, paint, rect);
-      drawPixels(canvas, cutImage ?? image, source, rect);
+      drawPixels(canvas, cut?.image ?? image, cut?.bounds ?? frame, rect);
     }),
   );
 
