@@ -9,6 +9,7 @@ import { cellAt, changedCells, decodePng, shownDifference } from '../support/ima
 import {
   encodeBmp,
   encodeGif,
+  extendWebp,
   paint,
   QUARTERS,
   quartersInEveryFormat,
@@ -184,11 +185,16 @@ test.each(quartersInEveryFormat(codecs))(
 describe('a file without its last bytes', () => {
   const bytesOf = (wanted) =>
     quartersInEveryFormat(codecs).find(({ kind }) => kind === wanted).bytes;
+  const withExif = (webp) => extendWebp(QUARTERS, { webp, orientation: 1 });
   // Three pixels and their padding take as many bytes as four.
   const paddedBmp = withByte(encodeBmp(paint(4, 2, (x, y) => [x * 60, y * 99, 7, 255])), 18, 3);
 
   test.each([
     ['GIF', bytesOf('GIF'), 1, false],
+    ['GIF that ends with its data', bytesOf('GIF'), 2, false],
+    ['WebP that lacks its padding', webpWithGroups([2]), 1, false],
+    ['lossy WebP that ends in its EXIF', withExif(bytesOf('lossy WebP')), 9, false],
+    ['lossless WebP that ends in its EXIF', withExif(bytesOf('lossless WebP')), 9, false],
     ['BMP', paddedBmp, 3, false],
     ['JPEG', codecs.encodeJpeg(QUARTERS), 2, true],
     ['progressive JPEG', readFileSync(`${__dirname}/files/progressive.jpg`), 2, true],

@@ -1,7 +1,7 @@
 import { disposing } from './disposing.js';
 
 /**
- * Returns `decode(bytes)`: a whole array's first frame as a sheet, or null unless Skia finds every
+ * Returns `decode(bytes)`: a file's first frame as a sheet, or null unless Skia finds every
  * pixel. Skia's decoder for stills fills in what is missing without a word, and holds the pixels
  * twice. The one for animations does neither.
  */
@@ -18,7 +18,9 @@ export function createSkiaDecoder({ Skia, AlphaType, ColorType }) {
 
   return (bytes) =>
     disposing((own) => {
-      const data = own(Skia.Data.fromBytes(bytes));
+      // On a phone Skia takes the whole buffer behind a view.
+      const isWhole = bytes.length === bytes.buffer.byteLength;
+      const data = own(Skia.Data.fromBytes(isWhole ? bytes : new Uint8Array(bytes)));
       const image = own(Skia.AnimatedImage.MakeAnimatedImageFromEncoded(data))?.getCurrentFrame();
       return image ? sheetOf(image) : null;
     });

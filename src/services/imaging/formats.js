@@ -102,14 +102,15 @@ export function isComplete(bytes) {
 }
 
 function missingEnding(bytes, type) {
-  if (type === 'bmp' && isComplete(bytes)) return [0, 0, 0];
-  if (type !== 'jpg' || isComplete(bytes)) return [];
+  if (isComplete(bytes)) return type === 'bmp' ? [0, 0, 0] : [];
+  if (type === 'gif') return [0, GIF_TRAILER];
+  if (type !== 'jpg') return [];
   // A progressive JPEG has no last pixel, and is decoded only at its end marker.
   return jpegHas(PROGRESSIVE_FRAME, bytes) ? [0xff, END_OF_IMAGE] : Array(8).fill(0);
 }
 
-/** A copy with the few bytes that Skia reads past the last pixel, and that a writer may leave out. */
+/** The file with the few bytes that Skia reads past the last pixel, and that a writer may leave out. */
 export function withEnding(bytes, { type }) {
   const ending = missingEnding(bytes, type);
-  return concat(() => [bytes, ending]);
+  return ending.length > 0 ? concat(() => [bytes, ending]) : bytes;
 }

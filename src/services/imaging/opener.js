@@ -42,7 +42,7 @@ export function createOpener({ files, manipulator, compress, decode }) {
     const source = manipulator.open(uri);
     try {
       checkSize(await unlessAborted(source.size(), signal));
-      return decode(new Uint8Array(await unlessAborted(source.toPng(), signal)));
+      return decode(await unlessAborted(source.toPng(), signal));
     } finally {
       source.close();
     }
@@ -54,10 +54,8 @@ export function createOpener({ files, manipulator, compress, decode }) {
       // Skia also refuses a fault beside the pixels, so the reader that export uses decides.
       return decodePng(bytes) ?? decodePng(await rewritePng(bytes, { compress, signal }));
     }
-    if (webp?.lossless) {
-      await checkLossless(header, { signal });
-      return decode(drawableWebp(bytes, webp));
-    }
+    if (webp?.lossless) await checkLossless(header, { signal });
+    if (webp && (webp.lossless || !isComplete(bytes))) return decode(drawableWebp(bytes, webp));
     // Skia and the system differ on a WebP's orientation.
     if (!SKIA_TYPES.includes(type) || webp?.hasExif) return bySystem(bytes, { uri, signal });
 
