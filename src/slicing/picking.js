@@ -16,6 +16,37 @@ function cellsReached(grid, region, { start, end, before, size, spacing, count }
   return [clamp(first, 0, grid[count]), clamp(last, -1, grid[count] - 1)];
 }
 
+/** Likewise, the cells whose middle lies in `region`. */
+function cellsCovered(grid, region, { start, end, before, size, spacing, count }) {
+  const past = (edge) =>
+    Math.ceil((region[edge] - grid[before] - grid[size] / 2) / (grid[size] + grid[spacing]));
+  return [Math.max(past(start), 0), Math.min(past(end), grid[count]) - 1];
+}
+
+function blockOfCells(grid, [cols, rows]) {
+  const runs = [];
+  for (let row = rows[0]; row <= rows[1] && cols[0] <= cols[1]; row++) {
+    runs.push(cols.map((col) => row * grid.cols + col));
+  }
+  return runs;
+}
+
+/** Drops the spare cells that lie under an included frame, which no one can see to pick. */
+export function withoutHidden(layout, runs) {
+  const { grid } = layout;
+  const edited = editedFrames(layout);
+  const spare = runsWithout(layout.excluded, edited.runs);
+  if (spare.length === 0) return runs;
+  const covered = runIndexes(runsWithout(edited.runs, layout.excluded)).flatMap((index) =>
+    blockOfCells(
+      grid,
+      AXES.map((axis) => cellsCovered(grid, layout.edited[index], axis)),
+    ),
+  );
+  const showing = runsWithout(spare, joinRuns(covered));
+  return runsWithout(runs, runsWithout(spare, showing));
+}
+
 export const boundsBetween = (a, b) => ({
   left: Math.min(a.x, b.x),
   top: Math.min(a.y, b.y),
@@ -27,11 +58,10 @@ export const boundsBetween = (a, b) => ({
 export function framesIn(layout, region) {
   const { grid } = layout;
   const { left, top, right, bottom } = region;
-  const [cols, rows] = AXES.map((axis) => cellsReached(grid, region, axis));
-  const cells = [];
-  for (let row = rows[0]; row <= rows[1] && cols[0] <= cols[1]; row++) {
-    cells.push(cols.map((col) => row * grid.cols + col));
-  }
+  const cells = blockOfCells(
+    grid,
+    AXES.map((axis) => cellsReached(grid, region, axis)),
+  );
 
   const edited = editedFrames(layout);
   const touched = edited.indexes.filter((_, place) => {
@@ -100,7 +130,7 @@ export function linesThrough(map, layout, kind, runs) {
   const { through, cells } = LINES[kind];
   const lines = new Set(runIndexes(runs).map((index) => through(layout.grid, index)));
   const whole = joinRuns([...lines].flatMap((line) => cells(layout.grid, line)));
-  return framesWithArt(map, layout, whole);
+  return framesWithArt(map, layout, withoutHidden(layout, whole));
 }
 
 /**

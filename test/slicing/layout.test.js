@@ -7,7 +7,7 @@ import {
   runsOf,
   runsWithout,
 } from '../../src/slicing/index.js';
-import { boundsBetween, framesIn, tappedFrame } from '../../src/slicing/picking.js';
+import { boundsBetween, framesIn, tappedFrame, withoutHidden } from '../../src/slicing/picking.js';
 import { bySize } from '../support/grids.js';
 
 const spec = bySize(10, 10, { margins: [2, 2, 0, 0], spacing: [2, 2] });
@@ -62,6 +62,10 @@ test('a rectangle picks exactly the frames that it touches', () => {
     );
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('a spare cell is not picked with the included frame that covers its middle', () => {
+  expect(runIndexes(withoutHidden(stretched, [[0, 5]]))).toEqual([0, 2, 3, 4, 5]);
 });
 
 test('runs join and subtract as sets do, and each set has one form', () => {

@@ -14,7 +14,13 @@ import {
   runsWithout,
   withEdges,
 } from '../../slicing/index.js';
-import { boundsBetween, framesIn, nearestFrame, tappedFrame } from '../../slicing/picking.js';
+import {
+  boundsBetween,
+  framesIn,
+  nearestFrame,
+  tappedFrame,
+  withoutHidden,
+} from '../../slicing/picking.js';
 import { selectedFrame } from '../../stores/editorStore.js';
 import { draggedEdges, shiftOf } from '../canvas/grips.js';
 
@@ -53,7 +59,7 @@ const DRAGS = {
       outcome: ({ from, to }) => boundsBetween(from, to),
       show: (region) => marquee.set(region),
       end(region) {
-        if (region) actions.pick(joinRuns(picked, framesIn(layout, region)));
+        if (region) actions.pick(joinRuns(picked, withoutHidden(layout, framesIn(layout, region))));
         marquee.set(null);
       },
     };
