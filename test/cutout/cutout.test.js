@@ -68,6 +68,15 @@ describe.each(Object.keys(GROUNDS))('on noisy %s', (name) => {
   });
 });
 
+test('a white body stays inside its outline, while the cells between drawn lines are cleared', async () => {
+  const reach = (x, y) => Math.hypot((x % 64) - 32, (y % 64) - 32);
+  const isInk = (x, y) => x % 64 === 0 || y % 64 === 0 || Math.abs(reach(x, y) - 20) < 1.5;
+  const artAt = (x, y) => (isInk(x, y) ? { color: [20, 20, 20] } : {});
+  const pixels = await removed(sheetOf(192, 192, laidOn(GROUNDS.white, artAt)));
+  const isArt = (x, y) => isInk(x, y) || reach(x, y) < 20;
+  expect(pixels.filter(({ x, y, alpha }) => alpha !== (isArt(x, y) ? 255 : 0))).toHaveLength(0);
+});
+
 test.each([
   ['an edge', 'magenta', [30, 30, 30], 2],
   ['an edge', 'magenta', [250, 220, 40], 2],

@@ -8,8 +8,9 @@ import { GREY_SLACK } from './squares.js';
 
 const REGIONS_PER_PACE = 128;
 const SAMPLED_PIXELS = 1024;
-// Of the largest region. A cell between drawn lines is open ground too.
-const OPEN_SHARE = 0.05;
+// Of the largest region.
+const LEAST_CELL = 0.05;
+const CORNER = 0.05;
 // Shares of the tolerance, by which a region's mean colour may differ from the open ground's.
 const OPEN_DRIFT = 0.3;
 const HOLE_DRIFT = { steady: 0.12, ofOnePixel: 0.3 };
@@ -61,6 +62,13 @@ const showsSquares = (tally, open) =>
   greysIn(tally) >= LEAST_GREYS * greysIn(open);
 
 const lengthOf = ({ left, top, right, bottom }) => Math.max(right - left, bottom - top);
+
+/** Whether walls make a box of a region, as drawn grid lines do of a cell. */
+function hasCorners({ left, top, right, bottom }, walls) {
+  const inset = Math.ceil(CORNER * (bottom - top));
+  const rows = [top + inset, bottom - 1 - inset];
+  return [left - 1, right].every((x) => rows.every((y) => artAt(walls, x, y)));
+}
 
 /** On a checkerboard, a patch of one grey is likelier armour than a hole, unless it is small. */
 function mayShowOneShade(region, { shades, isLikeArt, lightSquares, squareSide }) {
@@ -144,9 +152,10 @@ export async function fillWalls(sheet, ground, walls, pace) {
     const { left, top, right, bottom, mass, tally } = region;
     const drift = driftBetween(tally, largest.tally) - ROUNDING;
     const reachesOut = left === 0 || top === 0 || right === width || bottom === height;
+    const isCell = mass >= LEAST_CELL * largest.mass && hasCorners(region, walls);
     const isNear = drift <= OPEN_DRIFT * tolerance;
     const isAlike = drift <= tolerance * (HOLE_DRIFT.steady + HOLE_DRIFT.ofOnePixel / mass ** 0.5);
-    region.isOpen = isNear && (reachesOut || mass >= OPEN_SHARE * largest.mass);
+    region.isOpen = isNear && (reachesOut || region === largest || isCell);
     region.isGround = region.isOpen || (isNear && showsSquares(tally, largest.tally));
     region.isDoubtful = !region.isGround && isAlike && mayShowOneShade(region, ground);
   });

@@ -12,28 +12,32 @@ const HUE_STRAY = 1.35;
 // A pixel is haze, and no edge, if those near it have this much of its tint.
 const EVEN_HAZE = 0.6;
 // How far a washed pixel's tint is at least, on the way from the art's to the ground's.
-const LEAST_WASHED = 0.33;
+// Where the art is as bright as the ground, the tint has to decide alone.
+const WASHED = { byBrightness: 0.3, alone: 0.5 };
 const LUMA_SLACK = { least: 3, perTolerance: 0.26 };
 const GLOW = { start: 64, thick: 160, end: 250, noise: 10, steepest: 48 };
 
-/** The least tint of the solid art within two pixels. */
-function leastTintNear({ words, states, around }, tintOf, at) {
-  let least = tintOf(words[at]);
-  for (let way = 0; way < 8 && least > LEAST_TINT; way++) {
+/** The least tinted colour of the solid art within two pixels. */
+function purestNear({ words, states, around }, tintOf, at) {
+  let purest = words[at];
+  for (let way = 0, least = tintOf(purest); way < 8 && least > LEAST_TINT; way++) {
     const near = at + around[way];
     if (states[near] >= OUTSIDE) continue;
     const far = near + around[way];
-    const tint = tintOf(words[states[far] < OUTSIDE ? far : near]);
-    if (tint < least) least = tint;
+    const word = words[states[far] < OUTSIDE ? far : near];
+    const tint = tintOf(word);
+    if (tint >= least) continue;
+    least = tint;
+    purest = word;
   }
-  return least > LEAST_TINT ? least : LEAST_TINT;
+  return purest;
 }
 
 /** The art's share in a pixel, going by how much more tinted it is than the art nearby. */
 export function spiltShare(band, tintOf, at, bledTint) {
   const tint = tintOf(band.words[at]);
   if (tint <= 0) return 255;
-  const own = Math.max(0, leastTintNear(band, tintOf, at) - bledTint);
+  const own = Math.max(0, tintOf(purestNear(band, tintOf, at)) - bledTint);
   return tint > own ? (255 * Math.max(1, 256 - tint)) / Math.max(1, 256 - own) : 255;
 }
 
@@ -44,18 +48,19 @@ export function spiltShare(band, tintOf, at, bledTint) {
 export async function clearWashed(band, { words: [key], tolerance, vivid: { tintOf } }, queue) {
   const { words, states } = band;
   const slack = LUMA_SLACK.least + LUMA_SLACK.perTolerance * tolerance;
-  const [darkest, lightest] = [lumaOf(key) - slack, lumaOf(key) + slack];
+  const luma = lumaOf(key);
+  const isAsBright = (word) => Math.abs(lumaOf(word) - luma) <= slack;
   await band.drain(queue, (at) => {
-    const luma = lumaOf(words[at]);
-    if (luma < darkest || luma > lightest) return;
+    if (!isAsBright(words[at])) return;
     const tint = tintOf(words[at]);
     if (tint < STRONG_TINT) {
       if (!band.isExposed(at)) {
         states[at] = UNSEEN;
         return;
       }
-      const least = leastTintNear(band, tintOf, at);
-      if (tint - least < LEAST_WASHED * (255 - least)) return;
+      const art = purestNear(band, tintOf, at);
+      const own = Math.max(LEAST_TINT, tintOf(art));
+      if (tint - own < (isAsBright(art) ? WASHED.alone : WASHED.byBrightness) * (255 - own)) return;
     }
     band.clear(at, queue);
   });
@@ -93,7 +98,9 @@ export async function thinHaze(band, { words: [key], vivid }, queue, { isSoft, b
     const isOwnHue = tint >= FAINT_TINT && leanOf(words[at]) <= HUE_STRAY * tint;
     if (!isSoft) return isOwnHue && tint >= STRONG_TINT + bledTint && band.isExposed(at);
     if (!band.isExposed(at)) return isOwnHue && tint >= HOLE_TINT;
-    return tint >= STRONG_TINT || (isOwnHue && leastTintNear(band, tintOf, at) > EVEN_HAZE * tint);
+    return (
+      tint >= STRONG_TINT || (isOwnHue && tintOf(purestNear(band, tintOf, at)) > EVEN_HAZE * tint)
+    );
   }
 
   function isGlow(at) {
