@@ -1,4 +1,4 @@
-import { X_AXIS, Y_AXIS } from '../axes.js';
+import { otherAxis, X_AXIS, Y_AXIS } from '../axes.js';
 import { artBounds, artProfile, holdsArt } from './questions.js';
 import { stretchesWhere } from './statistics.js';
 
@@ -11,7 +11,7 @@ const UNEVENNESS = 0.1;
 
 /** Thin, unbroken strokes that cut `axis` and cross most of `area`, whose profile is `counts`. */
 export function strokesIn(map, area, counts, axis) {
-  const along = axis === X_AXIS ? Y_AXIS : X_AXIS;
+  const along = otherAxis(axis);
   const lengthOf = (bounds) => bounds[along.end] - bounds[along.start];
   const span = lengthOf(area);
   const thickest = Math.min(

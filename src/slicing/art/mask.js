@@ -1,6 +1,6 @@
 import { ceilingFor } from './noise.js';
 import { distanceFrom, fromHex, readWords } from './pixels.js';
-import { artProfile, BAND, bitsBetween } from './questions.js';
+import { artAt, artProfile, BAND, bitsBetween } from './questions.js';
 
 const PIXELS_PER_READ = 128 * 1024;
 const FAINT_PER_TOLERANCE = 3;
@@ -120,6 +120,18 @@ function clearRinging(words, width, isFaint, mask) {
   }
 }
 
+/** Image generators leave a stray pixel in a sheet's very corners. */
+function clearCorners(masked) {
+  for (const left of [0, masked.width - 1]) {
+    for (const top of [0, masked.height - 1]) {
+      const isAlone = [-1, 1].every(
+        (by) => !artAt(masked, left + by, top) && !artAt(masked, left, top + by),
+      );
+      if (isAlone) erase(masked, { left, top, right: left + 1, bottom: top + 1 });
+    }
+  }
+}
+
 /** One bit for each pixel, as `mark(words, rows)` sets them for a few rows at a time. */
 async function buildMask(sheet, mark, pace) {
   const { width, height } = sheet;
@@ -140,7 +152,7 @@ export const maskByTable = (sheet, table, pace) =>
   buildMask(sheet, (words, rows) => markByColor(words, sheet.width, table, rows), pace);
 
 /** A mask of the pixels that are neither background nor the background's noise. */
-export function readMask(sheet, background, pace) {
+export async function readMask(sheet, background, pace) {
   const { colors, tolerance } = background;
   const [markBy, table] =
     colors.length === 0
@@ -153,7 +165,9 @@ export function readMask(sheet, background, pace) {
     markBy(words, sheet.width, table, rows);
     if (faint > tolerance) clearRinging(words, sheet.width, isFaint, rows);
   }
-  return buildMask(sheet, mark, pace);
+  const masked = await buildMask(sheet, mark, pace);
+  if (tolerance > 0) clearCorners(masked);
+  return masked;
 }
 
 export function erase({ mask, stride }, { left, top, right, bottom }) {

@@ -147,20 +147,18 @@ export async function findCaptions(map, pieces, pace) {
     others.filter((piece) => areaOf(piece) <= LARGEST_NUMBER * areaOf(typical)),
   );
 
-  return [
-    ...lines.filter((line) => isSmall(line) || isTitle(line)),
-    ...numbers.filter((line) => isOneInk(map, line)),
-  ]
-    .filter((line) => standsClear(line, others))
-    .map((line) => {
-      const height = heightOf(line);
-      const reach = {
-        ...grown(line, height / 2),
-        left: line.left - 2 * height,
-        right: line.right + 2 * height,
-      };
-      return pieces.filter((piece) => contains(reach, piece));
-    });
+  const captions = [];
+  for (const line of [
+    ...lines.filter((text) => isSmall(text) || isTitle(text)),
+    ...numbers.filter((marks) => isOneInk(map, marks)),
+  ]) {
+    await pace();
+    if (!standsClear(line, others)) continue;
+    const { left, right } = grown(line, 2 * heightOf(line));
+    const reach = { ...grown(line, heightOf(line) / 2), left, right };
+    captions.push(pieces.filter((piece) => contains(reach, piece)));
+  }
+  return captions;
 }
 
 /** A generator's mark, as a caption of one piece: small, alone, and in the bottom right corner. */

@@ -2,16 +2,17 @@
 import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
 import { cellBounds, cellCount } from '../grid.js';
+import { sparesArt } from '../verdict/damage.js';
 import { around, contains, grown, middleOn, sharedArea } from './boxes.js';
 import { LARGEST_DRAWN_FRAME } from './centres.js';
 import { slideAt, STEADY } from './layout.js';
-import { heaviestFirst } from './pieces.js';
+import { heaviestFirst, sizeOf, typicalPiece } from './pieces.js';
 
 // Chances of a grid.
 const PLAUSIBLE = 0.4;
-const LIKELY = 0.6;
-const SURE = 0.9;
-const CERTAIN = 0.98;
+const LIKELY = 0.5;
+const SURE = 0.85;
+const CERTAIN = 0.95;
 // Scores of an arrangement.
 const STRIKING = 0;
 const TIDY = -5;
@@ -61,7 +62,7 @@ function coversTitle(grid, { sprites, obstacles }) {
 }
 
 /** The tidier the sprites, and the worse a grid treats them, the surer that grid must be. */
-function chanceNeeded(grid, found, isNoisy) {
+function chanceNeeded(grid, found, map) {
   const { sprites, apart, score } = found;
   if (score > HOPELESS && coversTitle(grid, found)) return Infinity;
 
@@ -70,31 +71,29 @@ function chanceNeeded(grid, found, isNoisy) {
     placed.filter((sprite) => contains(grown(sprite.cell, slack), sprite)).length / placed.length;
   const cellsUsed = new Set(placed.map(({ col, row }) => row * grid.cols + col)).size;
   const partsAll = cellsUsed === sprites.length;
-  const holdsAll = heldShare(0) === 1;
   const isSteady = slideAt(placed, grid.frameW + grid.spacingX) <= STEADY * grid.frameW;
-  if (partsAll && holdsAll && isSteady) return 0;
+  if (partsAll && isSteady && heldShare(0) === 1) return 0;
 
-  // Large frames that nearly keep to a grid are what image generators make.
-  const isLarge = Math.max(grid.frameW, grid.frameH) > LARGEST_DRAWN_FRAME;
-  const cutsNeedlessly = apart >= sprites.length && heldShare(EXTRUSION) < 1;
-  if (isLarge && ((isNoisy && score > HOPELESS) || (cutsNeedlessly && !isSteady && score > TIDY)))
-    return Infinity;
-  if (isLarge && cutsNeedlessly && score > TIDY) return CERTAIN;
+  // Large sprites that nearly keep to a grid are what image generators make.
+  const isLarge =
+    Math.max(grid.frameW, grid.frameH, 2 * sizeOf(typicalPiece(sprites))) > LARGEST_DRAWN_FRAME;
+  const isNoisy = ['noisy', 'checker'].includes(map.background.kind);
+  if (isLarge && isNoisy && score > HOPELESS) return Infinity;
   if (2 * cellsUsed <= sprites.length) return score > STRIKING ? Infinity : SURE;
 
   // The objects of a tile set span several cells each.
-  const areTiled = !isNoisy && heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
-  if (score < TIDY || areTiled || (partsAll && isSteady)) return LIKELY;
-  if (partsAll && holdsAll) return isLarge ? SURE : PLAUSIBLE;
-  return CERTAIN;
+  const areTiled = heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
+  if (score < TIDY || areTiled) return LIKELY;
+  if (sparesArt(map, grid) && partsAll) return isLarge ? SURE : LIKELY;
+  const cutsNeedlessly = apart >= sprites.length && heldShare(EXTRUSION) < 1;
+  if (isLarge && cutsNeedlessly) return isSteady ? CERTAIN : Infinity;
+  if (partsAll && isSteady) return LIKELY;
+  return 2 * apart <= sprites.length ? SURE : CERTAIN;
 }
 
 /** The exact grid that a sheet has, or null. `found` are its sprites, if it has several. */
-export function exactGrid(ranked, found, { background }) {
+export function exactGrid(ranked, found, map) {
   if (chanceOfAny(ranked) < PLAUSIBLE) return null;
   const [{ grid, chance }] = ranked;
-  return !found ||
-    chance >= chanceNeeded(grid, found, ['noisy', 'checker'].includes(background.kind))
-    ? grid
-    : null;
+  return !found || chance >= chanceNeeded(grid, found, map) ? grid : null;
 }

@@ -55,7 +55,8 @@ export async function joinToBodies(pieces, pace) {
   const bodies = pieces.filter(({ mass }) => mass >= BODY * typical.mass);
   if (bodies.length === pieces.length) return pieces;
 
-  const nearby = NEARER_THAN_USUAL * (await usualGap(bodies, pace));
+  const usual = await usualGap(bodies, pace);
+  const nearby = NEARER_THAN_USUAL * usual;
   const scaleOf = (piece) => Math.min(sizeOf(piece), sizeOf(typical));
   const pairs = await closePairs(
     pieces,
@@ -77,10 +78,10 @@ export async function joinToBodies(pieces, pace) {
 
   // Particles first gather into clouds, and a cloud may be heavy enough to be a sprite.
   await joinWhere((gap) => gap < nearby);
-  await joinWhere(
-    (gap, host, guest) =>
-      guest.mass < SPARK * Math.min(host.mass, typical.mass) ||
-      (guest.mass < BODY * host.mass && gap <= CLOSE * scaleOf(host) && !standInLine(host, guest)),
-  );
+  await joinWhere((gap, host, guest) => {
+    const share = guest.mass / Math.min(host.mass, typical.mass);
+    const isClose = gap < Math.min(usual, CLOSE * scaleOf(host));
+    return share < SPARK || (share < BODY && isClose && !standInLine(host, guest));
+  });
   return joinNested(groups.all(), pace);
 }

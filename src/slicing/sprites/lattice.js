@@ -1,6 +1,6 @@
 import { artBounds, countArt } from '../art/questions.js';
 import { AXES } from '../axes.js';
-import { common, contains, gapBetween, heightOf, widthOf } from './boxes.js';
+import { common, contains, gapBetween, lengthOn, widthOf } from './boxes.js';
 import { heaviestFirst, united } from './pieces.js';
 import { readProfiles } from './profiles.js';
 import { fitRhythm } from './rhythm.js';
@@ -80,10 +80,16 @@ export async function spritesInCells({ map, area, pieces }, profiles, rhythms, p
     if (parts.length > 1) await pace();
   }
 
+  function isMoreThanFlank(part, home, way) {
+    const [depth, breadth] = [way, 1 - way].map(
+      (at) => lengthOn(AXES[at], part) / rhythms[way].pitch,
+    );
+    return depth >= DEEP && (2 * part.mass > home.mass || breadth < 0.5);
+  }
   const standsAlone = (part, home) =>
     2 * part.mass > masses[indexOf(part)] &&
-    (part.col === home.col || widthOf(part) >= DEEP * rhythms[0].pitch) &&
-    (part.row === home.row || heightOf(part) >= DEEP * rhythms[1].pitch);
+    (part.col === home.col || isMoreThanFlank(part, home, 0)) &&
+    (part.row === home.row || isMoreThanFlank(part, home, 1));
   const cells = [];
   for (const parts of divided) {
     const hosts = new Set(parts.filter((part, at) => at === 0 || standsAlone(part, parts[0])));
