@@ -2,7 +2,9 @@
 // declared animations after the things that people do to them.
 import { readFileSync } from 'node:fs';
 import { median } from '../../src/slicing/art/statistics.js';
-import { suggestFrames } from '../../src/slicing/sprites/index.js';
+import { cutsSameCells } from '../../src/slicing/grid.js';
+import { suggestFrames, suggestLayout } from '../../src/slicing/sprites/index.js';
+import { suggestGrids } from '../../src/slicing/suggest/index.js';
 import { readSheets } from './corpus.js';
 import { isVisible } from './picture.js';
 import { createRandom } from './random.js';
@@ -27,11 +29,11 @@ export const listRough = () =>
     }));
 
 /** Every transparent animation of three or more sprites whose pixels show its grid. */
-export const readAnimations = (set) =>
-  readSheets([set])
+const animationsOf = (sheets) =>
+  sheets
     .filter(({ kind, visible }) => kind === 'animation' && visible)
     .filter(({ picture }) => !picture.words.every(isVisible))
-    .map((sheet) => ({ name: sheet.name, ...withSprites(sheet) }))
+    .map(withSprites)
     .filter(({ sprites }) => sprites.flat().length >= FEWEST_SPRITES);
 
 async function judge(sheet) {
@@ -57,6 +59,37 @@ const judgeListed = (set) =>
     (entry) => ({ ...entry, picture: readPicture(storedFile(entry.blob)) }),
   );
 
+async function measureRoughened(sheets) {
+  const animations = animationsOf(sheets);
+  const rows = [];
+  for (const [name, roughen, target] of [
+    ['resized', resized, '93%'],
+    ['trimmed', trimmed, '93%'],
+    ['titled', titled, '93%'],
+    ['packed by hand', packedByHand],
+  ]) {
+    const random = createRandom(11);
+    const results = await judgeEach(animations, (sheet) => roughen(sheet, random));
+    rows.push({ measure: `Animations ${name}: frames right`, target, ...tally(results) });
+  }
+  return rows;
+}
+
+/** That looking for sprites does no harm where there is an exact grid, or just one picture. */
+async function measureUnspoiled(sheets) {
+  const [exact, pictures] = [[], []];
+  for (const { picture, grid } of sheets) {
+    const layout = (await suggestLayout(picture))?.layout;
+    const [first] = await suggestGrids(picture);
+    if (!grid) pictures.push({ right: !layout });
+    else if (first && cutsSameCells(first, grid)) exact.push({ right: layout?.grid === first });
+  }
+  return [
+    { measure: 'True grids ranked first: on the card', ...tally(exact) },
+    { measure: 'Single pictures: no card', ...tally(pictures) },
+  ];
+}
+
 export async function measureRough() {
   const rough = await judgeListed('rough');
   const regular = rough.filter((result) => result.regular);
@@ -77,18 +110,10 @@ export async function measureRough() {
     },
   ];
 
-  for (const set of ['reference', 'declared']) {
-    const animations = readAnimations(set);
-    for (const [name, roughen, target] of [
-      ['resized', resized, '93%'],
-      ['trimmed', trimmed, '93%'],
-      ['titled', titled, '93%'],
-      ['packed by hand', packedByHand, ''],
-    ]) {
-      const random = createRandom(11);
-      const results = await judgeEach(animations, (sheet) => roughen(sheet, random));
-      rows.push({ set, measure: `Animations ${name}: frames right`, target, ...tally(results) });
-    }
+  for (const set of ['reference', 'declared', 'test']) {
+    const sheets = readSheets([set]);
+    const measured = [...(await measureRoughened(sheets)), ...(await measureUnspoiled(sheets))];
+    rows.push(...measured.map((row) => ({ set, ...row })));
   }
   return rows.filter((row) => row.of > 0);
 }

@@ -7,16 +7,12 @@ import { areaOf, contains, heightOf, sharedArea, widthOf } from './boxes.js';
 import { withCentres } from './centres.js';
 import { joinToBodies } from './join.js';
 import { partTouching, spritesInCells } from './lattice.js';
-import { closePairs, typicalPiece } from './pieces.js';
+import { areAlike, closePairs, HEAVIEST_PARTICLE, HEAVY, LIGHT, typicalPiece } from './pieces.js';
 import { readProfiles } from './profiles.js';
 import { findRhythms, fitRhythm } from './rhythm.js';
 import { countsOf, intoRows, numbered } from './rows.js';
 
 const WEIGHTS = { joining: -4.25, oddSizes: -7, stretch: -4, crowding: -4 };
-// As shares of the usual sprite's mass.
-const LIGHT = 0.4;
-const HEAVY = 1.7;
-const HEAVIEST_PARTICLE = 80;
 const FEWEST_PARTICLES = 4;
 const SLIGHT_CHANCE = 0.01;
 
@@ -48,17 +44,10 @@ async function tenantsOf(cells, joined, pace) {
 /** What a lattice loses by the shape of its cells' art, and by how it treats the joined sprites. */
 async function scoreCells(cells, joined, pace) {
   const tenants = await tenantsOf(cells, joined, pace);
-  const masses = joined.map(({ mass }) => mass);
-  const lightest = Math.min(...masses);
-  if (lightest > HEAVIEST_PARTICLE && Math.max(...masses) < HEAVY * lightest) {
-    // Like sprites that stand apart may all be paired, or all be split, but not just some of them.
-    const isEven = tenants.every(
-      (some, at) =>
-        some.length * cells.length === joined.length &&
-        some.every((sprite) => contains(cells[at], sprite)),
-    );
-    if (!isEven && cells.length < 2 * joined.length) return -Infinity;
-  }
+  const keepsEach = (some, at) => some.length === 1 && contains(cells[at], some[0]);
+  // Like sprites that stand apart need no lattice, unless each of them is really several.
+  const isNeedless = areAlike(joined) && cells.length < 2 * joined.length;
+  if (isNeedless && !(cells.length === joined.length && tenants.every(keepsEach))) return -Infinity;
 
   const whole = LIGHT * typicalPiece(joined).mass;
   const extras = tenants

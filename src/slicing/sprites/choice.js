@@ -6,7 +6,7 @@ import { sparesArt } from '../verdict/damage.js';
 import { around, contains, grown, middleOn, sharedArea } from './boxes.js';
 import { LARGEST_DRAWN_FRAME } from './centres.js';
 import { slideAt, STEADY } from './layout.js';
-import { heaviestFirst, sizeOf, typicalPiece } from './pieces.js';
+import { areAlike, heaviestFirst, massOf, sizeOf, typicalPiece } from './pieces.js';
 
 // Chances of a grid.
 const PLAUSIBLE = 0.4;
@@ -22,6 +22,7 @@ const FEWEST_TOUCHING = 4;
 const MANY = 6;
 const VERY_MANY = 512;
 const SMALLEST_SECOND = 0.1;
+const NEARLY_ALL = 0.98;
 const EXTRUSION = 2;
 
 const chanceOfAny = (ranked) => sum(ranked.map(({ chance }) => chance));
@@ -31,8 +32,8 @@ export const isBeyondDoubt = ([best]) =>
   best?.chance >= CERTAIN && cellCount(best.grid) >= VERY_MANY;
 
 /** Whether the sprites are a sheet of them, and not one picture in several pieces. */
-export function areSeveral(found, ranked) {
-  if (!found || found.sprites.length < 2) return false;
+function areSeveral(found, ranked) {
+  if (found.sprites.length < 2) return false;
   if (chanceOfAny(ranked) >= PLAUSIBLE) return true;
   const { sprites, apart, score } = found;
   const [first, second] = heaviestFirst(sprites);
@@ -79,21 +80,30 @@ function chanceNeeded(grid, found, map) {
     Math.max(grid.frameW, grid.frameH, 2 * sizeOf(typicalPiece(sprites))) > LARGEST_DRAWN_FRAME;
   const isNoisy = ['noisy', 'checker'].includes(map.background.kind);
   if (isLarge && isNoisy && score > HOPELESS) return Infinity;
+  if (!partsAll && apart === sprites.length && areAlike(sprites)) return Infinity;
   if (2 * cellsUsed <= sprites.length) return score > STRIKING ? Infinity : SURE;
 
   // The objects of a tile set span several cells each.
   const areTiled = heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
   if (score < TIDY || areTiled) return LIKELY;
-  if (sparesArt(map, grid) && partsAll) return isLarge ? SURE : LIKELY;
+  if (sparesArt(map, grid) && partsAll) return isLarge ? CERTAIN : LIKELY;
   const cutsNeedlessly = apart >= sprites.length && heldShare(EXTRUSION) < 1;
   if (isLarge && cutsNeedlessly) return isSteady ? CERTAIN : Infinity;
   if (partsAll && isSteady) return LIKELY;
   return 2 * apart <= sprites.length ? SURE : CERTAIN;
 }
 
-/** The exact grid that a sheet has, or null. `found` are its sprites, if it has several. */
-export function exactGrid(ranked, found, map) {
-  if (chanceOfAny(ranked) < PLAUSIBLE) return null;
-  const [{ grid, chance }] = ranked;
-  return !found || chance >= chanceNeeded(grid, found, map) ? grid : null;
+/** Whether a grid leaves all the art but a spark or two in one cell. */
+function partsNothing(grid, { sprites }) {
+  const [main] = placedIn(grid, heaviestFirst(sprites).slice(0, 1));
+  return main.mass >= NEARLY_ALL * massOf(sprites) && contains(main.cell, main);
+}
+
+/** What to cut a sheet by: its exact `grid`, or the sprites `found` in it. Neither for one picture. */
+export function choose(ranked, found, map) {
+  const { grid, chance } = chanceOfAny(ranked) >= PLAUSIBLE ? ranked[0] : {};
+  if (!found) return { grid };
+  if (grid && partsNothing(grid, found)) return {};
+  if (!areSeveral(found, ranked)) return { grid };
+  return grid && chance >= chanceNeeded(grid, found, map) ? { grid } : { found };
 }
