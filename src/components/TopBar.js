@@ -53,6 +53,7 @@ export default function TopBar({ title, subtitle, status, large, children }) {
                 role="heading"
                 kind={large ? 'title' : 'header'}
                 numberOfLines={1}
+                ellipsizeMode="middle"
                 style={styles.title}
               >
                 {title}

@@ -6,6 +6,11 @@ const TOUR_MS = 300_000;
 const STEP_MS = 30_000;
 
 async function audit() {
+  // A notice that is still fading in has less contrast than it ends with.
+  const isFaded = (view) =>
+    view && (getComputedStyle(view).opacity < 1 || isFaded(view.parentElement));
+  while (isFaded(document.querySelector('[role=alert]'))) await new Promise(requestAnimationFrame);
+
   const { violations } = await window.axe.run({ resultTypes: ['violations'] });
   const serious = violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
