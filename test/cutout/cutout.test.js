@@ -98,6 +98,14 @@ test.each([
   expect([0, 255].flatMap(errorsOver).filter((error) => error > 48)).toEqual([]);
 });
 
+test("paint of the key's own hue stays solid inside a soft outline", async () => {
+  const reach = (x, y) => Math.hypot((x % 96) - 48, y - 48);
+  const artAt = (x, y) =>
+    reach(x, y) < 30 ? { color: [181, 37, 162] } : discs([30, 30, 30], 2)(x, y);
+  const pixels = await removed(sheetOf(192, 96, laidOn(GROUNDS.magenta, artAt)));
+  expect(pixels.filter(({ x, y, alpha }) => reach(x, y) < 36 && alpha < 255)).toHaveLength(0);
+});
+
 test("a JPEG's smeared colour leaves neither a rim of the ground nor a tint on the art", async () => {
   const artAt = (x, y) => partAt(x, y, { outlined: true });
   const flat = (x, y) => artAt(x, y).color ?? GROUNDS.magenta();

@@ -8,9 +8,9 @@ export const STRONG_TINT = 150;
 const HOLE_TINT = 112;
 const FAINT_TINT = 50;
 const LEAST_TINT = -25;
+const PINHOLE_REACH = 5;
 const HUE_STRAY = 1.35;
-// A pixel is haze, and no edge, if those near it have this much of its tint.
-const EVEN_HAZE = 0.6;
+const EVEN = 0.6;
 // How far a washed pixel's tint is at least, on the way from the art's to the ground's.
 // Where the art is as bright as the ground, the tint has to decide alone.
 const WASHED = { byBrightness: 0.3, alone: 0.5 };
@@ -33,6 +33,19 @@ function purestNear({ words, states, around }, tintOf, at) {
   return purest;
 }
 
+/** Whether a pixel's tint goes on round it, as it does not on an edge. */
+const isEven = (band, tintOf, at) =>
+  tintOf(purestNear(band, tintOf, at)) > EVEN * tintOf(band.words[at]);
+
+/** Whether untinted art lies close by on all sides. A wider patch of the ground's hue is paint. */
+const isPinhole = ({ words, states, around }, tintOf, at) =>
+  around.every((step) => {
+    for (let far = 1; far <= PINHOLE_REACH && states[at + far * step] !== OUTSIDE; far++) {
+      if (tintOf(words[at + far * step]) < FAINT_TINT) return true;
+    }
+    return false;
+  });
+
 /** The art's share in a pixel, going by how much more tinted it is than the art nearby. */
 export function spiltShare(band, tintOf, at, bledTint) {
   const tint = tintOf(band.words[at]);
@@ -50,19 +63,24 @@ export async function clearWashed(band, { words: [key], tolerance, vivid: { tint
   const slack = LUMA_SLACK.least + LUMA_SLACK.perTolerance * tolerance;
   const luma = lumaOf(key);
   const isAsBright = (word) => Math.abs(lumaOf(word) - luma) <= slack;
+
+  function isPaled(at, tint) {
+    const art = purestNear(band, tintOf, at);
+    const own = Math.max(LEAST_TINT, tintOf(art));
+    return tint - own >= (isAsBright(art) ? WASHED.alone : WASHED.byBrightness) * (255 - own);
+  }
+
+  const isPaledHole = (at, tint) => tint >= STRONG_TINT && !isEven(band, tintOf, at);
+
   await band.drain(queue, (at) => {
     if (!isAsBright(words[at])) return;
     const tint = tintOf(words[at]);
-    if (tint < STRONG_TINT) {
-      if (!band.isExposed(at)) {
-        states[at] = UNSEEN;
-        return;
-      }
-      const art = purestNear(band, tintOf, at);
-      const own = Math.max(LEAST_TINT, tintOf(art));
-      if (tint - own < (isAsBright(art) ? WASHED.alone : WASHED.byBrightness) * (255 - own)) return;
+    const isExposed = band.isExposed(at);
+    if (isExposed ? tint >= STRONG_TINT || isPaled(at, tint) : isPaledHole(at, tint)) {
+      band.clear(at, queue);
+    } else if (!isExposed) {
+      states[at] = UNSEEN;
     }
-    band.clear(at, queue);
   });
 }
 
@@ -97,10 +115,8 @@ export async function thinHaze(band, { words: [key], vivid }, queue, { isSoft, b
     const tint = tintOf(words[at]);
     const isOwnHue = tint >= FAINT_TINT && leanOf(words[at]) <= HUE_STRAY * tint;
     if (!isSoft) return isOwnHue && tint >= STRONG_TINT + bledTint && band.isExposed(at);
-    if (!band.isExposed(at)) return isOwnHue && tint >= HOLE_TINT;
-    return (
-      tint >= STRONG_TINT || (isOwnHue && tintOf(purestNear(band, tintOf, at)) > EVEN_HAZE * tint)
-    );
+    if (!band.isExposed(at)) return isOwnHue && tint >= HOLE_TINT && isPinhole(band, tintOf, at);
+    return tint >= STRONG_TINT || (isOwnHue && isEven(band, tintOf, at));
   }
 
   function isGlow(at) {
