@@ -1,4 +1,5 @@
 // A sprite's `centre` is the point [x, y] that must lie at the same place in every frame.
+import { clamp } from '../../utils/clamp.js';
 import { artProfile } from '../art/questions.js';
 import { sum } from '../art/statistics.js';
 import { around, heightOf } from './boxes.js';
@@ -6,17 +7,29 @@ import { byRow } from './rows.js';
 
 /** Larger frames than this, on a sheet with no exact grid, are likely an image generator's. */
 export const LARGEST_DRAWN_FRAME = 128;
+// As shares of a sprite's thickest column, and of its body's width.
+const THIN = 0.12;
+const LARGEST_LEAN = 0.1;
 
-/** Thick columns count for more than their pixels, so that a sword or a tail counts for little. */
+/**
+ * The middle of a sprite's thick columns, so that a sword or a tail does not count. It stays near
+ * the centre of their weight, or a flash at the sword's tip would draw it away.
+ */
 function bodyCentre({ left }, columns) {
-  let weights = 0;
-  let moment = 0;
+  const thin = THIN * Math.max(...columns);
+  let [first, last, weights, moment] = [-1, 0, 0, 0];
   for (let x = 0; x < columns.length; x++) {
-    const weight = columns[x] ** 1.5;
+    if (columns[x] < thin) continue;
+    if (first < 0) first = x;
+    last = x + 1;
+    const weight = 1 + columns[x] - thin;
     weights += weight;
     moment += weight * (x + 0.5);
   }
-  return left + Math.round(weights > 0 ? moment / weights : columns.length / 2);
+  const lean = LARGEST_LEAN * (last - first);
+  return (
+    left + Math.round(clamp((first + last) / 2, moment / weights - lean, moment / weights + lean))
+  );
 }
 
 /** How well each sprite covers the next one in its row, when their centres are laid together. */

@@ -4,7 +4,6 @@ import { AXES } from '../axes.js';
 import { cellBounds, cellCount } from '../grid.js';
 import { sparesArt } from '../verdict/damage.js';
 import { around, contains, grown, middleOn, sharedArea } from './boxes.js';
-import { LARGEST_DRAWN_FRAME } from './centres.js';
 import { slideAt, STEADY } from './layout.js';
 import { areAlike, heaviestFirst, massOf, sizeOf, typicalPiece } from './pieces.js';
 
@@ -18,12 +17,12 @@ const STRIKING = 0;
 const TIDY = -5;
 const HOPELESS = -8;
 
+const LARGEST_DRAWN_SPRITE = 80;
 const FEWEST_TOUCHING = 4;
 const MANY = 6;
 const VERY_MANY = 512;
 const SMALLEST_SECOND = 0.1;
 const NEARLY_ALL = 0.98;
-const EXTRUSION = 2;
 
 const chanceOfAny = (ranked) => sum(ranked.map(({ chance }) => chance));
 
@@ -76,21 +75,24 @@ function chanceNeeded(grid, found, map) {
   if (partsAll && isSteady && heldShare(0) === 1) return 0;
 
   // Large sprites that nearly keep to a grid are what image generators make.
-  const isLarge =
-    Math.max(grid.frameW, grid.frameH, 2 * sizeOf(typicalPiece(sprites))) > LARGEST_DRAWN_FRAME;
+  const isLarge = sizeOf(typicalPiece(sprites)) > LARGEST_DRAWN_SPRITE;
   const isNoisy = ['noisy', 'checker'].includes(map.background.kind);
-  if (isLarge && isNoisy && score > HOPELESS) return Infinity;
+  const mostTouch = 2 * apart <= sprites.length;
+  if (isLarge && isNoisy && !mostTouch && score > HOPELESS) return Infinity;
   if (!partsAll && apart === sprites.length && areAlike(sprites)) return Infinity;
   if (2 * cellsUsed <= sprites.length) return score > STRIKING ? Infinity : SURE;
 
+  const spares = sparesArt(map, grid);
   // The objects of a tile set span several cells each.
   const areTiled = heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
-  if (score < TIDY || areTiled) return LIKELY;
-  if (sparesArt(map, grid) && partsAll) return isLarge ? CERTAIN : LIKELY;
-  const cutsNeedlessly = apart >= sprites.length && heldShare(EXTRUSION) < 1;
-  if (isLarge && cutsNeedlessly) return isSteady ? CERTAIN : Infinity;
+  if (score < TIDY || (areTiled && score < STRIKING)) return LIKELY;
+  if (spares && partsAll) return isLarge ? CERTAIN : LIKELY;
+  const extrusion = Math.max(2, grid.spacingX, grid.spacingY);
+  if (isLarge && !spares && apart >= sprites.length && heldShare(extrusion) < 1) {
+    return isSteady ? CERTAIN : Infinity;
+  }
   if (partsAll && isSteady) return LIKELY;
-  return 2 * apart <= sprites.length ? SURE : CERTAIN;
+  return mostTouch ? SURE : CERTAIN;
 }
 
 /** Whether a grid leaves all the art but a spark or two in one cell. */
@@ -101,9 +103,15 @@ function partsNothing(grid, { sprites }) {
 
 /** What to cut a sheet by: its exact `grid`, or the sprites `found` in it. Neither for one picture. */
 export function choose(ranked, found, map) {
-  const { grid, chance } = chanceOfAny(ranked) >= PLAUSIBLE ? ranked[0] : {};
+  const grid = chanceOfAny(ranked) >= PLAUSIBLE ? ranked[0].grid : null;
   if (!found) return { grid };
   if (grid && partsNothing(grid, found)) return {};
   if (!areSeveral(found, ranked)) return { grid };
-  return grid && chance >= chanceNeeded(grid, found, map) ? { grid } : { found };
+  if (!grid) return { found };
+  // Doubt about a margin is no doubt that there is a grid.
+  const isRival = (other) => other.cols !== grid.cols || other.rows !== grid.rows;
+  const backing = sparesArt(map, grid)
+    ? ranked.filter((other) => !isRival(other.grid))
+    : [ranked[0]];
+  return chanceOfAny(backing) >= chanceNeeded(grid, found, map) ? { grid } : { found };
 }
