@@ -142,7 +142,7 @@ describe('loose sprites', () => {
   test('are centred on the body and not the sword, and keep the height of a jump', async () => {
     const walkers = [...row(50, 40, 170), ...row(30, 330), ...row(50, 440)];
     const frames = await suggestFrames(
-      collage(497, 130, [...walkers, [block(36, 3, GOLD), 208, 78]]),
+      collage(677, 130, [...walkers, [block(36, 3, GOLD), 208, 78]]),
     );
     const offsets = (edge) => frames.map((frame, at) => boundsOf(walkers[at])[edge] - frame[edge]);
     expect(sizesOf(frames).size).toBe(1);

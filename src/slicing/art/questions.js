@@ -28,22 +28,6 @@ function countBits(word) {
 export const artAt = ({ width, height, stride, mask }, x, y) =>
   x >= 0 && x < width && y >= 0 && y < height && ((mask[y * stride + (x >> 5)] >> x) & 1) === 1;
 
-export function holdsArt(map, bounds) {
-  const { left, top, right, bottom } = onSheet(map, bounds);
-  const { stride, mask, bands } = map;
-  for (let column = left >> 5; column << 5 < right; column++) {
-    const bits = bitsBetween(column, left, right);
-    for (let band = (top / BAND) | 0; band * BAND < bottom; band++) {
-      if ((bands[band * stride + column] & bits) === 0) continue;
-      const end = Math.min(bottom, (band + 1) * BAND);
-      for (let y = Math.max(top, band * BAND); y < end; y++) {
-        if (mask[y * stride + column] & bits) return true;
-      }
-    }
-  }
-  return false;
-}
-
 /** The pixels of art in each row and each column of the bounds, from their top left corner. */
 export function artProfile(map, bounds) {
   const { left, top, right, bottom } = onSheet(map, bounds);
@@ -86,7 +70,8 @@ export function artProfile(map, bounds) {
   return { rows, columns };
 }
 
-export function countArt(map, bounds) {
+/** The pixels of art in the bounds. Counting stops once there are `enough`. */
+export function countArt(map, bounds, enough = Infinity) {
   const { left, top, right, bottom } = onSheet(map, bounds);
   const { stride, mask, bands } = map;
   let count = 0;
@@ -97,12 +82,14 @@ export function countArt(map, bounds) {
       const end = Math.min(bottom, (band + 1) * BAND);
       for (let y = Math.max(top, band * BAND); y < end; y++) {
         const word = mask[y * stride + column] & bits;
-        if (word !== 0) count += countBits(word);
+        if (word !== 0 && (count += countBits(word)) >= enough) return count;
       }
     }
   }
   return count;
 }
+
+export const holdsArt = (map, bounds) => countArt(map, bounds, 1) > 0;
 
 /** The smallest bounds round the art inside `bounds`, or null if there is none. */
 export function artBounds(map, bounds) {
