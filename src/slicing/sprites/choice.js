@@ -86,7 +86,7 @@ function chanceNeeded(grid, found, map) {
   // The objects of a tile set span several cells each.
   const areTiled = heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
   if (score < TIDY || (areTiled && score < STRIKING)) return LIKELY;
-  if (spares && partsAll) return isLarge ? CERTAIN : LIKELY;
+  if (spares && partsAll) return isLarge ? CERTAIN : SURE;
   const extrusion = Math.max(2, grid.spacingX, grid.spacingY);
   if (isLarge && !spares && apart >= sprites.length && heldShare(extrusion) < 1) {
     return isSteady ? CERTAIN : Infinity;
@@ -108,10 +108,11 @@ export function choose(ranked, found, map) {
   if (grid && partsNothing(grid, found)) return {};
   if (!areSeveral(found, ranked)) return { grid };
   if (!grid) return { found };
-  // Doubt about a margin is no doubt that there is a grid.
-  const isRival = (other) => other.cols !== grid.cols || other.rows !== grid.rows;
-  const backing = sparesArt(map, grid)
-    ? ranked.filter((other) => !isRival(other.grid))
-    : [ranked[0]];
+  // Where frames fill the sheet, a near-copy with a margin is no doubt that there is a grid.
+  const fillsSheet = AXES.every(
+    ({ count, size, extent }) => grid[count] * grid[size] === map[extent],
+  );
+  const isNearCopy = (other) => other.grid.cols === grid.cols && other.grid.rows === grid.rows;
+  const backing = fillsSheet && sparesArt(map, grid) ? ranked.filter(isNearCopy) : [ranked[0]];
   return chanceOfAny(backing) >= chanceNeeded(grid, found, map) ? { grid } : { found };
 }
