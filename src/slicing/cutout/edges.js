@@ -26,7 +26,7 @@ const CRISP_RAMP = { clear: 50, solid: 96 };
 const SOFT_ON_PLAIN = 0.25;
 const SOFT_ON_VIVID = 0.15;
 const SPILT = 0.25;
-const PALE_TINT = 215;
+const WASHED_TINT = 215;
 // What a rim that is washed all round lowers: the share that counts as solid, and the art's own tint.
 const BLEED = { solid: 400, tint: 60 };
 
@@ -69,7 +69,10 @@ async function softenOnVivid(band, ground, queue) {
     someOf(queue, 4 * SAMPLES).filter((at) => states[at] !== CLEARED && band.isExposed(at));
   const firstRim = sampleRim();
   await clearWashed(band, ground, queue);
-  const bleed = partThat(firstRim, (at) => states[at] === CLEARED && tintOf(words[at]) < PALE_TINT);
+  const bleed = partThat(
+    firstRim,
+    (at) => states[at] === CLEARED && tintOf(words[at]) < WASHED_TINT,
+  );
   const bledTint = bleed * BLEED.tint;
   const spiltAt = (at) => spiltShare(band, tintOf, at, bledTint);
 

@@ -64,19 +64,19 @@ export async function clearWashed(band, { words: [key], tolerance, vivid: { tint
   const luma = lumaOf(key);
   const isAsBright = (word) => Math.abs(lumaOf(word) - luma) <= slack;
 
-  function isPaled(at, tint) {
+  function isWashed(at, tint) {
     const art = purestNear(band, tintOf, at);
     const own = Math.max(LEAST_TINT, tintOf(art));
     return tint - own >= (isAsBright(art) ? WASHED.alone : WASHED.byBrightness) * (255 - own);
   }
 
-  const isPaledHole = (at, tint) => tint >= STRONG_TINT && !isEven(band, tintOf, at);
+  const isWashedHole = (at, tint) => tint >= STRONG_TINT && !isEven(band, tintOf, at);
 
   await band.drain(queue, (at) => {
     if (!isAsBright(words[at])) return;
     const tint = tintOf(words[at]);
     const isExposed = band.isExposed(at);
-    if (isExposed ? tint >= STRONG_TINT || isPaled(at, tint) : isPaledHole(at, tint)) {
+    if (isExposed ? tint >= STRONG_TINT || isWashed(at, tint) : isWashedHole(at, tint)) {
       band.clear(at, queue);
     } else if (!isExposed) {
       states[at] = UNSEEN;
