@@ -33,7 +33,7 @@ function damages(sheet, spec, sprites) {
   );
 }
 
-export async function reviewSheet({ picture, grid, cells }) {
+async function reviewSheet({ picture, grid, cells }) {
   const map = await mapArt(picture);
   const sprites = cells.map((cell) => artBounds(map, cell)).filter(Boolean);
   const slips = [];

@@ -14,7 +14,7 @@ async function loadSkia() {
   return { ...headless, ...headless.getSkiaExports() };
 }
 
-export const loadSkiaCompressor = async () => createSkiaCompressor(await loadSkia());
+const loadSkiaCompressor = async () => createSkiaCompressor(await loadSkia());
 
 /** The app's imaging for PNG and lossless WebP, which need no manipulator. A source is a path. */
 export async function loadImaging() {

@@ -12,7 +12,7 @@ export const rowBytesOf = (width, pixelBits) => Math.ceil((width * pixelBits) / 
 /** How far back a filter looks for the pixel to the left. */
 export const pixelBytesOf = (pixelBits) => rowBytesOf(1, pixelBits);
 
-export const rowsPerStep = (rowBytes) => Math.max(1, Math.floor(STEP_BYTES / (rowBytes + 1)));
+const rowsPerStep = (rowBytes) => Math.max(1, Math.floor(STEP_BYTES / (rowBytes + 1)));
 
 /** Returns `read(region)` for the rows that lie in `bytes`, each at `offsetOf(y)`. */
 function createReader(bytes, offsetOf, pixelBits) {

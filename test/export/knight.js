@@ -62,7 +62,7 @@ export function knightExport(count, { stem = 'knight', frameText = fakeFrameText
 }
 
 // Longer than a new frame, so that a write which does not truncate shows.
-export const EARLIER_FRAME = 'a frame that an earlier export wrote';
+const EARLIER_FRAME = 'a frame that an earlier export wrote';
 
 export const earlierExport = (count, stem) =>
   knightExport(count, { stem, frameText: () => EARLIER_FRAME });

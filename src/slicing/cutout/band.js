@@ -4,7 +4,7 @@ import { forEachRun, inStrips } from './bits.js';
 
 // A pixel's state. Those from OUTSIDE up are not solid art.
 export const UNSEEN = 0;
-export const QUEUED = 1;
+const QUEUED = 1;
 export const OUTSIDE = 2;
 export const CLEARED = 3;
 export const HAZE = 4;
