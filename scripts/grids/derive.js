@@ -3,7 +3,7 @@ import { range } from '../../src/slicing/suggest/numbers.js';
 import { divisionsOf } from './corpus.js';
 import { EDGE_TO_EDGE, PACKING_MIX, PACKINGS } from './packings.js';
 import { crop, flatten, isVisible, layOut, opaque, paint } from './picture.js';
-import { finish, hasArt, MAX_PIXELS, onBackdrop, restyle } from './restyle.js';
+import { finish, hasArt, MAX_PIXELS, onBackdrop, restyle, trim } from './restyle.js';
 import { throughJpeg } from './skia.js';
 
 /** Part of the sheet with its frames in place, or a run of its frames wrapped at a new width. */
@@ -24,8 +24,10 @@ function chooseFrames({ picture, cells, grid, kind }, random) {
     .flatMap((row) => cols.map((col) => crop(picture, cells[row * x.count + col])));
   if (shape === 'whole' || shape === 'block') return { frames, cols: cols.length };
 
-  const run = frames.filter(hasArt).slice(0, random.between(2, shape === 'strip' ? 16 : 64));
-  if (shape === 'strip') return { frames: run, cols: random.chance(0.8) ? run.length : 1 };
+  const run = frames
+    .filter(hasArt)
+    .slice(0, random.between(2, shape === 'strip' ? random.pick([3, 8, 16]) : 64));
+  if (shape === 'strip') return { frames: run, cols: random.chance(0.75) ? run.length : 1 };
   return { frames: run, cols: Math.min(run.length, random.between(2, 10)) };
 }
 
@@ -50,17 +52,18 @@ export function deriveSheet(sheet, random) {
 
   const rows = Math.ceil(frames.length / cols);
   const isRagged = sheet.kind === 'animation' && rows > 1 && random.chance(0.2);
-  // Frames of odd sizes come from exporters, which seldom leave gaps.
-  const isOddSize = sizes.some((size) => size % 8 !== 0);
-  const kind = isOddSize && random.chance(0.4) ? EDGE_TO_EDGE : random.pick(PACKING_MIX);
+  // Frames of odd sizes with blank borders come from exporters, which seldom leave gaps.
+  const isSnug = trim(frames)[0].words.length === sizes[0] * sizes[1];
+  const isExported = !isSnug && sizes.some((size) => size % 8 !== 0);
+  const kind = isExported && random.chance(0.7) ? EDGE_TO_EDGE : random.pick(PACKING_MIX);
   const packing = PACKINGS[kind](random, sizes, [cols, rows]);
-  if (packing.spacing?.some((gap, axis) => gap > sizes[axis] / 2)) return null;
+  if (packing.spacing?.some((gap, axis) => gap > (isSnug ? sizes[axis] / 2 : 4))) return null;
   const { picture, truth } = layOut(
     isRagged ? makeRagged(frames, cols, random) : frames,
     cols,
     packing,
   );
-  return { kind, picture: finish(picture, random), truth };
+  return { picture: finish(picture, random), truth };
 }
 
 /** A camera's pan over an opaque picture, saved as one JPEG as a video's frames are. */
@@ -75,7 +78,7 @@ export function deriveFilm({ picture: scene }, random) {
     const left = (scene.width >> 1) - Math.floor((width * step) / count);
     return crop(scene, { left, top, right: left + width, bottom: top + height });
   });
-  if (new Set(frames[0].words).size < 50) return null;
+  if (new Set(frames[0].words).size < 2 * height) return null;
   const { picture, truth } = layOut(frames, cols);
   return { picture: throughJpeg(picture, random.between(40, 90)), truth };
 }

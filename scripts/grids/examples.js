@@ -10,19 +10,19 @@ const REAL_REPEATS = 8;
 // How many images of each sort a real one gives, on average.
 const DERIVATIONS = {
   animation: [
-    [deriveSheet, 16],
-    [deriveTiny, 0.4],
-    [deriveSingle, 1.5],
-    [deriveLoose, 2],
+    [deriveSheet, 26],
+    [deriveTiny, 0.3],
+    [deriveSingle, 2],
+    [deriveLoose, 3],
   ],
   tiles: [
-    [deriveSheet, 10],
-    [deriveTiny, 0.4],
+    [deriveSheet, 12],
+    [deriveTiny, 0.3],
     [deriveSingle, 0.5],
   ],
   picture: [
-    [derivePicture, 2],
-    [deriveFilm, 2],
+    [derivePicture, 4],
+    [deriveFilm, 8],
   ],
 };
 

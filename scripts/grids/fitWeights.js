@@ -4,8 +4,8 @@ import { pairAxes } from '../../src/slicing/suggest/ranking.js';
 import { candidatesOf, unpaced } from './examples.js';
 import { trainScorer } from './trainScorer.js';
 
-const AXIS_TRAINING = { views: 1, units: 12, epochs: 8, decay: 0.08, dropout: 0.04 };
-const GRID_TRAINING = { views: 2, units: 32, epochs: 12, decay: 0.1, dropout: 0.08 };
+const AXIS_TRAINING = { views: 1, units: 12, epochs: 8, decay: 0.15, dropout: 0.1 };
+const GRID_TRAINING = { views: 2, units: 28, epochs: 12, decay: 0.2, dropout: 0.15 };
 
 const isTrue = (division, truth) =>
   truth ? divisionKey(division) === divisionKey(truth) : isWhole(division);

@@ -22,18 +22,16 @@ export const PACKINGS = {
       ? { spacing, tail: spacing }
       : { spacing, margin: spacing, tail: [0, 0] };
   },
-  padded: (random) => {
-    const padding = random.pick([1, 1, 1, 1, 1, 2]);
-    return { margin: both(padding), spacing: both(2 * padding) };
-  },
+  padded: () => ({ margin: both(1), spacing: both(2) }),
   extruded: (random) => {
-    const extrude = random.pick([1, 1, 1, 1, 2]);
+    const extrude = random.pick([1, 1, 1, 1, 1, 1, 1, 2, 2, 4]);
     return { extrude, margin: both(extrude), spacing: both(2 * extrude) };
   },
   'grid lines': (random) => {
     const spacing = both(random.pick([1, 1, 2]));
     const gapColor = opaque(random.between(0, 0xffffff));
-    return { spacing, margin: random.pick([spacing, [0, 0]]), gapColor };
+    const margin = random.pick([spacing, [0, 0]]);
+    return { spacing, margin, tail: random.pick([margin, margin, spacing, [0, 0]]), gapColor };
   },
   'left-over pixels': (random, sizes, counts) => {
     const gap = random.pick([0, 0, 0, 1, 2, 2]);
@@ -41,6 +39,8 @@ export const PACKINGS = {
     const toPowerOfTwo = random.chance(0.4);
     const tail = sizes.map((size, axis) => {
       const used = margin + counts[axis] * (size + gap) - gap;
+      // Beside a single cell, blank pixels would be that cell's own.
+      if (counts[axis] === 1) return margin;
       if (toPowerOfTwo) return 2 ** Math.ceil(Math.log2(used)) - used;
       return random.pick([0, random.between(1, 2), random.between(1, size - 1)]);
     });

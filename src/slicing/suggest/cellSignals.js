@@ -1,4 +1,5 @@
-import { greatestDivisor, share } from './numbers.js';
+import { greatestDivisor } from '../art/statistics.js';
+import { share } from './numbers.js';
 
 // Deep enough for art that was enlarged four times before it was extruded.
 const BORDER_DEPTH = 4;
@@ -29,7 +30,7 @@ function extrusion({ length, grain, ink, edge, totals }, margin, size, pitch, co
  * The size of the art's own pixels, counted from the start of each cell. Frames that were enlarged
  * and then packed show their grain only to the division that packed them.
  */
-export function grainInCells({ nextEdge, grain }, { margin, size, spacing, count }) {
+function grainInCells({ nextEdge, grain }, { margin, size, spacing, count }) {
   if (grain > 1) return [margin, size, spacing].reduce((a, b) => greatestDivisor(a, b), grain);
   let found = size;
   let edges = 0;
@@ -44,9 +45,20 @@ export function grainInCells({ nextEdge, grain }, { margin, size, spacing, count
   return edges < FEWEST_GRAIN_EDGES ? 1 : found;
 }
 
+/** For each division, the grain in its `own` cells, and the `largest` with as many cells. */
+export function grainsOf(profile, divisions) {
+  const grains = divisions.map((division) => grainInCells(profile, division));
+  const byCount = {};
+  divisions.forEach(
+    ({ count }, index) =>
+      (byCount[count] = Math.max(byCount[count] ?? profile.grain, grains[index])),
+  );
+  return grains.map((own, index) => ({ own, largest: byCount[divisions[index].count] }));
+}
+
 /** How the art sits in a division's cells, and how much of it the division leaves out. */
 export function cellSignals(profile, { margin, size, spacing, count, tail }) {
-  const { length, ink, nextArt, artEnd, usual } = profile;
+  const { length, ink, solid, nextArt, artEnd, usual } = profile;
   const { ink: inkBefore, moment, islands, clutter, ruled } = profile.totals;
   const pitch = size + spacing;
   let filled = 0;
@@ -64,7 +76,10 @@ export function cellSignals(profile, { margin, size, spacing, count, tail }) {
   let centred = 0;
   let inkAtStarts = 0;
   let inkAtEnds = 0;
+  let inkAtArtEdges = 0;
   let linesKept = 0;
+  let solidInside = 0;
+  let solidOutside = 0;
 
   for (let cell = 0, start = margin; cell < count; cell++, start += pitch) {
     const end = start + size;
@@ -87,7 +102,10 @@ export function cellSignals(profile, { margin, size, spacing, count, tail }) {
     if (to - from < size && lean >= -1 && lean <= 1) centred++;
     inkAtStarts += ink[start];
     inkAtEnds += ink[end - 1];
+    inkAtArtEdges += ink[from] < ink[to - 1] ? ink[from] : ink[to - 1];
     linesKept += ruled[end] - ruled[start];
+    solidInside += solid[start] ^ solid[end - 1];
+    if (spacing > 0 && solid[end] > solid[end - 1]) solidOutside++;
   }
 
   const inLines = (amount, lines) => Math.sqrt(share(amount, lines) / usual.ink);
@@ -110,9 +128,15 @@ export function cellSignals(profile, { margin, size, spacing, count, tail }) {
     lopsidedRoom: Math.sqrt(Math.abs(roomBefore - roomAfter) / size),
     snugStart: roomBefore === 0,
     snugEnd: roomAfter === 0,
+    // Blank gaps that the art does not reach could as well be part of the frames.
+    unseenGaps: margin + spacing > 0 && inkInGaps === 0 && roomBefore + roomAfter > 0,
     inkAtBorders: inLines(Math.min(inkAtStarts, inkAtEnds), filled),
+    // Blank room beside straight-sided art is likely a gap.
+    roomBesideBlocks: roomBefore + roomAfter > 0 ? inLines(inkAtArtEdges, filled) : 0,
     extruded,
     keepsExtrusion: extrusion(profile, margin + 1, size - 2, pitch, count),
+    keepsSolidLines: share(solidInside, filled) ** 2,
+    dropsSolidLines: share(solidOutside, filled),
     keepsLines: share(linesKept, ruled[length]),
     dropsLines: share(ruled[length] - linesKept, length - count * size),
     inkInGaps: extruded > 0 ? 0 : inLines(inkInGaps, margin + spacing * (count - 1)),

@@ -3,10 +3,9 @@ import { isEdgeToEdge } from './divisions.js';
 
 const isPowerOfTwo = (value) => (value & (value - 1)) === 0;
 
-/** `cellGrain` is the size of the art's own pixels in this division's cells. */
-export function habitSignals({ length, grain }, division, cellGrain) {
+export function habitSignals({ length, grain }, division, grains) {
   const { margin, size, spacing, count, tail } = division;
-  const artPixels = size / Math.max(grain, cellGrain);
+  const artPixels = size / Math.max(grain, grains.own);
   const isBalanced = tail === margin;
   const isPadded = spacing > 0 && margin + tail === spacing;
   const hasLeftover = !isBalanced && !isPadded;
@@ -17,8 +16,8 @@ export function habitSignals({ length, grain }, division, cellGrain) {
     sizeInArtPixels: Math.log(artPixels),
     underEight: artPixels < 8,
     underFour: artPixels < 4,
-    onGrain: cellGrain > grain ? Math.log(cellGrain) : 0,
-    offGrain: cellGrain < grain,
+    onGrain: Math.log(Math.max(1, grains.own / grain)),
+    offGrain: Math.log(grains.largest / grains.own),
     sixteen: size === 16 || artPixels === 16,
     thirtyTwo: size === 32 || artPixels === 32,
     powerOfTwoSize: isPowerOfTwo(size),
@@ -29,6 +28,8 @@ export function habitSignals({ length, grain }, division, cellGrain) {
     sizeOfTwentyFives: size % 25 === 0,
     oddSize: size % 2 === 1,
     edgeToEdge: isEdgeToEdge(division),
+    // The same cells would also fit edge to edge, with these gaps as their own blank borders.
+    needlessGaps: count > 1 && !isEdgeToEdge(division) && length % count === 0,
     spacingOfOne: spacing === 1,
     spacingOfTwo: spacing === 2,
     wideSpacing: spacing > 2,

@@ -10,8 +10,10 @@ const SLICE_MS = 10;
 const RANKED = 30;
 const SUGGESTIONS = 3;
 // How likely some grid must be before any is suggested.
-const WORTH_SUGGESTING = 0.4;
-const SURE = 0.9;
+const WORTH_SUGGESTING = 0.3;
+// How likely a further grid must be. Beside a sure suggestion, a near-copy only confuses.
+const WORTH_ADDING = 0.001;
+const WORTH_ADDING_A_COPY = 0.03;
 const NEARLY = 0.15;
 
 const rankings = new WeakMap();
@@ -63,8 +65,10 @@ const isNearCopy = (grid, original) =>
 export async function suggestGrids(sheet, options) {
   const ranked = await rankGrids(sheet, options);
   if (sum(ranked.map(({ chance }) => chance)) < WORTH_SUGGESTING) return [];
-  const [first, ...others] = ranked.map(({ grid }) => grid);
-  const isSure = ranked[0].chance >= SURE;
-  const rivals = isSure ? others.filter((grid) => !isNearCopy(grid, first)) : others;
-  return [first, ...rivals].slice(0, SUGGESTIONS);
+  const [first, ...others] = ranked;
+  const rivals = others.filter(
+    ({ grid, chance }) =>
+      chance >= (isNearCopy(grid, first.grid) ? WORTH_ADDING_A_COPY : WORTH_ADDING),
+  );
+  return [first, ...rivals].slice(0, SUGGESTIONS).map(({ grid }) => grid);
 }

@@ -4,8 +4,6 @@ export const share = (part, whole) => (whole > 0 ? part / whole : 0);
 /** From -1, where `b` dwarfs `a`, to 1. `floor` damps the result when both are small. */
 export const contrast = (a, b, floor) => (a - b) / (a + b + floor);
 
-export const greatestDivisor = (a, b) => (b === 0 ? a : greatestDivisor(b, a % b));
-
 /** The whole numbers from `first` to `last`. */
 export const range = (first, last) =>
   Array.from({ length: Math.max(0, last - first + 1) }, (_, index) => first + index);

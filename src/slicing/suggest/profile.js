@@ -1,6 +1,6 @@
-import { stretchesWhere, sum } from '../art/statistics.js';
+import { greatestDivisor, stretchesWhere, sum } from '../art/statistics.js';
 import { AXES, X_AXIS } from '../axes.js';
-import { contrast, greatestDivisor, runningTotals, share } from './numbers.js';
+import { contrast, runningTotals, share } from './numbers.js';
 import { scanAlong } from './scanLines.js';
 
 /** The size of the art's own pixels: 3 for pixel art that was enlarged three times. */
@@ -61,6 +61,8 @@ export async function profileAxis(sheet, map, axis, pace) {
   const isPlain = (at) => ink[at] === 0 || (grain === 1 && repeatsNeighbour(at));
   const startsIsland = (count, at) =>
     count > 0 && (!ink[at - 1] || (count >= 1 && crossing[at] === 0));
+  // A line of one colour from side to side, as people rule between opaque frames.
+  const solid = varied.map((count, at) => count === 0 && ink[at] === tones.length);
   const totals = {
     ink: runningTotals(ink),
     edge: runningTotals(edge),
@@ -72,8 +74,23 @@ export async function profileAxis(sheet, map, axis, pace) {
   await pace();
 
   return {
-    ...{ length, tones, ink, crossing, edge, seam, varied, sharpness, grain, usual, totals },
-    ...{ nextArt, artEnd, nextBlank, blankEnd, nextEdge },
+    length,
+    tones,
+    ink,
+    crossing,
+    edge,
+    seam,
+    varied,
+    sharpness,
+    grain,
+    usual,
+    totals,
+    nextArt,
+    artEnd,
+    nextBlank,
+    blankEnd,
+    nextEdge,
+    solid,
     islands: stretchesWhere(ink, (count) => count > 0),
     // The same for every division. They tell the scorer what kind of sheet it is judging.
     signals: {

@@ -1,7 +1,7 @@
 // Each axis is judged alone to shortlist its divisions. The shortlists are then judged in pairs.
 import { MAX_FRAMES } from '../../constants/limits.js';
 import { AXES } from '../axes.js';
-import { cellSignals, grainInCells } from './cellSignals.js';
+import { cellSignals, grainsOf } from './cellSignals.js';
 import { cutSignals } from './cutSignals.js';
 import { isWhole, possibleDivisions } from './divisions.js';
 import { habitSignals, pairSignals } from './habitSignals.js';
@@ -21,11 +21,13 @@ export async function findCandidates(sheet, map, pace) {
   for (const axis of AXES) {
     const profile = await profileAxis(sheet, map, axis, pace);
     const { pitches, signalsAt } = await findRepetition(profile, pace);
+    const divisions = await possibleDivisions(profile, pitches, pace);
+    const grains = grainsOf(profile, divisions);
     const candidates = [];
-    for (const division of await possibleDivisions(profile, pitches, pace)) {
+    for (const [index, division] of divisions.entries()) {
       const signals = [
         profile.signals,
-        habitSignals(profile, division, grainInCells(profile, division)),
+        habitSignals(profile, division, grains[index]),
         cutSignals(profile, division),
         cellSignals(profile, division),
         signalsAt(division.count > 1 ? division.size + division.spacing : 0),

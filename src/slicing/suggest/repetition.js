@@ -4,6 +4,7 @@ import { sum } from '../art/statistics.js';
 import { best, range, remembered, share } from './numbers.js';
 
 const UNLIKE_TONES = 32;
+const FEW_PROBES = 8;
 const ROUGH_PROBES = 96;
 const FINE_PROBES = 400;
 const SHAPE_PROBES = 128;
@@ -51,7 +52,8 @@ function createLikeness({ tones, length, artEnd }, details, probeCount) {
       if (closeness > 0) alike += closeness;
     }
     // A handful of matches proves little.
-    return alike / UNLIKE_TONES / (probe + 8);
+    const isExact = probe > FEW_PROBES && alike === UNLIKE_TONES * probe;
+    return isExact ? 1 : alike / UNLIKE_TONES / (probe + FEW_PROBES);
   });
 }
 
@@ -166,6 +168,7 @@ export async function findRepetition(profile, pace) {
     const beside = [Math.max(1, pitch - grain), pitch + grain, pitch + 2 * grain];
     return {
       likeness: own(likeness),
+      sameCells: own(likeness) === 1,
       likenessPeak: magnified(lead(likeness, beside)),
       likenessOverParts: lead(likeness, parts),
       likenessOverWholes: lead(likeness, wholes),
