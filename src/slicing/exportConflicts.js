@@ -92,11 +92,17 @@ export function classifyEntries(plan, entries, { json, record, projectId }) {
     if (prefix) (prefixes.has(prefix) ? earlier : others).push(file);
   }
 
+  // The animation walk of knight has the same file names as the stem knight_walk.
+  const taken = new Set(earlier.map(({ name }) => prefixOf(name)));
+  const takesAnothers = record.owners.some(
+    ([prefix, owner]) => owner !== stem && taken.has(prefix),
+  );
+
   const inTheWay = new Set(replaced.flat());
   const descriptors = entries.filter(isDescriptor);
   return {
     descriptors,
-    isForeign: json !== undefined && !listing.isOwn,
+    isForeign: (json !== undefined && !listing.isOwn) || takesAnothers,
     isListed: ({ name }) => listing.names.has(name.normalize('NFC')),
     prefixes,
     replaced,

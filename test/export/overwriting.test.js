@@ -207,6 +207,14 @@ describe('animations', () => {
     expect(question()).toMatchObject({ stale: ['knight_idle_001.png'], isForeign: true });
     expect(names()).toEqual([...withRun, ...numbered('knight_walk', 0, 2), 'sprites.json']);
   });
+
+  test('a new animation that would take another export’s names is steered to a subfolder', async () => {
+    const { run, question } = setUpPhone(ANDROID);
+    await run(8, { project: projectNamed('knight_walk') });
+    await run(6);
+    await run(6, { animations: WALK });
+    expect(question().isForeign).toBe(true);
+  });
 });
 
 describe('the sprites.json in the folder', () => {

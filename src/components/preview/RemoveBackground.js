@@ -49,7 +49,8 @@ function Tolerance({ ofSheet, disabled }) {
       <ValueSlider
         label={t('cutout.tolerance')}
         value={tolerance}
-        min={0}
+        // Far under the sheet's noise, every speck is a region of its own, and they fill the memory.
+        min={Math.floor(ofSheet / 2)}
         max={MAX_TOLERANCE}
         disabled={disabled}
         style={styles.grow}

@@ -1,3 +1,4 @@
+import { readRuns } from '../art/islands.js';
 import { X_AXIS } from '../axes.js';
 
 // A line lies at a position on an axis, and so runs along the other. Stretches of it are kept as
@@ -15,16 +16,9 @@ function artInColumn({ mask, stride }, x) {
   return stretches;
 }
 
-function artInRow({ mask, stride, width }, y) {
+function artInRow(map, y) {
   const stretches = [];
-  for (let word = 0; word < stride; word++) {
-    const bits = mask[y * stride + word];
-    const changes = bits ^ ((bits << 1) | (stretches.length & 1));
-    for (let rest = changes; rest !== 0; rest &= rest - 1) {
-      stretches.push((word << 5) + 31 - Math.clz32(rest & -rest));
-    }
-  }
-  if (stretches.length & 1) stretches.push(width);
+  readRuns(map, y, { left: 0, right: map.width }, stretches);
   return stretches;
 }
 

@@ -1,4 +1,5 @@
-import { artBounds, bitsBetween } from '../art/questions.js';
+import { artBounds } from '../art/index.js';
+import { erase } from '../art/mask.js';
 import { sum } from '../art/statistics.js';
 import { AXES, otherAxis, X_AXIS } from '../axes.js';
 import { cellCount } from '../grid.js';
@@ -122,11 +123,8 @@ export async function framesDamage(map, frames, pace) {
 // Frames may overlap, so their art is rubbed out of a copy instead of being added up.
 async function missesArt({ mask, stride }, frames, pace) {
   const rest = mask.slice();
-  for (const { left, top, right, bottom } of frames) {
-    for (let word = left >> 5; word << 5 < right; word++) {
-      const outside = ~bitsBetween(word, left, right);
-      for (let y = top; y < bottom; y++) rest[y * stride + word] &= outside;
-    }
+  for (const frame of frames) {
+    erase({ mask: rest, stride }, frame);
     await pace();
   }
   return rest.some(Boolean);

@@ -3,7 +3,6 @@ import { PNG } from 'pngjs';
 import { answerFolderPicker, readFolder } from './folder.js';
 import { findPixels } from './pixels.js';
 import { KNIGHT, KNIGHT_GRID } from './sheets.js';
-import { centreOf } from './touch.js';
 
 const exact = true;
 const DOUBLE_TAP_MS = 420;
@@ -60,8 +59,11 @@ export class KerfDriver {
   async avoidDoubleTap(control) {
     const remaining = () => this.lastTap.time + DOUBLE_TAP_MS - Date.now();
     if (remaining() <= 0) return;
-    await control.scrollIntoViewIfNeeded();
-    const { x, y } = await centreOf(control);
+    const { x, y } = await control.evaluate((element) => {
+      element.scrollIntoViewIfNeeded();
+      const { left, top, width, height } = element.getBoundingClientRect();
+      return { x: left + width / 2, y: top + height / 2 };
+    });
     const near = Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < SAME_SPOT;
     if (near) await this.page.waitForTimeout(Math.max(0, remaining()));
   }
