@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Portal } from 'react-native-paper';
 import { QuestionDialog } from './src/components/DialogCard.js';
 import { UnderOverlays } from './src/components/Overlay.js';
 import AppFrame from './src/components/shell/AppFrame.js';
@@ -30,10 +31,13 @@ export default function App({ platform }) {
       {settled && kerf && (
         <KerfContext value={kerf}>
           <ErrorBoundary fallbackRender={showCrash} onError={recordCrash}>
-            <UnderOverlays>
-              <ScreenStack />
-            </UnderOverlays>
-            <QuestionDialog />
+            {/* A host of its own keeps dialogs and menus inside the boundary. */}
+            <Portal.Host>
+              <UnderOverlays>
+                <ScreenStack />
+              </UnderOverlays>
+              <QuestionDialog />
+            </Portal.Host>
           </ErrorBoundary>
         </KerfContext>
       )}

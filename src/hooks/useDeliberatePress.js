@@ -1,10 +1,11 @@
-import { useId, useLayoutEffect, useRef } from 'react';
+import { useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
 
 const DOUBLE_TAP_MS = 400;
 const DOUBLE_TAP_SLOP = 20;
 
 // The latest run of quick taps on one spot. It belongs to the first control that it presses.
 let run = null;
+const beforeAnyPress = new Set();
 
 const onRun = ({ pageX, pageY } = {}) =>
   run !== null && Math.hypot(pageX - run.pageX, pageY - run.pageY) < DOUBLE_TAP_SLOP;
@@ -32,7 +33,21 @@ export function useDeliberatePress({ onPress, disabled, family }) {
     runBeforeReady.current = run;
   }, [disabled]);
 
-  return (event) => claim(event?.nativeEvent, family ?? id, runBeforeReady.current) && onPress();
+  return (event) => {
+    if (!claim(event?.nativeEvent, family ?? id, runBeforeReady.current)) return;
+    beforeAnyPress.forEach((prepare) => prepare());
+    onPress();
+  };
+}
+
+/** A phone leaves a field focused when a control is pressed, so the field finishes through this. */
+export function useBeforeAnyPress(callback) {
+  const call = useEffectEvent(callback);
+  useLayoutEffect(() => {
+    const prepare = () => call();
+    beforeAnyPress.add(prepare);
+    return () => void beforeAnyPress.delete(prepare);
+  }, []);
 }
 
 function claim(press, control, barredRun) {

@@ -28,6 +28,10 @@ export function useStartup(platform, settingsStore) {
   useEffect(() => keepErrorLog(platform.files), [platform]);
 
   useEffect(() => {
+    if (fontError) recordError(fontError, 'loading the fonts');
+  }, [fontError]);
+
+  useEffect(() => {
     if (!opening) return;
     startKerf(platform, settingsStore).then(
       (started) => setOutcome({ kerf: started }),

@@ -43,6 +43,7 @@ export function createOpenProjectStore({ library, autosave, onCardChanged }) {
 
   async function release(canvasesGone) {
     if (held.status !== 'ready') return;
+    if (visit) held.art.stop();
     // The card's figures need not wait for its new cover.
     await Promise.all([autosave.saveNow(), onCardChanged(), drawCover(held), canvasesGone]);
     await held.art.stop();

@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useTypedNumber } from '../../src/components/stepper/useTypedNumber.js';
+import { useDeliberatePress } from '../../src/hooks/useDeliberatePress.js';
 
 jest.useFakeTimers();
 
@@ -95,4 +96,13 @@ test.each([true, false])('an emptied field gives way to another value (draft: %p
   field.type('');
   expect(field.setValue(64)).toEqual(['64', 64]);
   expect(field.finish()).toEqual(['64', 64]);
+});
+
+test('a press on any control finishes the number first, as a phone sends no blur', () => {
+  const field = mountField();
+  const onPress = () => field.heard.push('pressed');
+  const { result } = renderHook(() => useDeliberatePress({ onPress }));
+  field.backspace();
+  act(() => result.current());
+  expect(field.heard).toEqual([38, 'pressed']);
 });

@@ -4,8 +4,14 @@ import { useResolved } from '../../hooks/useResolved.js';
 import { measureGrid, plainLayout, resolveGrid } from '../../slicing/index.js';
 import { fitToArt } from '../../slicing/sprites/index.js';
 import { reviewGrid, reviewLayout } from '../../slicing/verdict/index.js';
+import { recordError } from '../../utils/recordError.js';
 
 const UNFITTED = { tone: 'neutral', finding: 'unfitted' };
+
+function unchecked(error) {
+  recordError(error, 'judging a grid');
+  return { tone: 'neutral', finding: 'unchecked' };
+}
 
 function measure(sheet, spec) {
   const { problem, leftoverX, leftoverY } = measureGrid(sheet, spec);
@@ -40,7 +46,7 @@ export function useGridReview(spec, fitting) {
         measured?.layout && {
           spec,
           fitting,
-          verdict: await judge({ sheet, art }, spec, fitting, signal),
+          verdict: await judge({ sheet, art }, spec, fitting, signal).catch(unchecked),
         },
       [sheet, art, spec, fitting, measured],
     ),

@@ -8,6 +8,7 @@ import AppText from '../AppText.js';
 import BottomPanel from '../BottomPanel.js';
 import { ToolButton } from '../editor/Toolbar.js';
 import PillChip, { ChipRail } from '../PillChip.js';
+import { Spinner } from '../ProgressTrack.js';
 import RoundButton from '../RoundButton.js';
 import NumberStepper from '../stepper/NumberStepper.js';
 import AnimationList from './AnimationList.js';
@@ -126,7 +127,7 @@ export default function PickPanel({ onShow, ...panelProps }) {
   const count = useEditor((state) => runsSize(state.picked));
   const [byNumber, setByNumber] = useState(false);
   const [unnamed, setUnnamed] = useState(null);
-  const picking = usePicking({ onShow, onAdded: setUnnamed });
+  const { picking, busy } = usePicking({ onShow, onAdded: setUnnamed });
 
   // The fields go with their pick, or the next tap on the canvas would unfold them and move the sheet.
   if (byNumber && count === 0) setByNumber(false);
@@ -140,7 +141,13 @@ export default function PickPanel({ onShow, ...panelProps }) {
       {...panelProps}
       title={t('tools.pick')}
       subtitle={count > 0 ? t('pick.count', { count }) : t('pick.hint')}
-      accessory={count === 0 && <ExportButton ready={changed} onClose={panelProps.onClose} />}
+      accessory={
+        busy ? (
+          <Spinner />
+        ) : (
+          count === 0 && <ExportButton ready={changed} onClose={panelProps.onClose} />
+        )
+      }
     >
       {byNumber && <NumberFields onPick={picking.pickAndShow} />}
       <Controls

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useJob } from '../../hooks/useJob.js';
 import { useOpenProject } from '../../hooks/useKerf.js';
 import { useNotices } from '../../hooks/useNotices.js';
@@ -7,16 +7,28 @@ import { allFrames, framesWithoutArt, groupsByLine, linesThrough } from '../../s
 
 /**
  * What the Pick panel's controls do. An action uses the pick up, so that the next starts afresh.
+ * It is `busy` while it waits for the map of the art, and is dropped if the panel closes first.
  * `onShow` gets bounds to bring into view, and `onAdded` the place of an animation that needs a name.
  */
 export function usePicking({ onShow, onAdded }) {
   const notices = useNotices();
-  const { run } = useJob();
+  const { run, busy } = useJob();
   const { editor, art } = useOpenProject();
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
-  return useMemo(() => {
+  const picking = useMemo(() => {
     const { actions } = editor.getState();
-    const withMap = (job) => run(async () => job(await art.map(), editor.getState()));
+    const withMap = (job) =>
+      run(async () => {
+        const map = await art.map();
+        if (isOpen.current) job(map, editor.getState());
+      });
 
     function usingUp(action) {
       action(editor.getState());
@@ -70,4 +82,6 @@ export function usePicking({ onShow, onAdded }) {
         ),
     };
   }, [editor, art, run, notices, onShow, onAdded]);
+
+  return { picking, busy };
 }

@@ -17,7 +17,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
   const { name, favorite, imageMissing, includedCount: included, frameCount: count } = project;
 
   return (
-    <Card role="group" aria-label={name} style={styles.card}>
+    <Card role="group" aria-label={name}>
       <View style={styles.row}>
         <Tappable style={styles.opener} onPress={() => onAction('open', project)}>
           {imageMissing ? (
@@ -74,7 +74,6 @@ export default memo(function ProjectCard({ project, now, onAction }) {
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   opener: {
     flex: 1,

@@ -22,7 +22,8 @@ export default function RenameDialog({ project, onRename, onClose }) {
         autoFocus
         selectTextOnFocus
         label={t('rename.label')}
-        value={name}
+        // A portal would hand a `value` down one render late, which moves a phone's cursor.
+        defaultValue={project.name}
         invalid={Boolean(problem)}
         onChangeText={setName}
         onSubmitEditing={submit}

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useBeforeAnyPress } from '../../hooks/useDeliberatePress.js';
 import { clamp } from '../../utils/clamp.js';
 
 const LIMIT_SHOWN_MS = 4000;
@@ -51,6 +52,7 @@ export function useTypedNumber({ value, min, max, draft, onChange, onSettle }) {
     onSettle();
   }
 
+  useBeforeAnyPress(() => draft || finish());
   // A phone sends no blur to a field that is taken off the screen.
   const leave = useEffectEvent(() => draft || finish());
   useEffect(() => () => leave(), []);
