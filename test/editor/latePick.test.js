@@ -1,8 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { createPicture } from '../../scripts/grids/picture.js';
 import { usePicking } from '../../src/components/pick/usePicking.js';
-import { OpenProjectContext } from '../../src/context/KerfContext.js';
+import { KerfContext, OpenProjectContext } from '../../src/context/KerfContext.js';
 import { mapArt } from '../../src/slicing/art/index.js';
+import { createQuestionStore } from '../../src/stores/questionStore.js';
 import { openEditor, PROJECT } from './openEditor.js';
 
 test.each([
@@ -13,7 +14,12 @@ test.each([
   editor.getState().actions.select(3);
   let finishMap;
   const art = { map: () => new Promise((resolve) => (finishMap = resolve)) };
-  const wrapper = (props) => <OpenProjectContext value={{ editor, art }} {...props} />;
+  const kerf = { questionStore: createQuestionStore() };
+  const wrapper = (props) => (
+    <KerfContext value={kerf}>
+      <OpenProjectContext value={{ editor, art }} {...props} />
+    </KerfContext>
+  );
   const { result, unmount } = renderHook(() => usePicking({}), { wrapper });
 
   await act(async () => void result.current.picking.shortcuts.empty());
