@@ -6,9 +6,9 @@ import { around, heightOf } from './boxes.js';
 import { byRow } from './rows.js';
 
 /** Larger frames than this, on a sheet with no exact grid, are likely an image generator's. */
-export const LARGEST_DRAWN_FRAME = 128;
+const LARGEST_DRAWN_FRAME = 128;
 // As shares of a sprite's thickest column, and of its body's width.
-const THIN = 0.12;
+const THIN = 0.1;
 const LARGEST_LEAN = 0.1;
 
 /**

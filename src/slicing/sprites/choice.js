@@ -9,9 +9,8 @@ import { areAlike, heaviestFirst, massOf, sizeOf, typicalPiece } from './pieces.
 
 // Chances of a grid.
 const PLAUSIBLE = 0.4;
-const LIKELY = 0.5;
-const SURE = 0.85;
-const CERTAIN = 0.95;
+const SURE = 0.75;
+const CERTAIN = 0.88;
 // Scores of an arrangement.
 const STRIKING = 0;
 const TIDY = -5;
@@ -85,13 +84,13 @@ function chanceNeeded(grid, found, map) {
   const spares = sparesArt(map, grid);
   // The objects of a tile set span several cells each.
   const areTiled = heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
-  if (score < TIDY || (areTiled && score < STRIKING)) return LIKELY;
+  if (score < TIDY || (areTiled && score < STRIKING)) return PLAUSIBLE;
   if (spares && partsAll) return isLarge ? CERTAIN : SURE;
   const extrusion = Math.max(2, grid.spacingX, grid.spacingY);
   if (isLarge && !spares && apart >= sprites.length && heldShare(extrusion) < 1) {
     return isSteady ? CERTAIN : Infinity;
   }
-  if (partsAll && isSteady) return LIKELY;
+  if (partsAll && isSteady) return PLAUSIBLE;
   return mostTouch ? SURE : CERTAIN;
 }
 
@@ -102,7 +101,7 @@ function partsNothing(grid, { sprites }) {
 }
 
 /** What to cut a sheet by: its exact `grid`, or the sprites `found` in it. Neither for one picture. */
-export function choose(ranked, found, map) {
+export function gridOrSprites(ranked, found, map) {
   const grid = chanceOfAny(ranked) >= PLAUSIBLE ? ranked[0].grid : null;
   if (!found) return { grid };
   if (grid && partsNothing(grid, found)) return {};

@@ -4,7 +4,7 @@ import { wholeOf } from '../art/questions.js';
 import { includedFrames } from '../layout.js';
 import { rankGrids } from '../suggest/index.js';
 import { arrange, arrangeAs } from './arrange.js';
-import { choose, isBeyondDoubt } from './choice.js';
+import { gridOrSprites, isBeyondDoubt } from './choice.js';
 import { findSprites } from './find.js';
 import { layoutFor } from './layout.js';
 import { byRow, countsOf } from './rows.js';
@@ -23,7 +23,7 @@ export async function suggestLayout(sheet, { signal } = {}) {
     !isBeyondDoubt(ranked) &&
     (await findSprites(map, wholeOf(map), (field) => arrange(field, ranked, pace), pace));
 
-  const { grid, found } = choose(ranked, seen, map);
+  const { grid, found } = gridOrSprites(ranked, seen, map);
   if (grid) return { layout: { grid, excluded: [], edited: {} } };
   const layout = found && (await layoutFor(map, found, countsOf(found.sprites), pace));
   if (!layout) return null;
