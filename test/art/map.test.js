@@ -73,6 +73,12 @@ describe('the background', () => {
     expect((await mapArt(picture)).background.colors).toEqual(['#ff00ff']);
   });
 
+  test('is still a key colour beside one clear pixel', async () => {
+    const sheet = flatten(sprites(), MAGENTA);
+    sheet.words[0] = 0;
+    expect((await mapArt(sheet)).background).toMatchObject({ kind: 'key', colors: ['#ff00ff'] });
+  });
+
   test('may stop at a footer', async () => {
     const sheet = flatten(collage(180, 160, [...BODIES, [block(180, 40, BLACK), 0, 120]]), TEAL);
     expect((await mapArt(sheet)).background.colors).toEqual(['#008080']);
@@ -115,6 +121,22 @@ describe('drawn lines', () => {
       [{ left: 0, top: 60, right: 180, bottom: 61 }],
     ]);
     expect(errorsAgainst(map, sprites())).toBe(0);
+  });
+
+  test('of outlined cursors are art', async () => {
+    const outlines = paint(128, 32, (x, y) =>
+      [0, 31].includes(x % 32) || y % 31 === 0 ? WHITE : 0,
+    );
+    expect(errorsAgainst(await mapArt(outlines), outlines)).toBe(0);
+  });
+
+  test('round each health bar are art, though the bar is empty', async () => {
+    const bars = paint(256, 40, (x, y) => {
+      const [across, filled] = [x % 64, 16 * Math.floor(x / 64)];
+      if (across % 63 === 0 || y % 39 === 0) return 0;
+      return [1, 62].includes(across) || [1, 38].includes(y) || across < filled ? BLACK : 0;
+    });
+    expect(errorsAgainst(await mapArt(bars), bars)).toBe(0);
   });
 
   test('of a laser beam are art', async () => {

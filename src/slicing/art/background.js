@@ -17,6 +17,8 @@ const USUAL_KEYS = [
 ];
 const NEAR_KEY = 32;
 const LEAST_KEY_SHARE = 0.04;
+// A few clear pixels, such as a sheet's corners, do not hide its key colour.
+const STRAY_SHARE = 0.002;
 const SMALLEST_TILE = 8;
 
 function describe(colors, tolerance) {
@@ -101,7 +103,8 @@ export async function findBackground(sheet, pace) {
   const words = votes[0].flat();
   await pace();
 
-  if (words.some(within([], ceilingFor([])))) {
+  const clear = words.filter(within([], ceilingFor([])));
+  if (clear.length > Math.max(1, STRAY_SHARE * words.length)) {
     return describe([], (await measureNoise(stretches.flat(), [], pace)).tolerance);
   }
 

@@ -2,7 +2,8 @@ import { createPacer } from '../../utils/pacer.js';
 import { CLEAR, findBackground } from './background.js';
 import { findLines } from './lines.js';
 import { erase, readMask, summarise } from './mask.js';
-import { wholeOf } from './questions.js';
+import { countArt, wholeOf } from './questions.js';
+import { sum } from './statistics.js';
 
 export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js';
 
@@ -20,6 +21,7 @@ export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js
  */
 
 const SLICE_MS = 10;
+const MOST_RULED = 0.7;
 
 const maps = new WeakMap();
 
@@ -36,7 +38,9 @@ async function drawMap(sheet, pace) {
   }
 
   const lines = findLines(map, wholeOf(map), map);
-  if (lines.flat().length === 0) return { ...map, lines };
+  const ruled = sum(lines.flat().map((line) => countArt(map, line)));
+  // Lines that are nearly all there is are the art: outlines, cursors, a crosshair.
+  if (ruled === 0 || ruled > MOST_RULED * sum(map.rows)) return { ...map, lines: [[], []] };
   for (const line of lines.flat()) {
     erase(map, line);
     await pace();

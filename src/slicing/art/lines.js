@@ -8,6 +8,7 @@ const LENGTH_PER_THICKNESS = 16;
 const THICKEST_SHARE = 0.01;
 const CLEAR_BESIDE = 0.6;
 const UNEVENNESS = 0.1;
+const NARROWEST_CELL = 6;
 
 /** Thin, unbroken strokes that cut `axis` and cross most of `area`, whose profile is `counts`. */
 export function strokesIn(map, area, counts, axis) {
@@ -51,6 +52,10 @@ function areDividers(map, area, strokes, axis) {
   );
 }
 
+/** Neighbours share a grid's line. Two strokes side by side are the outlines of two frames. */
+const arePaired = (strokes, { start, end }) =>
+  strokes.slice(1).some((stroke, place) => stroke[start] - strokes[place][end] < NARROWEST_CELL);
+
 /** The bounds of the grid lines in an area with this profile: the upright ones, then the level. */
 export function findLines(map, area, { rows, columns }) {
   const level = strokesIn(map, area, rows, Y_AXIS);
@@ -64,5 +69,7 @@ export function findLines(map, area, { rows, columns }) {
     (upright.length > 0 && level.length > 0) ||
     areDividers(map, area, upright, X_AXIS) ||
     areDividers(map, area, level, Y_AXIS);
-  return isGrid ? [upright, level] : [[], []];
+  return isGrid && !arePaired(upright, X_AXIS) && !arePaired(level, Y_AXIS)
+    ? [upright, level]
+    : [[], []];
 }

@@ -8,8 +8,8 @@ import { byRow } from './rows.js';
 /** Larger frames than this, on a sheet with no exact grid, are likely an image generator's. */
 const LARGEST_DRAWN_FRAME = 128;
 // As shares of a sprite's thickest column, and of its body's width.
-const THIN = 0.1;
-const LARGEST_LEAN = 0.1;
+const THIN = 0.08;
+const LARGEST_LEAN = 0.05;
 
 /**
  * The middle of a sprite's thick columns, so that a sword or a tail does not count. It stays near
