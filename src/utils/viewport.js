@@ -10,7 +10,7 @@ const ALWAYS_IN_SIGHT = 48;
 // In points: the sizes under which a cell and a strip cannot be made out, and those to show instead.
 // A grid is judged by its far edges too, so it is shown whole for longer.
 const LEAST_TO_EDIT = { cell: 14, strip: 36 };
-const LEAST_TO_JUDGE = { cell: 5, strip: 18 };
+const LEAST_TO_JUDGE = { cell: 8, strip: 18 };
 const AMPLE = { cell: 28, strip: 72 };
 
 /** In an area lower than this, the canvas's chips stand at its right side, and not along its top. */
