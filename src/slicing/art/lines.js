@@ -3,12 +3,10 @@ import { artBounds, artProfile, holdsArt } from './questions.js';
 import { stretchesWhere } from './statistics.js';
 
 const LEAST_SPAN = 0.75;
-const UNBROKEN = 0.97;
 const LENGTH_PER_THICKNESS = 16;
 const THICKEST_SHARE = 0.01;
 const CLEAR_BESIDE = 0.6;
 const UNEVENNESS = 0.1;
-const NARROWEST_CELL = 6;
 
 /** Thin, unbroken strokes that cut `axis` and cross most of `area`, whose profile is `counts`. */
 export function strokesIn(map, area, counts, axis) {
@@ -30,7 +28,8 @@ export function strokesIn(map, area, counts, axis) {
       [axis.end]: Math.min(map[axis.extent], area[axis.start] + end + spread),
     });
     const stroke = artBounds(map, { ...area, ...place(0) });
-    const isUnbroken = Math.max(...counts.subarray(start, end)) >= UNBROKEN * lengthOf(stroke);
+    // The outlines of frames in a row make a line too, but with a break between each two.
+    const isUnbroken = Math.max(...counts.subarray(start, end)) >= lengthOf(stroke) - 4 * blur;
     return isUnbroken ? [{ ...stroke, ...place(blur) }] : [];
   });
 }
@@ -52,10 +51,6 @@ function areDividers(map, area, strokes, axis) {
   );
 }
 
-/** Neighbours share a grid's line. Two strokes side by side are the outlines of two frames. */
-const arePaired = (strokes, { start, end }) =>
-  strokes.slice(1).some((stroke, place) => stroke[start] - strokes[place][end] < NARROWEST_CELL);
-
 /** The bounds of the grid lines in an area with this profile: the upright ones, then the level. */
 export function findLines(map, area, { rows, columns }) {
   const level = strokesIn(map, area, rows, Y_AXIS);
@@ -69,7 +64,5 @@ export function findLines(map, area, { rows, columns }) {
     (upright.length > 0 && level.length > 0) ||
     areDividers(map, area, upright, X_AXIS) ||
     areDividers(map, area, level, Y_AXIS);
-  return isGrid && !arePaired(upright, X_AXIS) && !arePaired(level, Y_AXIS)
-    ? [upright, level]
-    : [[], []];
+  return isGrid ? [upright, level] : [[], []];
 }
