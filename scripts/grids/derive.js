@@ -3,7 +3,7 @@ import { range } from '../../src/slicing/suggest/numbers.js';
 import { divisionsOf } from './corpus.js';
 import { EDGE_TO_EDGE, PACKING_MIX, PACKINGS } from './packings.js';
 import { crop, flatten, isVisible, layOut, opaque, paint } from './picture.js';
-import { finish, hasArt, MAX_PIXELS, onBackdrop, restyle, trim } from './restyle.js';
+import { asSaved, hasArt, MAX_PIXELS, onBackdrop, restyle, trim } from './restyle.js';
 import { throughJpeg } from './skia.js';
 
 /** Part of the sheet with its frames in place, or a run of its frames wrapped at a new width. */
@@ -63,7 +63,7 @@ export function deriveSheet(sheet, random) {
     cols,
     packing,
   );
-  return { picture: finish(picture, random), truth };
+  return { picture: asSaved(picture, random), truth };
 }
 
 /** A camera's pan over an opaque picture, saved as one JPEG as a video's frames are. */

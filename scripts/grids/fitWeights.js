@@ -12,7 +12,7 @@ const isTrue = (division, truth) =>
 
 const hasAnswer = ({ answer }) => answer >= 0;
 
-export const axisContests = ({ axes, truth, repeats }) =>
+const axisContests = ({ axes, truth, repeats }) =>
   axes.map(({ divisions, values }, axis) => ({
     tables: [values],
     rivals: Uint16Array.from(divisions.keys()),
@@ -20,7 +20,7 @@ export const axisContests = ({ axes, truth, repeats }) =>
     repeats,
   }));
 
-export async function gridContest({ axes, truth, repeats }, axisWeights) {
+async function gridContest({ axes, truth, repeats }, axisWeights) {
   const pairs = await pairAxes(axes.map(candidatesOf), axisWeights, unpaced);
   const members = [...new Set(pairs.flat())];
   const own = new Float32Array([].concat(...members.map(({ values }) => values)));

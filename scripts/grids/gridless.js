@@ -1,6 +1,6 @@
 // Images with no exact grid, made from real ones.
 import { crop, enlarge, isVisible, resample } from './picture.js';
-import { finish, hasArt, MAX_PIXELS, restyle } from './restyle.js';
+import { asSaved, hasArt, MAX_PIXELS, restyle } from './restyle.js';
 import { packedByHand, resized, withSprites } from './roughen.js';
 import { throughJpeg } from './skia.js';
 
@@ -29,7 +29,7 @@ export function deriveSingle({ picture, cells, kind }, random) {
   const frame = crop(picture, random.pick(cells));
   if (!hasArt(frame)) return null;
   const styled = random.chance(0.2) ? blowUp(frame, random) : restyle([frame], kind, random)[0];
-  return gridless(finish(styled, random));
+  return gridless(asSaved(styled, random));
 }
 
 /** An opaque picture at a screen's size, as a photo would be saved. */
@@ -45,7 +45,7 @@ export function deriveLoose(sheet, random) {
   if (picture.words.length > 2 * MAX_PIXELS || picture.words.every(isVisible)) return null;
   const sprites = withSprites(sheet);
   if (sprites.sprites.flat().length < FEWEST_LOOSE_SPRITES) return null;
-  if (random.chance(0.7)) return gridless(finish(packedByHand(sprites, random).picture, random));
+  if (random.chance(0.7)) return gridless(asSaved(packedByHand(sprites, random).picture, random));
   const scaled = resized(sprites, random).picture;
   const slip = scaled.width % grid.cols;
   return Math.min(slip, grid.cols - slip) > 1 ? gridless(scaled) : null;

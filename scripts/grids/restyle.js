@@ -3,6 +3,8 @@ import { crop, enlarge, flatten, isVisible, opaque, paint, pixelAt, resample } f
 import { throughJpeg } from './skia.js';
 
 export const MAX_PIXELS = 160_000;
+// Any more doubles a frame's border, just as extruding does.
+const LARGEST_SMOOTH_SCALE = 2.75;
 const BACKDROPS = [0xff00ff, 0xffffff, 0x000000, 0x808000, 0x00ff00].map(opaque);
 
 export const hasArt = (frame) => frame.words.some(isVisible);
@@ -53,7 +55,8 @@ function enlargeAll(frames, random) {
 
 function rescale(frames, random) {
   const { width, height } = frames[0];
-  const factor = Math.min(largestScale(frames), random.between(12, 200) / Math.max(width, height));
+  const wanted = random.between(12, 200) / Math.max(width, height);
+  const factor = Math.min(largestScale(frames), LARGEST_SMOOTH_SCALE, wanted);
   const squeeze = random.pick([1, 1, 0.75, 0.5, 0.33]);
   const [wide, tall] = random
     .shuffled([1, squeeze])
@@ -94,7 +97,7 @@ export function restyle(original, kind, random) {
 export const onBackdrop = (picture, random) => flatten(picture, random.pick(BACKDROPS));
 
 /** Now and then puts a picture on a solid colour, and saves it as a JPEG. */
-export function finish(picture, random) {
+export function asSaved(picture, random) {
   if (!random.chance(0.15)) return picture;
   const flat = onBackdrop(picture, random);
   return random.chance(0.25) ? throughJpeg(flat, random.between(60, 95)) : flat;

@@ -1,7 +1,6 @@
 // Scores suggestGrids against the grids that the sheets' own projects declare.
 import { AXES } from '../../src/slicing/axes.js';
 import { cutsSameCells } from '../../src/slicing/grid.js';
-import { suggestLayout } from '../../src/slicing/sprites/index.js';
 import { suggestGrids } from '../../src/slicing/suggest/index.js';
 import { listCollected, openSheet } from './corpus.js';
 
@@ -13,9 +12,7 @@ async function judge(entry) {
   const suggested = await suggestGrids(picture);
   const place = grid ? suggested.findIndex((other) => cutsSameCells(other, grid)) : -1;
   const isRight = grid ? place === 0 : suggested.length === 0;
-  const card = await suggestLayout(picture);
-  const isOnCard = grid ? card && !card.sprites && cutsSameCells(card.layout.grid, grid) : !card;
-  return { ...entry, grid, suggested, place, isRight, isOnCard };
+  return { ...entry, grid, suggested, place, isRight };
 }
 
 /** `onMiss` hears of each image whose first suggestion is wrong. */
@@ -34,9 +31,7 @@ export async function measureSuggestions(onMiss) {
       ['Where the grid shows: first', sheets.filter(({ visible }) => visible)],
       ['Animations: first', ofKind('animation')],
       ['Tile sets: first', ofKind('tiles')],
-      ['True grid on the card', sheets, '', ({ isOnCard }) => isOnCard],
       ['Single pictures: no grid', ofKind('picture')],
-      ['Single pictures: no card', ofKind('picture'), '', ({ isOnCard }) => isOnCard],
     ]) {
       const [count, of] = [cases.filter(passes).length, cases.length];
       if (of > 0) rows.push({ set, measure, count, of, target: set === 'declared' ? target : '' });

@@ -63,9 +63,16 @@ test.each([
 test.each([
   ['tiles', tiles(24, 16), 6, EXTRUDED],
   ['two pixels deep', tiles(20, 32), 5, { margin: [2, 2], spacing: [4, 4], extrude: 2 }],
+  ['sprites of a round size', closeUps(6, 32, 32), 3, EXTRUDED],
   ['enlarged sprites', enlarged(closeUps(6, 21, 30), 4), 3, EXTRUDED],
   ['enlarged sprites that reach no edge', enlarged(creatures(6, 29, 19), 3), 3, EXTRUDED],
 ])('extruded edges are left out: %s', expectFirst);
+
+test('extruded sprites of an odd size are offered both with and without that edge', async () => {
+  const { picture } = drawSheet(closeUps(6, 27, 35), 3, EXTRUDED);
+  const sizes = (await suggestGrids(picture)).map(({ frameW, frameH }) => `${frameW}×${frameH}`);
+  expect(sizes.slice(0, 2).sort()).toEqual(['27×35', '29×37']);
+});
 
 test.each([
   ['two sprites', creatures(2, 32, 32), 2, {}],

@@ -26,6 +26,17 @@ function extrusion({ length, grain, ink, edge, totals }, margin, size, pitch, co
   return Math.min(1, Math.log1p(change) / 4);
 }
 
+/** How plainly a doubled border is a copy: a thick outline is even, and enlarged art is coarse. */
+function detailAtBorders({ edge, varied }, margin, size, pitch, count) {
+  let detail = 0;
+  for (let cell = 0, start = margin; cell < count; cell++, start += pitch) {
+    const last = start + size - 1;
+    detail += Math.min(varied[start], edge[start + 1], edge[start + 2]);
+    detail += Math.min(varied[last], edge[last], edge[last - 1]);
+  }
+  return Math.log1p(detail);
+}
+
 /**
  * The size of the art's own pixels, counted from the start of each cell. Frames that were enlarged
  * and then packed show their grain only to the division that packed them.
@@ -111,6 +122,7 @@ export function cellSignals(profile, { margin, size, spacing, count, tail }) {
   const inLines = (amount, lines) => Math.sqrt(share(amount, lines) / usual.ink);
   const inkInGaps = Math.round(100 * (inkBefore[length - tail] - mass)) / 100;
   const extruded = inkInGaps > 0 ? extrusion(profile, margin, size, pitch, count) : 0;
+  const keepsExtrusion = extrusion(profile, margin + 1, size - 2, pitch, count);
   const inkInTail = inkBefore[length] - inkBefore[length - tail];
   return {
     filledCells: Math.log1p(filled),
@@ -134,7 +146,10 @@ export function cellSignals(profile, { margin, size, spacing, count, tail }) {
     // Blank room beside straight-sided art is likely a gap.
     roomBesideBlocks: roomBefore + roomAfter > 0 ? inLines(inkAtArtEdges, filled) : 0,
     extruded,
-    keepsExtrusion: extrusion(profile, margin + 1, size - 2, pitch, count),
+    extrudedDetail: extruded && detailAtBorders(profile, margin, size, pitch, count),
+    keepsExtrusion,
+    keepsExtrudedDetail:
+      keepsExtrusion && detailAtBorders(profile, margin + 1, size - 2, pitch, count),
     keepsSolidLines: share(solidInside, filled) ** 2,
     dropsSolidLines: share(solidOutside, filled),
     keepsLines: share(linesKept, ruled[length]),

@@ -18,7 +18,7 @@ export const isEdgeToEdge = ({ margin, spacing, tail }) => margin + spacing + ta
 export const isWhole = (division) => division.count === 1 && isEdgeToEdge(division);
 
 /** The margins that packers leave beside a spacing. */
-export const usualMargins = (spacing) => [0, spacing / 2, spacing].filter(Number.isInteger);
+const usualMargins = (spacing) => [0, spacing / 2, spacing].filter(Number.isInteger);
 
 function gapsArePlain({ totals: { clutter }, usual }, { margin, size, spacing, count }) {
   const allowed = MOST_GAP_CLUTTER * usual.ink * Math.sqrt(margin + spacing * (count - 1));

@@ -10,7 +10,7 @@ const SLICE_MS = 10;
 const RANKED = 30;
 const SUGGESTIONS = 3;
 // How likely some grid must be before any is suggested.
-const WORTH_SUGGESTING = 0.3;
+const WORTH_SUGGESTING = 0.4;
 // How likely a further grid must be. Beside a sure suggestion, a near-copy only confuses.
 const WORTH_ADDING = 0.001;
 const WORTH_ADDING_A_COPY = 0.03;
