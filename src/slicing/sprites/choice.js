@@ -13,6 +13,7 @@ const SURE = 0.75;
 const CERTAIN = 0.88;
 // Scores of an arrangement.
 const STRIKING = 0;
+const CLEAR = -3.5;
 const TIDY = -5;
 const HOPELESS = -8;
 
@@ -60,6 +61,15 @@ function coversTitle(grid, { sprites, obstacles }) {
   );
 }
 
+const fillsSheet = (grid, map) =>
+  AXES.every(({ count, size, extent }) => grid[count] * grid[size] === map[extent]);
+
+/** Whether a packer would choose these numbers: no gaps, extruded edges, or a round size. */
+const looksPacked = (grid, map) =>
+  fillsSheet(grid, map) ||
+  AXES.some(({ before, spacing }) => grid[before] > 0 && grid[spacing] === 2 * grid[before]) ||
+  AXES.every(({ size }) => grid[size] % 8 === 0);
+
 /** The tidier the sprites, and the worse a grid treats them, the surer that grid must be. */
 function chanceNeeded(grid, found, map) {
   const { sprites, apart, score } = found;
@@ -79,9 +89,14 @@ function chanceNeeded(grid, found, map) {
   const mostTouch = 2 * apart <= sprites.length;
   if (isLarge && isNoisy && !mostTouch && score > HOPELESS) return Infinity;
   if (!partsAll && apart === sprites.length && areAlike(sprites)) return Infinity;
+  if (3 * cellsUsed <= sprites.length && score > CLEAR) return Infinity;
   if (2 * cellsUsed <= sprites.length) return score > STRIKING ? Infinity : SURE;
 
   const spares = sparesArt(map, grid);
+  // Odd numbers that clip a sprite only come near the grid of a trimmed or resized sheet.
+  const clips = !spares && heldShare(0) < 1 && !looksPacked(grid, map);
+  if (clips && score > CLEAR && !mostTouch) return Infinity;
+
   // The objects of a tile set span several cells each.
   const areTiled = heldShare(Math.min(grid.frameW, grid.frameH) / 2) < 0.5;
   if (score < TIDY || (areTiled && score < STRIKING)) return PLAUSIBLE;
@@ -108,10 +123,8 @@ export function gridOrSprites(ranked, found, map) {
   if (!areSeveral(found, ranked)) return { grid };
   if (!grid) return { found };
   // Where frames fill the sheet, a near-copy with a margin is no doubt that there is a grid.
-  const fillsSheet = AXES.every(
-    ({ count, size, extent }) => grid[count] * grid[size] === map[extent],
-  );
   const isNearCopy = (other) => other.grid.cols === grid.cols && other.grid.rows === grid.rows;
-  const backing = fillsSheet && sparesArt(map, grid) ? ranked.filter(isNearCopy) : [ranked[0]];
+  const backing =
+    fillsSheet(grid, map) && sparesArt(map, grid) ? ranked.filter(isNearCopy) : [ranked[0]];
   return chanceOfAny(backing) >= chanceNeeded(grid, found, map) ? { grid } : { found };
 }
