@@ -1,14 +1,7 @@
 // A sheet's truth is { sprites, other, ordered }: bounds round each sprite by rows, bounds round
 // its captions and logos, and whether its rows are plain enough for their order to count.
 import { median } from '../../src/slicing/art/statistics.js';
-import {
-  areaOf,
-  contains,
-  grown,
-  heightOf,
-  sharedArea,
-  widthOf,
-} from '../../src/slicing/sprites/boxes.js';
+import { areaOf, contains, grown, heightOf, sharedArea, widthOf } from '../../src/utils/bounds.js';
 
 const SLACK = 0.02;
 const MOST_OF_A_NEIGHBOUR = 0.05;
@@ -21,7 +14,7 @@ const holds = (frame, sprite, sprites) =>
   );
 
 /** For each sprite, the place of the frame that holds it, or -1. */
-export const holders = (frames, sprites) =>
+const holders = (frames, sprites) =>
   sprites.map((sprite) => frames.findIndex((frame) => holds(frame, sprite, sprites)));
 
 /** Whether every sprite is held, in order, and each further frame touches a caption or logo. */

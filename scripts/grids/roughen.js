@@ -1,6 +1,6 @@
 // What happens to a clean sheet on its way to a user. Each of these takes { picture, sprites } and
 // a seeded random, and gives a picture with its truth, as roughScore.js reads it.
-import { around, heightOf, moved, widthOf } from '../../src/slicing/sprites/boxes.js';
+import { around, heightOf, moved, widthOf } from '../../src/utils/bounds.js';
 import {
   createPicture,
   crop,

@@ -1,4 +1,6 @@
 const SLICE_MS = 24;
+/** For work that runs while the user pans and types. */
+export const SHORT_SLICE_MS = 10;
 // On iOS a chain of idle callbacks likely starves timers. Android gets no such turn, because its
 // timers never fire in the background.
 const TIMERS_TURN_MS = process.env.EXPO_OS === 'ios' ? 200 : Infinity;

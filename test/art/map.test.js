@@ -9,7 +9,7 @@ import {
   holdsArt,
   mapArt,
 } from '../../src/slicing/art/index.js';
-import { around } from '../../src/slicing/sprites/boxes.js';
+import { around } from '../../src/utils/bounds.js';
 import { drawSheet, landscape, MAGENTA, tiles } from '../suggest/drawnSheets.js';
 import { throughOddBuffer, watchedSheet } from '../suggest/sheetReaders.js';
 import {

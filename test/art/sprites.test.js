@@ -10,7 +10,6 @@ import {
 } from '../../scripts/grids/roughen.js';
 import { isRight, slide } from '../../scripts/grids/roughScore.js';
 import { mapArt } from '../../src/slicing/art/index.js';
-import { wholeOf } from '../../src/slicing/art/questions.js';
 import { gridCells, includedFrames, resolveGrid, wholeSheetGrid } from '../../src/slicing/index.js';
 import {
   areaOf,
@@ -19,7 +18,8 @@ import {
   heightOf,
   sharedArea,
   widthOf,
-} from '../../src/slicing/sprites/boxes.js';
+  wholeOf,
+} from '../../src/utils/bounds.js';
 import { fitToArt, suggestFrames, suggestLayout } from '../../src/slicing/sprites/index.js';
 import { creatures, drawSheet, landscape, MAGENTA, tiles } from '../suggest/drawnSheets.js';
 import {

@@ -1,21 +1,7 @@
+import { areaOf, around, moved } from '../../utils/bounds.js';
+
 const MAX_SHARING_PIXELS = 320 * 320;
 const MAX_BAND_PIXELS = 2048 * 2048;
-
-const areaOf = ({ left, top, right, bottom }) => (right - left) * (bottom - top);
-
-const union = (a, b) => ({
-  left: Math.min(a.left, b.left),
-  top: Math.min(a.top, b.top),
-  right: Math.max(a.right, b.right),
-  bottom: Math.max(a.bottom, b.bottom),
-});
-
-const within = (cell, { left, top }) => ({
-  left: cell.left - left,
-  top: cell.top - top,
-  right: cell.right - left,
-  bottom: cell.bottom - top,
-});
 
 /**
  * Each crop by the system has a high fixed cost, so small cells share one. A large cell is a band
@@ -30,8 +16,8 @@ export function planBands(cells) {
     const cell = cells[index];
     if (areaOf(cell) > MAX_SHARING_PIXELS) {
       bands.push({ bounds: cell, indexes: [index] });
-    } else if (shared && areaOf(union(shared.bounds, cell)) <= MAX_BAND_PIXELS) {
-      shared.bounds = union(shared.bounds, cell);
+    } else if (shared && areaOf(around([shared.bounds, cell])) <= MAX_BAND_PIXELS) {
+      shared.bounds = around([shared.bounds, cell]);
       shared.indexes.push(index);
     } else {
       shared = { bounds: cell, indexes: [index] };
@@ -40,6 +26,6 @@ export function planBands(cells) {
   }
   return bands.map((band) => ({
     ...band,
-    cells: band.indexes.map((index) => within(cells[index], band.bounds)),
+    cells: band.indexes.map((index) => moved(cells[index], -band.bounds.left, -band.bounds.top)),
   }));
 }

@@ -1,6 +1,7 @@
 import { artBounds, countArt, holdsArt } from '../../slicing/art/index.js';
 import { cellCount } from '../../slicing/grid.js';
 import { includedFrames } from '../../slicing/layout.js';
+import { areaOf, wholeOf } from '../../utils/bounds.js';
 
 const FRAMES_WEIGHED = 64;
 // Art runs along the side of a tile, and hardly ever along that of an animation's frame.
@@ -8,15 +9,6 @@ const TILE_SIDE_FILL = 0.75;
 const TILE_SET_SHARE = 0.05;
 // A longer picture would be a thin line on its card.
 const MAX_ASPECT = 2;
-
-export const wholeSheet = ({ width, height }) => ({
-  left: 0,
-  top: 0,
-  right: width,
-  bottom: height,
-});
-
-const areaOf = ({ left, top, right, bottom }) => (right - left) * (bottom - top);
 
 function isTile(map, frame) {
   const { left, top, right, bottom } = frame;
@@ -26,7 +18,7 @@ function isTile(map, frame) {
 }
 
 function sheetCover(map) {
-  const { left, top, right, bottom } = artBounds(map, wholeSheet(map)) ?? wholeSheet(map);
+  const { left, top, right, bottom } = artBounds(map, wholeOf(map)) ?? wholeOf(map);
   const longest = MAX_ASPECT * Math.min(right - left, bottom - top);
   return {
     left,

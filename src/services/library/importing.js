@@ -2,7 +2,7 @@ import { wholeSheetGrid } from '../../slicing/grid.js';
 import { recordOf } from '../../slicing/project.js';
 import { createPacer } from '../../utils/pacer.js';
 import { nameFromFile } from '../../utils/projectName.js';
-import { wholeSheet } from './covers.js';
+import { wholeOf } from '../../utils/bounds.js';
 import { shareImage } from './relinking.js';
 
 export function createImporting({ repository, images, incoming, locateSample, newIdentity }) {
@@ -11,7 +11,7 @@ export function createImporting({ repository, images, incoming, locateSample, ne
     const pace = createPacer(signal);
     return images.change(async (store) => {
       const name = nameFromFile(source.sourceName);
-      const fields = { ...newIdentity(), ...source, name, cover: wholeSheet(sheet) };
+      const fields = { ...newIdentity(), ...source, name, cover: wholeOf(sheet) };
       await pace();
       await store.addImage(image);
       const thumbnailUri = await store.addCover(fields, sheet);

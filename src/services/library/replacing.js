@@ -2,7 +2,7 @@ import { carryOver } from '../../slicing/carryOver.js';
 import { sheetSize } from '../../slicing/layout.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { throwIfAborted } from '../../utils/pacer.js';
-import { wholeSheet } from './covers.js';
+import { wholeOf } from '../../utils/bounds.js';
 import { imageKey } from './imageStore.js';
 import { shareImage } from './relinking.js';
 
@@ -65,7 +65,7 @@ export function createReplacing({ repository, latest, autosave, images, incoming
         if (!(await confirm({ source, grid: layout.grid, losses: lost }))) return null;
         // History speaks of cells and pixels that are now elsewhere, or gone.
         state = {
-          project: { ...project, cover: wholeSheet(sheet) },
+          project: { ...project, cover: wholeOf(sheet) },
           layout,
           history: { entries: [], position: 0 },
         };

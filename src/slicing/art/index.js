@@ -1,8 +1,9 @@
-import { createPacer } from '../../utils/pacer.js';
+import { wholeOf } from '../../utils/bounds.js';
+import { createPacer, SHORT_SLICE_MS } from '../../utils/pacer.js';
 import { CLEAR, findBackground } from './background.js';
 import { findLines } from './lines.js';
 import { erase, readMask, summarise } from './mask.js';
-import { countArt, wholeOf } from './questions.js';
+import { countArt } from './questions.js';
 import { sum } from './statistics.js';
 
 export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js';
@@ -20,10 +21,7 @@ export { artAt, artBounds, artProfile, countArt, holdsArt } from './questions.js
  *   lines          for each axis, the bounds of the drawn grid lines that cut it; they are not art
  */
 
-const SLICE_MS = 10;
 const MOST_RULED = 0.7;
-
-const maps = new WeakMap();
 
 async function drawMap(sheet, pace) {
   const found = await findBackground(sheet, pace);
@@ -48,14 +46,21 @@ async function drawMap(sheet, pace) {
   return summarise({ ...map, lines }, pace);
 }
 
-/** The map of a sheet's art. A sheet is read once, unless that reading fails or is cancelled. */
-export function mapArt(sheet, { signal } = {}) {
-  if (!maps.has(sheet)) {
-    const drawing = drawMap(sheet, createPacer(signal, SLICE_MS)).catch((error) => {
-      maps.delete(sheet);
-      throw error;
-    });
-    maps.set(sheet, drawing);
-  }
-  return maps.get(sheet);
+/** Makes `work(sheet, pace, options)` run once for a sheet, unless it fails or is cancelled. */
+export function oncePerSheet(work) {
+  const results = new WeakMap();
+  return (sheet, options) => {
+    if (!results.has(sheet)) {
+      const pace = createPacer(options?.signal, SHORT_SLICE_MS);
+      const result = work(sheet, pace, options).catch((error) => {
+        results.delete(sheet);
+        throw error;
+      });
+      results.set(sheet, result);
+    }
+    return results.get(sheet);
+  };
 }
+
+/** `mapArt(sheet, { signal })` resolves to the map of a sheet's art. */
+export const mapArt = oncePerSheet(drawMap);

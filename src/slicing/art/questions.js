@@ -4,8 +4,6 @@
 export const BAND = 15;
 const EVERY_FOURTH_BIT = 0x11111111;
 
-export const wholeOf = ({ width, height }) => ({ left: 0, top: 0, right: width, bottom: height });
-
 const onSheet = (map, { left, top, right, bottom }) => ({
   left: left > 0 ? left : 0,
   top: top > 0 ? top : 0,

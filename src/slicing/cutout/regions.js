@@ -1,3 +1,4 @@
+import { wholeOf } from '../../utils/bounds.js';
 import { findIslands, rootOf } from '../art/islands.js';
 import { erase } from '../art/mask.js';
 import { readWords } from '../art/pixels.js';
@@ -12,9 +13,8 @@ export async function findRegions(sheet, { distanceOf }, walls, pace) {
   const { width, height } = sheet;
   const open = await inverse(walls, pace);
   const owners = [];
-  const whole = { left: 0, top: 0, right: width, bottom: height };
   const onRun = (region) => owners.push(region);
-  const list = await findIslands(open, whole, pace, { corners: false, onRun });
+  const list = await findIslands(open, wholeOf(sheet), pace, { corners: false, onRun });
 
   /** Calls `visit(region, y, left, right)` for each run, after `begin(strip)` for its strip. */
   function visitRuns(visit, begin) {

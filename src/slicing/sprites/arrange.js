@@ -3,7 +3,7 @@
 // Each way gets a score on the scale of rhythm.js, and the higher one wins.
 import { median, sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
-import { areaOf, contains, heightOf, sharedArea, widthOf } from './boxes.js';
+import { areaOf, contains, heightOf, sharedArea, widthOf } from '../../utils/bounds.js';
 import { withCentres } from './centres.js';
 import { joinToBodies } from './join.js';
 import { partTouching, spritesInCells } from './lattice.js';

@@ -11,7 +11,7 @@ import {
   overlapOn,
   sharedArea,
   widthOf,
-} from './boxes.js';
+} from '../../utils/bounds.js';
 import { closePairs, createGroups, massOf, typicalPiece } from './pieces.js';
 
 const SMALLEST_LETTER = 5;

@@ -2,7 +2,7 @@
 import { clamp } from '../../utils/clamp.js';
 import { artProfile } from '../art/questions.js';
 import { sum } from '../art/statistics.js';
-import { around, heightOf } from './boxes.js';
+import { around, heightOf } from '../../utils/bounds.js';
 import { byRow } from './rows.js';
 
 /** Larger frames than this, on a sheet with no exact grid, are likely an image generator's. */

@@ -3,7 +3,7 @@ import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
 import { cellBounds, cellCount } from '../grid.js';
 import { sparesArt } from '../verdict/damage.js';
-import { around, contains, grown, middleOn, sharedArea } from './boxes.js';
+import { around, contains, grown, middleOn, sharedArea } from '../../utils/bounds.js';
 import { slideAt, STEADY } from './layout.js';
 import { areAlike, heaviestFirst, massOf, sizeOf, typicalPiece } from './pieces.js';
 

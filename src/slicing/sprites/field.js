@@ -8,7 +8,7 @@ import { findLines, strokesIn } from '../art/lines.js';
 import { erase } from '../art/mask.js';
 import { artProfile, countArt, holdsArt } from '../art/questions.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { areaOf, around, grown, heightOf, widthOf } from './boxes.js';
+import { areaOf, around, grown, heightOf, widthOf } from '../../utils/bounds.js';
 import { findCaptions, findWatermark } from './captions.js';
 import { joinNested } from './join.js';
 import { closePairs, createGroups, sizeOf, typicalPiece } from './pieces.js';

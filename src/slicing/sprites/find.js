@@ -3,7 +3,7 @@ import { summarise } from '../art/mask.js';
 import { readWords } from '../art/pixels.js';
 import { artBounds } from '../art/questions.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { around, common, grown, heightOf, sharedArea, widthOf } from './boxes.js';
+import { around, common, grown, heightOf, sharedArea, widthOf } from '../../utils/bounds.js';
 import { readField } from './field.js';
 
 const MOST_PIXELS = 2_500_000;

@@ -13,7 +13,7 @@ import {
   moved,
   sharedArea,
   widthOf,
-} from './boxes.js';
+} from '../../utils/bounds.js';
 import { closePairs, sizeOf } from './pieces.js';
 import { byRow } from './rows.js';
 

@@ -1,6 +1,6 @@
-import { createPacer } from '../../utils/pacer.js';
+import { wholeOf } from '../../utils/bounds.js';
+import { createPacer, SHORT_SLICE_MS } from '../../utils/pacer.js';
 import { holdsArt, mapArt } from '../art/index.js';
-import { wholeOf } from '../art/questions.js';
 import { includedFrames } from '../layout.js';
 import { rankGrids } from '../suggest/index.js';
 import { arrange, arrangeAs } from './arrange.js';
@@ -9,8 +9,6 @@ import { findSprites } from './find.js';
 import { layoutFor } from './layout.js';
 import { byRow, countsOf } from './rows.js';
 
-const SLICE_MS = 10;
-
 /**
  * The suggestion card: a `layout`, with a summary of its `sprites` where it is more than a plain
  * grid. Null where the sheet is one picture.
@@ -18,7 +16,7 @@ const SLICE_MS = 10;
 export async function suggestLayout(sheet, { signal } = {}) {
   const map = await mapArt(sheet, { signal });
   const ranked = await rankGrids(sheet, { signal });
-  const pace = createPacer(signal, SLICE_MS);
+  const pace = createPacer(signal, SHORT_SLICE_MS);
   const seen =
     !isBeyondDoubt(ranked) &&
     (await findSprites(map, wholeOf(map), (field) => arrange(field, ranked, pace), pace));
@@ -43,7 +41,7 @@ export async function suggestFrames(sheet, options) {
 
 /** A layout with a resolved grid's rows and columns, fitted to the art inside its margins, or null. */
 export async function fitToArt(map, grid, { signal } = {}) {
-  const pace = createPacer(signal, SLICE_MS);
+  const pace = createPacer(signal, SHORT_SLICE_MS);
   const counts = [grid.cols, grid.rows];
   const area = {
     left: grid.marginL,

@@ -1,6 +1,6 @@
 import { median } from '../art/statistics.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { areaOf, heightOf, middleOn, overlapOn, sharedArea } from './boxes.js';
+import { areaOf, heightOf, middleOn, overlapOn, sharedArea } from '../../utils/bounds.js';
 import { closePairs, createGroups, sizeOf, typicalPiece } from './pieces.js';
 
 // Masses, as shares of a typical piece's.

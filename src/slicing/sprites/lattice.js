@@ -1,6 +1,6 @@
 import { artBounds, countArt } from '../art/questions.js';
 import { AXES } from '../axes.js';
-import { common, contains, gapBetween, lengthOn, widthOf } from './boxes.js';
+import { common, contains, gapBetween, lengthOn, widthOf } from '../../utils/bounds.js';
 import { heaviestFirst, united } from './pieces.js';
 import { readProfiles } from './profiles.js';
 import { fitRhythm } from './rhythm.js';

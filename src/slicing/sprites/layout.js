@@ -4,7 +4,7 @@ import { AXES } from '../axes.js';
 import { cellBounds, cellCount, measureGrid, resolveGrid } from '../grid.js';
 import { sameBounds } from '../layout.js';
 import { runsOf } from '../runs.js';
-import { around, sharedArea } from './boxes.js';
+import { around, sharedArea } from '../../utils/bounds.js';
 import { frameEach, paddingFor, roomFor } from './frames.js';
 import { byRow } from './rows.js';
 

@@ -1,6 +1,6 @@
 // A piece is some of a sheet's art: its bounds, and its `mass` in pixels.
 import { sum } from '../art/statistics.js';
-import { areaOf, around, gapBetween } from './boxes.js';
+import { areaOf, around, gapBetween } from '../../utils/bounds.js';
 
 // As shares of the usual sprite's mass.
 export const LIGHT = 0.4;

@@ -7,7 +7,7 @@
 import { readWords, spreadIndexes } from '../art/pixels.js';
 import { artProfile } from '../art/questions.js';
 import { AXES, X_AXIS } from '../axes.js';
-import { lengthOn } from './boxes.js';
+import { lengthOn } from '../../utils/bounds.js';
 
 const SHADED_LINES = 24;
 const PROBES = 256;

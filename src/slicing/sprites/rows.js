@@ -1,6 +1,6 @@
 import { median } from '../art/statistics.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { heightOf, middleOn, overlapOn } from './boxes.js';
+import { heightOf, middleOn, overlapOn } from '../../utils/bounds.js';
 
 const RECENT = 15;
 

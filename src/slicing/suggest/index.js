@@ -1,12 +1,10 @@
-import { createPacer } from '../../utils/pacer.js';
-import { mapArt } from '../art/index.js';
+import { mapArt, oncePerSheet } from '../art/index.js';
 import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
 import { resolveGrid } from '../grid.js';
 import { findCandidates, pairAxes, rankPairs } from './ranking.js';
 import { WEIGHTS } from './weights.js';
 
-const SLICE_MS = 10;
 const RANKED = 30;
 const SUGGESTIONS = 3;
 // How likely some grid must be before any is suggested.
@@ -15,8 +13,6 @@ const WORTH_SUGGESTING = 0.4;
 const WORTH_ADDING = 0.001;
 const WORTH_ADDING_A_COPY = 0.03;
 const NEARLY = 0.15;
-
-const rankings = new WeakMap();
 
 function toGrid(sheet, divisions) {
   const spec = { mode: 'size' };
@@ -31,10 +27,9 @@ function toGrid(sheet, divisions) {
   return resolveGrid(sheet, spec);
 }
 
-async function rank(sheet, signal) {
-  const map = await mapArt(sheet, { signal });
+async function rank(sheet, pace, options) {
+  const map = await mapArt(sheet, options);
   if (sum(map.rows) === 0) return [];
-  const pace = createPacer(signal, SLICE_MS);
   const pairs = await pairAxes(await findCandidates(sheet, map, pace), WEIGHTS.axis, pace);
   const ranked = await rankPairs(pairs, WEIGHTS.grid, pace);
   return ranked
@@ -46,16 +41,7 @@ async function rank(sheet, signal) {
  * The exact grids that a sheet may have, as `{ grid, chance }`, best first. What the chances lack
  * of 1 is the chance that it has none. A sheet is ranked once, unless that fails or is cancelled.
  */
-export function rankGrids(sheet, { signal } = {}) {
-  if (!rankings.has(sheet)) {
-    const ranking = rank(sheet, signal).catch((error) => {
-      rankings.delete(sheet);
-      throw error;
-    });
-    rankings.set(sheet, ranking);
-  }
-  return rankings.get(sheet);
-}
+export const rankGrids = oncePerSheet(rank);
 
 const isNearCopy = (grid, original) =>
   AXES.every(({ count }) => grid[count] === original[count]) ||

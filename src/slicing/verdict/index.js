@@ -1,4 +1,4 @@
-import { createPacer } from '../../utils/pacer.js';
+import { createPacer, SHORT_SLICE_MS } from '../../utils/pacer.js';
 import { mapArt } from '../art/index.js';
 import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
@@ -18,7 +18,6 @@ import { chooseFix, SURE } from './fixes.js';
  *             leftover, gaps, margins   art is lost there
  */
 
-const SLICE_MS = 10;
 // A grid with this chance in the ranking may be the sheet's own.
 const PLAUSIBLE = 0.1;
 // Tiles and photos cover more of their sheet than this, and any line crosses them.
@@ -46,7 +45,7 @@ export async function reviewGrid(sheet, spec, { signal } = {}) {
   const map = await mapArt(sheet, { signal });
   const ranking = await rankGrids(sheet, { signal });
   const grid = resolveGrid(sheet, spec);
-  const damage = await gridDamage(map, grid, createPacer(signal, SLICE_MS));
+  const damage = await gridDamage(map, grid, createPacer(signal, SHORT_SLICE_MS));
 
   if (damage.cuts.length === 0) {
     if (cellCount(grid) === 1) return calm('neutral', 'single');
@@ -75,7 +74,11 @@ export async function reviewGrid(sheet, spec, { signal } = {}) {
 /** The verdict on frames that were fitted to the art. */
 export async function reviewLayout(sheet, layout, { signal } = {}) {
   const map = await mapArt(sheet, { signal });
-  const damage = await framesDamage(map, includedFrames(layout), createPacer(signal, SLICE_MS));
+  const damage = await framesDamage(
+    map,
+    includedFrames(layout),
+    createPacer(signal, SHORT_SLICE_MS),
+  );
   if (damage.cutFrames > 0) return warning(damage);
   return damage.lost ? calm('neutral', damage.lost) : calm('good', 'whole');
 }

@@ -1,5 +1,7 @@
 // Sums on bounds: { left, top, right, bottom }.
 
+export const wholeOf = ({ width, height }) => ({ left: 0, top: 0, right: width, bottom: height });
+
 export const widthOf = (box) => box.right - box.left;
 
 export const heightOf = (box) => box.bottom - box.top;
