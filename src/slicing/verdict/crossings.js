@@ -5,6 +5,9 @@ import { X_AXIS } from '../axes.js';
 // one flat list: [from, to, from, to, …].
 
 const NONE = [];
+// A step moves the lines of one axis, and a fix tries many of them again.
+const LINES_KEPT = 1024;
+const keptByMap = new WeakMap();
 
 function artInColumn({ mask, stride }, x) {
   const stretches = [];
@@ -25,8 +28,7 @@ function artInRow(map, y) {
 /** The pixels of art at each position on an axis. */
 export const artAlong = (map, axis) => (axis === X_AXIS ? map.columns : map.rows);
 
-/** Where art runs across the line just before `position`, if only from corner to corner. */
-export function crossingsAt(map, axis, position) {
+function readCrossings(map, axis, position) {
   const amounts = artAlong(map, axis);
   if (!amounts[position - 1] || !amounts[position]) return NONE;
 
@@ -42,4 +44,12 @@ export function crossingsAt(map, axis, position) {
     else j += 2;
   }
   return crossings;
+}
+
+/** Where art runs across the line just before `position`, if only from corner to corner. */
+export function crossingsAt(map, axis, position) {
+  if (!(keptByMap.get(map)?.size < LINES_KEPT)) keptByMap.set(map, new Map());
+  const [kept, key] = [keptByMap.get(map), axis.start + position];
+  if (!kept.has(key)) kept.set(key, readCrossings(map, axis, position));
+  return kept.get(key);
 }
