@@ -1,5 +1,5 @@
 import packageInfo from './package.json' with { type: 'json' };
-import { PALETTES } from './src/constants/tokens.js';
+import { PALETTES } from './src/constants/designTokens.js';
 
 const { version } = packageInfo;
 // The stores want a whole number that grows with each upload: 1.2.3 becomes 10203.

@@ -1,7 +1,7 @@
 // Draws every picture in assets/. Kerf's mark is four tiles, with one lifted out.
 import { writeFileSync } from 'node:fs';
 import loadCanvasKit from 'canvaskit-wasm';
-import { PALETTES } from '../src/constants/tokens.js';
+import { PALETTES } from '../src/constants/designTokens.js';
 
 const { light, dark } = PALETTES;
 

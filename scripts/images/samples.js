@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { cutPng, cutRgba } from '../../src/png/index.js';
-import { identify } from '../../src/services/imaging/formats.js';
+import { identify } from '../../src/services/imaging/fileTypes.js';
 import { decodeLossless } from '../../src/services/imaging/webp/index.js';
 import { gridCells } from '../../src/slicing/grid.js';
 import {

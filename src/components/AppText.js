@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { TYPE_SCALE } from '../constants/tokens.js';
+import { TYPE_SCALE } from '../constants/designTokens.js';
 import { usePalette } from '../hooks/useStyles.js';
 
 // Text that follows typing or a drag is read out once, when it comes to rest.

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EDGE, RADIUS, READABLE_WIDTH } from '../constants/tokens.js';
+import { EDGE, RADIUS, READABLE_WIDTH } from '../constants/designTokens.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { useStableCallback } from '../hooks/useStableCallback.js';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/tokens.js';
+import { RADIUS } from '../constants/designTokens.js';
 import { usePalette } from '../hooks/useStyles.js';
 import AppText, { useAnnouncement } from './AppText.js';
 import Icon from './Icon.js';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Card as PaperCard } from 'react-native-paper';
-import { RADIUS } from '../constants/tokens.js';
+import { RADIUS } from '../constants/designTokens.js';
 import { useStyles } from '../hooks/useStyles.js';
 
 // Paper's Card would overwrite the `index` and `total` props of its direct children.

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { EDGE, TYPE_SCALE } from '../constants/tokens.js';
+import { EDGE, TYPE_SCALE } from '../constants/designTokens.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
 import { useScreenShape } from '../hooks/useScreen.js';
 import AppText, { useAnnouncement } from './AppText.js';

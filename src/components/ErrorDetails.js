@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { RADIUS } from '../constants/tokens.js';
+import { RADIUS } from '../constants/designTokens.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { clearErrorLog, detailsOf, errorLogStore, isUnexpected } from '../utils/recordError.js';

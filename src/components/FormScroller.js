@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { EDGE } from '../constants/tokens.js';
+import { EDGE } from '../constants/designTokens.js';
 
 /** Scrolls its content, and keeps the focused field in view when the keyboard takes its room. */
 export default function FormScroller({ fill, contentStyle, children }) {

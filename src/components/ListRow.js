@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { List, Switch } from 'react-native-paper';
-import { RADIUS, TOUCH, TYPE_SCALE } from '../constants/tokens.js';
+import { RADIUS, TOUCH, TYPE_SCALE } from '../constants/designTokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { usePalette } from '../hooks/useStyles.js';
 

@@ -3,7 +3,7 @@ import { Dimensions, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { RADIUS } from '../constants/tokens.js';
+import { RADIUS } from '../constants/designTokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { useTranslator } from '../hooks/useKerf.js';
 import { useNoticeRoom } from '../hooks/useNotices.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READABLE_WIDTH } from '../constants/tokens.js';
+import { READABLE_WIDTH } from '../constants/designTokens.js';
 import { useStyles } from '../hooks/useStyles.js';
 import AppText from './AppText.js';
 

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { EDGE, RADIUS, TYPE_SCALE } from '../constants/tokens.js';
+import { EDGE, RADIUS, TYPE_SCALE } from '../constants/designTokens.js';
 import { useStyles } from '../hooks/useStyles.js';
 import Icon from './Icon.js';
 import Tappable from './Tappable.js';

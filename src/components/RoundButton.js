@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { FAB, IconButton } from 'react-native-paper';
-import { EDGE, RADIUS, TOUCH } from '../constants/tokens.js';
+import { EDGE, RADIUS, TOUCH } from '../constants/designTokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { usePalette } from '../hooks/useStyles.js';
 import Icon from './Icon.js';

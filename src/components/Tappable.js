@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { TOUCH } from '../constants/tokens.js';
+import { TOUCH } from '../constants/designTokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 
 /** Makes anything a control: large enough for a thumb, and it shows that it was pressed. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Searchbar, TextInput } from 'react-native-paper';
-import { RADIUS, TOUCH, TYPEFACES } from '../constants/tokens.js';
+import { RADIUS, TOUCH, TYPEFACES } from '../constants/designTokens.js';
 import { usePalette, useStyles } from '../hooks/useStyles.js';
 import RoundButton from './RoundButton.js';
 

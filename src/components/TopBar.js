@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EDGE } from '../constants/tokens.js';
+import { EDGE } from '../constants/designTokens.js';
 import { useGoBack } from '../hooks/useScreen.js';
 import { useJob } from '../hooks/useJob.js';
 import { useKerf, useSaveStatus, useTranslator } from '../hooks/useKerf.js';

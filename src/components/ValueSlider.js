@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { TOUCH } from '../constants/tokens.js';
+import { TOUCH } from '../constants/designTokens.js';
 import { usePalette } from '../hooks/useStyles.js';
 
 /** A slider of whole numbers. `valueText` is how a screen reader says the value: "12 fps". */

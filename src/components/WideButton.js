@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
-import { RADIUS, TOUCH } from '../constants/tokens.js';
+import { RADIUS, TOUCH } from '../constants/designTokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { usePalette } from '../hooks/useStyles.js';
 import AppText from './AppText.js';

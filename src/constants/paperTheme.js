@@ -1,5 +1,5 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-import { PALETTES, TYPEFACES } from './tokens.js';
+import { PALETTES, TYPEFACES } from './designTokens.js';
 
 // Each weight is a font file of its own; asking for a weight too would make Android fall back.
 const FONT = { fontFamily: TYPEFACES.medium, fontWeight: 'normal', letterSpacing: 0 };

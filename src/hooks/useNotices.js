@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
-import { EDGE } from '../constants/tokens.js';
+import { EDGE } from '../constants/designTokens.js';
 import { describeFailure } from '../i18n/translator.js';
 import { detailsOf, isUnexpected, recordError } from '../utils/recordError.js';
 import { useAsk, useTranslator } from './useKerf.js';

@@ -8,7 +8,7 @@ import { useImageJobs } from '../components/projects/useImageJobs.js';
 import RoundButton, { FloatingButton } from '../components/RoundButton.js';
 import TopBar from '../components/TopBar.js';
 import WideButton from '../components/WideButton.js';
-import { EDGE } from '../constants/tokens.js';
+import { EDGE } from '../constants/designTokens.js';
 import { useKerf, useTranslator } from '../hooks/useKerf.js';
 import FailureScreen from './FailureScreen.js';
 

@@ -1,4 +1,4 @@
-import { PALETTES } from '../../src/constants/tokens.js';
+import { PALETTES } from '../../src/constants/designTokens.js';
 
 const TEXT_ON_GROUND = [
   ...['page', 'card', 'well'].flatMap((ground) =>

@@ -11,15 +11,15 @@ import { openEditor } from './openEditor.js';
 
 const ROW_LENGTHS = [3, 8, 0, 2];
 
-let session, editor, map;
+let opened, editor, map;
 beforeEach(async () => {
-  session = await openEditor();
-  editor = session.editor;
+  opened = await openEditor();
+  editor = opened.editor;
   map = await mapOf(
     (cell, x, y) => cell % 8 < ROW_LENGTHS[cell >> 3] && Math.hypot(x - 16, y - 16) < 9,
   );
 });
-afterEach(() => session.autosave.flush());
+afterEach(() => opened.autosave.flush());
 
 const layout = () => editor.state().layout;
 const names = () => layout().animations.map(({ name }) => name);

@@ -35,19 +35,19 @@ const runs = fc.array(fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(5)
 
 test('any run of edits is undone, redone and saved exactly, whatever writes fail', async () => {
   const property = fc.asyncProperty(runs, async (run) => {
-    const session = await openEditor();
-    const { editor, disk, stored } = session;
+    const opened = await openEditor();
+    const { editor, disk, stored } = opened;
     const original = editor.state().layout;
 
     for (const [name, frame, n] of run) {
-      await STEPS[name](session, frame % cellCount(editor.state().layout.grid), n);
+      await STEPS[name](opened, frame % cellCount(editor.state().layout.grid), n);
       if (disk.status === 'saved') expect((await stored()).layout).toEqual(editor.state().layout);
     }
     disk.failure = null;
     await jest.advanceTimersByTimeAsync(10_000);
     expect(disk.status).toBe('saved');
 
-    const restarted = await session.reopen();
+    const restarted = await opened.reopen();
     const { history } = editor.state();
     expect(restarted.state().layout).toEqual(editor.state().layout);
     expect(restarted.state().history).toEqual(history);

@@ -10,13 +10,13 @@ const SHEET = { width: 256, height: 128 };
 const bodies = (cell, x, y) =>
   cell < 31 && x >= (cell === 1 ? 6 : 10) && x < 20 && y >= (cell === 30 ? 1 : 8) && y < 28;
 
-let session, editor, map;
+let opened, editor, map;
 beforeEach(async () => {
-  session = await openEditor();
-  editor = session.editor;
+  opened = await openEditor();
+  editor = opened.editor;
   map = await mapOf(bodies);
 });
-afterEach(() => session.autosave.flush());
+afterEach(() => opened.autosave.flush());
 
 const trim = async () => editor.applyEdit(await trimEdit(map, editor.state().layout));
 
@@ -62,8 +62,8 @@ test('edited frames shrink alike, from a small entry that is undone exactly afte
   expect(editor.frames()[31]).toMatchObject({ left: 0, right: 2 });
   expect(JSON.stringify(editor.state().history.entries.at(-1)).length).toBeLessThan(300);
 
-  await session.autosave.flush();
-  const restarted = await session.reopen();
+  await opened.autosave.flush();
+  const restarted = await opened.reopen();
   restarted.undo();
   expect(restarted.state().layout).toEqual(layout);
 });

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { deflateSync, inflateSync } from 'node:zlib';
 import { createTranslator, describeFailure } from '../../src/i18n/translator.js';
-import { identify } from '../../src/services/imaging/formats.js';
+import { identify } from '../../src/services/imaging/fileTypes.js';
 import { decodeLossless } from '../../src/services/imaging/webp/index.js';
 import { BOMB_COLOR, webpWithGroups, withEmptyChunks } from '../support/imagesBombs.js';
 import { cellAt, changedCells, decodePng, shownDifference } from '../support/imagesCompare.js';

@@ -1,7 +1,7 @@
 import { ClipOp } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import { PixelRatio } from 'react-native';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useOpenProject } from '../../hooks/useKerf.js';
 import { usePalette } from '../../hooks/useStyles.js';
 import { placeInBox } from '../../slicing/playback.js';

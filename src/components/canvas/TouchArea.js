@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { LOW_AREA } from '../../utils/viewport.js';
 import Card from '../Card.js';
 import { useCanvasGesture } from './useCanvasGesture.js';

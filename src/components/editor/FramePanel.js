@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useJob } from '../../hooks/useJob.js';
 import { useEditor, useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { useNotices } from '../../hooks/useNotices.js';

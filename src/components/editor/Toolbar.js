@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
 import { usePalette } from '../../hooks/useStyles.js';
 import { canRedo, canUndo } from '../../slicing/index.js';

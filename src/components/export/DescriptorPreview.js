@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { DESCRIPTOR_NAME } from '../../slicing/exportPlan.js';

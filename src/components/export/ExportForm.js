@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { EDGE } from '../../constants/tokens.js';
+import { EDGE } from '../../constants/designTokens.js';
 import { useAppSettings } from '../../hooks/useJob.js';
 import { useEditor, useProject, useTranslator } from '../../hooks/useKerf.js';
 import { pathOf, subfolderOf } from '../../services/export/place.js';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { commonBox } from '../../slicing/playback.js';

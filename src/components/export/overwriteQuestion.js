@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../AppText.js';

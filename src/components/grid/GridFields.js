@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_SHEET_SIDE } from '../../constants/limits.js';
-import { RADIUS, TOUCH } from '../../constants/tokens.js';
+import { RADIUS, TOUCH } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';

@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { EDGE, RADIUS } from '../../constants/tokens.js';
+import { EDGE, RADIUS } from '../../constants/designTokens.js';
 import { useEditor, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { usePalette } from '../../hooks/useStyles.js';
 import { MAX_ANIMATION_NAME } from '../../slicing/animations.js';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { RADIUS, TOUCH } from '../../constants/tokens.js';
+import { RADIUS, TOUCH } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import FrameTiles from '../canvas/FrameTiles.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EDGE } from '../../constants/tokens.js';
+import { EDGE } from '../../constants/designTokens.js';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
 import { playingOrder } from '../../slicing/animations.js';
 import PillChip, { ChipRail } from '../PillChip.js';

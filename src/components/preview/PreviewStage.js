@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useStore } from 'zustand';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useEditor, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { usePalette, useStyles } from '../../hooks/useStyles.js';
 import { placeInBox } from '../../slicing/playback.js';

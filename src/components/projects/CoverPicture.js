@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import checkerSquares from '../../../assets/checker.png';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useKerf } from '../../hooks/useKerf.js';
 import { useStyles, usePalette } from '../../hooks/useStyles.js';
 import { useResolved } from '../../hooks/useResolved.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DEFAULT_SETTINGS, SORT_ORDERS } from '../../constants/choices.js';
-import { EDGE } from '../../constants/tokens.js';
+import { EDGE } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useAppSettings } from '../../hooks/useJob.js';
 import MenuPanel from '../MenuPanel.js';

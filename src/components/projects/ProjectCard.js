@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { describeAge } from '../../i18n/time.js';
 import AppText from '../AppText.js';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { EDGE } from '../../constants/tokens.js';
+import { EDGE } from '../../constants/designTokens.js';
 import ProjectCard from './ProjectCard.js';
 
 const GAP = 10;

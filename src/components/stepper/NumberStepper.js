@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/tokens.js';
+import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/designTokens.js';
 import { repeatsPress } from '../../hooks/useDeliberatePress.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles, usePalette } from '../../hooks/useStyles.js';

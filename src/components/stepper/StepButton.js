@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/designTokens.js';
 import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 

@@ -11,7 +11,7 @@ import {
 } from '../../png/index.js';
 import { createPacer, unlessAborted } from '../../utils/pacer.js';
 import { planBands } from './bands.js';
-import { identify, isComplete } from './formats.js';
+import { identify, isComplete } from './fileTypes.js';
 import { decodeLossless } from './webp/index.js';
 
 const MAX_SYSTEM_PIXELS = 4096 * 4096;

@@ -2,7 +2,7 @@ import { MAX_SHEET_SIDE } from '../../constants/limits.js';
 import { drawablePng, parsePng, rewritePng } from '../../png/index.js';
 import { createPacer, isCancellation, unlessAborted } from '../../utils/pacer.js';
 import { Refusal } from '../../utils/Refusal.js';
-import { claimedType, identify, isComplete, withEnding } from './formats.js';
+import { claimedType, identify, isComplete, withEnding } from './fileTypes.js';
 import { drawableWebp } from './webp/container.js';
 import { checkLossless } from './webp/index.js';
 
