@@ -35,16 +35,16 @@ export function useDeliberatePress({ onPress, disabled, family }) {
 
   return (event) => {
     if (!claim(event?.nativeEvent, family ?? id, runBeforeReady.current)) return;
-    beforeAnyPress.forEach((prepare) => prepare());
+    beforeAnyPress.forEach((prepare) => prepare(family));
     onPress();
   };
 }
 
-/** A phone leaves a field focused when a control is pressed, so the field finishes through this. */
+/** A phone leaves a field focused through a press. `callback` gets the control's `family`. */
 export function useBeforeAnyPress(callback) {
   const call = useEffectEvent(callback);
   useLayoutEffect(() => {
-    const prepare = () => call();
+    const prepare = (family) => call(family);
     beforeAnyPress.add(prepare);
     return () => void beforeAnyPress.delete(prepare);
   }, []);

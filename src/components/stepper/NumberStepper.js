@@ -34,6 +34,7 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
 
   const stepButton = (icon, key, step) => (
     <StepButton
+      family={typing.family}
       icon={icon}
       label={t(key, { label })}
       style={styles.underLabel}

@@ -8,7 +8,7 @@ const HOLD_MS = 350;
 const REPEAT_MS = 70;
 
 /** Steps once for a tap, and keeps stepping while held. */
-export default function StepButton({ icon, label, style, onStep, onSettle }) {
+export default function StepButton({ icon, label, family, style, onStep, onSettle }) {
   const [held, setHeld] = useState(false);
   const repeat = useEffectEvent(onStep);
 
@@ -36,6 +36,7 @@ export default function StepButton({ icon, label, style, onStep, onSettle }) {
   return (
     <Tappable
       aria-label={label}
+      family={family}
       delayLongPress={HOLD_MS}
       style={[styles.button, style]}
       onPress={tap}

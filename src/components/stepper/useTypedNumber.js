@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { useBeforeAnyPress } from '../../hooks/useDeliberatePress.js';
 import { clamp } from '../../utils/clamp.js';
 
@@ -52,7 +52,10 @@ export function useTypedNumber({ value, min, max, draft, onChange, onSettle }) {
     onSettle();
   }
 
-  useBeforeAnyPress(() => draft || finish());
+  // The field's own buttons, which have this family, go on from the typed number.
+  const family = useId();
+  useBeforeAnyPress((pressed) => draft || pressed === family || finish());
+
   // A phone sends no blur to a field that is taken off the screen.
   const leave = useEffectEvent(() => draft || finish());
   useEffect(() => () => leave(), []);
@@ -71,6 +74,7 @@ export function useTypedNumber({ value, min, max, draft, onChange, onSettle }) {
     pressKey({ nativeEvent: { key } }) {
       deleting.current = key === 'Backspace' || key === 'Delete';
     },
+    family,
     type,
     finish,
     moveTo,
