@@ -24,11 +24,11 @@ async function audit() {
   return [...serious, ...small];
 }
 
-for (const [language, colorScheme, width, height, tag] of [
-  ['en', 'light', 390, 844, ' @slow'],
-  ['ru', 'dark', 320, 568, ''],
+for (const [language, colorScheme, width, height] of [
+  ['en', 'light', 390, 844],
+  ['ru', 'dark', 320, 568],
 ]) {
-  test.describe(`${language}, ${colorScheme}, ${width} points wide${tag}`, () => {
+  test.describe(`${language}, ${colorScheme}, ${width} points wide @slow`, () => {
     test.use({ locale: language, colorScheme, viewport: { width, height } });
 
     test('every screen passes axe, and its controls fit a thumb', async ({ kerf, context }) => {

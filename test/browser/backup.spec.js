@@ -65,7 +65,10 @@ test('Relink takes only the same size, and asks if the content differs @slow', a
   await kerf.sees('256×128 · 0/32 frames');
 });
 
-test('merge keeps both versions, and replace says what it removes', async ({ kerf, page }) => {
+test('merge keeps both versions, and replace says what it removes @slow', async ({
+  kerf,
+  page,
+}) => {
   await kerf.addProjects(KNIGHT, SLIME);
   const backup = await kerf.backUp();
   await kerf.openProject('knight');

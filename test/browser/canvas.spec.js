@@ -15,7 +15,7 @@ async function redSpot(kerf) {
   return moved(await kerf.canvas().boundingBox(), (left + right) / 2, (top + bottom) / 2);
 }
 
-test('a pinch zooms about the fingers, two fingers pan, and a tap still selects', async ({
+test('a pinch zooms about the fingers, two fingers pan, and a tap still selects @slow', async ({
   kerf,
   page,
 }) => {
@@ -135,7 +135,9 @@ test('a sheet of many megapixels draws whole from afar, and exactly up close @sl
     .toEqual([16, 0, 16, 0, 16]);
 });
 
-test('an excluded cell is not veiled where an included frame lies over it', async ({ kerf }) => {
+test('an excluded cell is not veiled where an included frame lies over it @slow', async ({
+  kerf,
+}) => {
   await kerf.importSheet(TARGET);
   await kerf.applyGrid({ Rows: 1, Columns: 2 });
   await kerf.tapEach('Frame', kerf.role('switch', 'Include in export'));

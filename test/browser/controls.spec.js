@@ -59,7 +59,10 @@ async function expectNoticeToCoverNothing(page) {
   await expect.poll(() => page.evaluate(controlsUnderNotice)).toEqual([]);
 }
 
-test('a number being deleted is never saved, and a clamped one says so', async ({ kerf, page }) => {
+test('a number being deleted is never saved, and a clamped one says so @slow', async ({
+  kerf,
+  page,
+}) => {
   await kerf.startKnight();
   await kerf.openFrame(0);
   await kerf.tap(kerf.field('Right'));
@@ -81,7 +84,7 @@ test('a number being deleted is never saved, and a clamped one says so', async (
   await kerf.expectFields({ Right: 256 });
 });
 
-test('a tap on a disabled Apply never applies', async ({ kerf, page }) => {
+test('a tap on a disabled Apply never applies @slow', async ({ kerf, page }) => {
   await kerf.importSheet(KNIGHT);
   await kerf.draftGrid({ Rows: 2, Columns: 2 });
   for (const press of [
@@ -98,7 +101,10 @@ test('a tap on a disabled Apply never applies', async ({ kerf, page }) => {
   }
 });
 
-test('a double tap never falls through a dialog, a menu or a card', async ({ kerf, page }) => {
+test('a double tap never falls through a dialog, a menu or a card @slow', async ({
+  kerf,
+  page,
+}) => {
   await kerf.addProjects(...['a', 'b', 'c', 'd', 'e'].map((name) => spriteSheet(`${name}.png`)));
   const cards = page.getByRole('group');
   const stars = page.getByRole('checkbox', { name: 'Favorite', exact: true });
@@ -136,14 +142,17 @@ test('a double tap never falls through a dialog, a menu or a card', async ({ ker
   await expect(kerf.button('Exclude 3 empty frames')).toBeVisible();
 });
 
-for (const [width, height, tag] of [
-  [320, 568, ''],
-  [844, 390, ' @slow'],
+for (const [width, height] of [
+  [320, 568],
+  [844, 390],
 ]) {
-  test.describe(`at ${width}×${height}${tag}`, () => {
+  test.describe(`at ${width}×${height}`, () => {
     test.use({ viewport: { width, height } });
 
-    test('a failure covers no control on any screen, and is logged', async ({ kerf, page }) => {
+    test('a failure covers no control on any screen, and is logged @slow', async ({
+      kerf,
+      page,
+    }) => {
       await kerf.startKnight();
       await kerf.sees('Saved');
       await breakDatabase(page, true);

@@ -132,7 +132,7 @@ test('Remove background on the Export screen clears the key colour and nothing e
   expectRows(await kerf.exportFrames(), heroSheet([255, 0, 255, 0]), { cast: 0 });
 });
 
-test('the docs’ scene plays an export in Phaser, with animations or without', async ({
+test('the docs’ scene plays an export in Phaser, with animations or without @slow', async ({
   kerf,
   browser,
 }) => {

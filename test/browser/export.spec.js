@@ -45,7 +45,7 @@ test('overwriting asks once, and costs nothing while writes fail', async ({ kerf
   expect(await pickerStarts(page)).toEqual([null]);
 });
 
-test('a project remembers its stem and its subfolder, and can change folders', async ({
+test('a project remembers its stem and its subfolder, and can change folders @slow', async ({
   kerf,
   page,
 }) => {
@@ -80,7 +80,10 @@ test('a project remembers its stem and its subfolder, and can change folders', a
   expect(await namesIn(page)).toHaveLength(33);
 });
 
-test('"Stop the export?" ends in a count, or goes when the export does', async ({ kerf, page }) => {
+test('"Stop the export?" ends in a count, or goes when the export does @slow', async ({
+  kerf,
+  page,
+}) => {
   await kerf.startKnight();
   await kerf.applyGrid({ Rows: 8, Columns: 16 });
   await hamperWrites(page, { allowed: 5, delayMs: Infinity });

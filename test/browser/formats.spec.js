@@ -52,9 +52,7 @@ for (const { kind, bytes, animated, ...upright } of [
 ]) {
   const { quarters, width, height } = { ...ORIENTATIONS[0], ...upright };
 
-  test(`${kind}, though named .png, is drawn and cut alike${/AVIF|side/.test(kind) ? '' : ' @slow'}`, async ({
-    kerf,
-  }) => {
+  test(`${kind}, though named .png, is drawn and cut alike @slow`, async ({ kerf }) => {
     await kerf.importSheet({ name: 'sheet.png', buffer: bytes });
     if (animated) await kerf.sees('This file is animated. Kerf uses its first frame.');
     await expect.poll(() => blueFromRedOnCanvas(kerf)).toEqual(blueFromRedIn(quarters));
@@ -83,7 +81,7 @@ for (const [kind, buffer, decode] of [
   });
 }
 
-test('a JPEG with no end marker opens with a notice, and is cut as it is drawn', async ({
+test('a JPEG with no end marker opens with a notice, and is cut as it is drawn @slow', async ({
   kerf,
 }) => {
   await kerf.importSheet({

@@ -78,7 +78,10 @@ test('one tap trims the blank border that all frames share @slow', async ({ kerf
   );
 });
 
-test('a failed save shows a banner, and is retried until it lands', async ({ kerf, page }) => {
+test('a failed save shows a banner, and is retried until it lands @slow', async ({
+  kerf,
+  page,
+}) => {
   await kerf.startKnight();
   await kerf.sees('Saved');
   await breakDatabase(page, true);

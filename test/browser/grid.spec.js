@@ -188,7 +188,7 @@ test('Apply warns of what would be lost, and is one undo step @slow', async ({ k
   await kerf.sees('256×128 · 31/32 frames');
 });
 
-test('empty cells are offered for exclusion, with the colour that counts as empty', async ({
+test('empty cells are offered for exclusion, with the colour that counts as empty @slow', async ({
   kerf,
 }) => {
   const filled = (row, col) => row < 3 || col < 1;
@@ -205,7 +205,7 @@ test('empty cells are offered for exclusion, with the colour that counts as empt
   await kerf.sees('256×128 · 26/32 frames');
 });
 
-test('the sample sheet has a margin, spacing and empty cells', async ({ kerf }) => {
+test('the sample sheet has a margin, spacing and empty cells @slow', async ({ kerf }) => {
   await kerf.tap('Try a sample sheet');
   await kerf.sees('18 frames, margin 2, spacing 2');
   await kerf.tapEach('Apply', 'Exclude 3 empty frames');

@@ -43,7 +43,7 @@ const watchLabels = (page, count) =>
     count,
   );
 
-test('a frame is shown at a whole multiple inside its edge, and no neighbour bleeds in', async ({
+test('a frame is shown at a whole multiple inside its edge, and no neighbour bleeds in @slow', async ({
   kerf,
 }) => {
   const redOverBlue = (_x, y) => (y < 13 ? [255, 0, 0, 255] : [0, 0, 255, 255]);
@@ -61,7 +61,7 @@ test('a frame is shown at a whole multiple inside its edge, and no neighbour ble
   await expect(removal(kerf)).toHaveCount(0);
 });
 
-test('the loop counts frames as the files do, and a paused one is selected on going back', async ({
+test('the loop counts frames as the files do, and a paused one is selected on going back @slow', async ({
   kerf,
   page,
 }) => {

@@ -71,7 +71,7 @@ test('a duplicate shares the image, which goes with its last project @slow', asy
   await expect.poll(() => listPrivateFiles(page)).toEqual([]);
 });
 
-test('a star and a delete go through during a slow duplicate', async ({ kerf, page }) => {
+test('a star and a delete go through during a slow duplicate @slow', async ({ kerf, page }) => {
   await kerf.addProjects(...named('a', 'b', 'c'));
   await page.evaluate(() => {
     const { postMessage } = Worker.prototype;
@@ -108,7 +108,7 @@ test('the list outlasts a failing database, and catches up once it recovers @slo
   await expect(kerf.text('This list may be out of date.')).toHaveCount(0);
 });
 
-test('Replace image keeps the choices on a taller sheet, and heals a damaged one', async ({
+test('Replace image keeps the choices on a taller sheet, and heals a damaged one @slow', async ({
   kerf,
   page,
 }) => {
@@ -137,7 +137,10 @@ test('Replace image keeps the choices on a taller sheet, and heals a damaged one
   await kerf.sees('256×192 · 24/48 frames');
 });
 
-test('a cancelled picker creates nothing, and a double tap one project', async ({ kerf, page }) => {
+test('a cancelled picker creates nothing, and a double tap one project @slow', async ({
+  kerf,
+  page,
+}) => {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), kerf.tap('Import sheet')]);
   await chooser.element().dispatchEvent('cancel');
   await kerf.sees('No projects yet');
