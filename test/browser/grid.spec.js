@@ -36,6 +36,26 @@ test('a suggestion can be adjusted or dismissed, and stays as a chip @slow', asy
   await kerf.sees('4 rows, 8 columns');
 });
 
+test('the toolbar stays where it is as a card comes and goes @slow', async ({ kerf, page }) => {
+  const toolbar = () => page.getByRole('toolbar').boundingBox();
+  await kerf.addProjects(KNIGHT);
+  for (const [width, height] of [
+    [844, 390],
+    [568, 320],
+    [320, 568],
+    [1180, 820],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await kerf.openProject('knight');
+    await kerf.sees(/^Looks like/);
+    const withCard = await toolbar();
+    await kerf.tap('Dismiss');
+    await expect(kerf.text(/^Looks like/)).toHaveCount(0);
+    expect(await toolbar()).toEqual(withCard);
+    await kerf.tap('Back');
+  }
+});
+
 test('with no grid found, the card leads to Grid, where the last grid is a chip if it suits @slow', async ({
   kerf,
 }) => {

@@ -1,12 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useScreenShape } from '../../hooks/useScreen.js';
 
 const PANEL_SHARE = 0.68;
 const ROOMY_PANEL = { below: 310, beside: 260 };
-const LOW_STAGE = 420;
+const LOW_SCREEN = 480;
+const OFFER_SHARE = 0.42;
+const DOCK_WIDTH = 440;
 
 /**
  * Shares the stage between the visible `area`, and either `panel({ beside, cramped })` or the
@@ -15,11 +17,17 @@ const LOW_STAGE = 420;
 export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
   const styles = useStyles(stylesFor);
   const beside = useScreenShape().sideways;
-  const { bottom } = useSafeAreaInsets();
+  const screen = useWindowDimensions();
+  const { left, right, bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);
   const cramped = beside ? height < ROOMY_PANEL.beside : height * PANEL_SHARE < ROOMY_PANEL.below;
-  const offerBeside = beside && height < LOW_STAGE;
+  const offerBeside = beside && screen.height < LOW_SCREEN;
   const dock = [styles.dock, { paddingBottom: Math.max(bottom, 12) }];
+  // An offer comes unasked, so its room is kept free: the toolbar must not move under a finger.
+  const besideOffer = offerBeside && {
+    alignSelf: 'flex-start',
+    maxWidth: Math.min(DOCK_WIDTH, Math.floor((screen.width - left - right) * (1 - OFFER_SHARE))),
+  };
 
   return (
     <View
@@ -30,7 +38,7 @@ export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
       <View style={styles.work}>
         {area}
         {!panel && (
-          <View style={dock}>
+          <View style={[dock, besideOffer]}>
             {!offerBeside && offer}
             {toolbar}
           </View>
@@ -49,8 +57,14 @@ const stylesFor = (palette) =>
     stage: { flex: 1, overflow: 'hidden', backgroundColor: palette.stage },
     sideBySide: { flexDirection: 'row' },
     work: { flex: 1 },
-    dock: { alignSelf: 'center', width: '100%', maxWidth: 440, gap: 8, paddingHorizontal: 8 },
+    dock: {
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: DOCK_WIDTH,
+      gap: 8,
+      paddingHorizontal: 8,
+    },
     below: { maxHeight: `${PANEL_SHARE * 100}%` },
     side: { width: '50%', minWidth: 320, maxWidth: 390 },
-    sideOffer: { alignSelf: 'flex-end', width: '42%', maxWidth: 340 },
+    sideOffer: { alignSelf: 'flex-end', width: `${OFFER_SHARE * 100}%`, maxWidth: 340 },
   });
