@@ -3,9 +3,7 @@ import { createStore } from 'zustand';
 import { isCancellation } from './pacer.js';
 import { Refusal } from './Refusal.js';
 
-/** A private file and not a table, since the database may be what failed. */
-export const ERROR_LOG_FILE = 'errors.json';
-
+const LOG_FILE = 'errors.json';
 const MAX_ENTRIES = 20;
 const MAX_DETAILS_LENGTH = 2000;
 const MAX_CAUSES = 3;
@@ -62,25 +60,20 @@ export const clearErrorLog = () => errorLogStore.setState({ entries: [] });
 /** Tries again to store what a full disk refused. */
 export const saveErrorLog = () => errorLogStore.setState({});
 
-async function readEntries(files) {
-  if (!(await files.list()).includes(ERROR_LOG_FILE)) return [];
-  const text = new TextDecoder().decode(await files.read(ERROR_LOG_FILE));
-  return storedEntries.parse(JSON.parse(text));
-}
-
 let stored = Promise.resolve();
 
 /** Brings in the entries of earlier runs, and stores each change. Returns what stops that. */
-export function keepErrorLog(files) {
+export function keepErrorLog({ logs }) {
   let written = [];
   async function write() {
     const { entries } = errorLogStore.getState();
     if (entries === written || entries.length + written.length === 0) return;
-    await files.write(ERROR_LOG_FILE, new TextEncoder().encode(JSON.stringify(entries)));
+    await logs.write(LOG_FILE, entries);
     written = entries;
   }
 
-  stored = readEntries(files).then(
+  const read = async () => storedEntries.parse(await logs.read(LOG_FILE));
+  stored = read().then(
     (earlier) => addEntries([...errorLogStore.getState().entries, ...(written = earlier)]),
     (error) => recordError(error, 'reading the error log'),
   );

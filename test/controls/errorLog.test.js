@@ -70,19 +70,19 @@ test('entries outlive a restart, also those from before the file was read, until
 test('a run without errors writes nothing', async () => {
   const files = createMemoryFiles();
   await launch(files);
-  expect(await files.list()).toEqual([]);
+  expect(files.logged.size).toBe(0);
 });
 
 test('a damaged log is itself an entry', async () => {
   const files = createMemoryFiles();
-  await files.write('errors.json', new TextEncoder().encode('[{"time":'));
+  files.logged.set('errors.json', new TextEncoder().encode('[{"time":'));
   expect((await launch(files)).entries()).toMatchObject([{ where: 'reading the error log' }]);
 });
 
 test('what a full disk refused is written on the next try, and only once', async () => {
   const files = createMemoryFiles();
   const { recordError, saveErrorLog } = await launch(files);
-  const write = jest.spyOn(files, 'write').mockRejectedValueOnce(new Error('No space'));
+  const write = jest.spyOn(files.logs, 'write').mockRejectedValueOnce(new Error('No space'));
   for (const step of [() => recordError('disk full', 'saving'), saveErrorLog, saveErrorLog]) {
     step();
     await settle();
@@ -94,7 +94,7 @@ test('what a full disk refused is written on the next try, and only once', async
 test('a rejection is recorded, and a fatal error is on the disk before it ends the app', async () => {
   const files = createMemoryFiles();
   const { recordUncaughtErrors } = await launch(files);
-  const endApp = jest.fn(() => files.read('errors.json'));
+  const endApp = jest.fn(() => files.logged.get('errors.json'));
   const ErrorUtils = { getGlobalHandler: () => endApp, setGlobalHandler: jest.fn() };
   const HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
   recordUncaughtErrors({ ErrorUtils, HermesInternal });
@@ -103,5 +103,5 @@ test('a rejection is recorded, and a fatal error is on the disk before it ends t
   ErrorUtils.setGlobalHandler.mock.lastCall[0]('thrown', true);
   await settle();
   expect(endApp).toHaveBeenCalledWith('thrown', true);
-  expect(new TextDecoder().decode(await endApp.mock.results[0].value)).toMatch(/thrown.*rejected/);
+  expect(new TextDecoder().decode(endApp.mock.results[0].value)).toMatch(/thrown.*rejected/);
 });

@@ -71,6 +71,15 @@ describe.each(['Android device storage', 'iOS'])('the app’s own files on %s', 
     expect(contentsOf(phone.documentFolder)).toEqual({ sheets: { 'a.png': 'old' } });
   });
 
+  test('a log starts empty, lies apart from the images, and outlives a failed write', async () => {
+    expect(await files.logs.read('errors.json')).toEqual([]);
+    await files.logs.write('errors.json', ['Ошибка']);
+    phone.planFault('full');
+    await expect(files.logs.write('errors.json', ['later'])).rejects.toThrow();
+    expect(await files.logs.read('errors.json')).toEqual(['Ошибка']);
+    expect(await files.list()).toEqual([]);
+  });
+
   test('a file too large for the Java heap is read whole', async () => {
     const large = new Uint8Array(Buffer.alloc(JAVA_HEAP_BYTES + 3, 'eleven long'));
     expect(Buffer.compare(await files.readUri(pickerCopy(large)), large)).toBe(0);

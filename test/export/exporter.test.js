@@ -231,14 +231,14 @@ test('the records that 1.1.0 stores are understood', async () => {
   const stored =
     '[{"projectId":"knight","owners":[["knight","knight"],["knight_walk","knight"]],' +
     '"unfinished":[{"prefix":"knight","digits":3,"from":5,"to":9}],"uri":"memory://Sprites"}]';
-  files.stored.set('exports.json', bytesOf(stored));
+  files.logged.set('exports.json', bytesOf(stored));
   await run(2);
   expect(contents()).toEqual(knightExport(2));
 });
 
 test('an unreadable sprites.json and damaged records are logged, and stop no export', async () => {
   const { run, files, folder, contents } = setUpExport(earlierExport(3));
-  files.stored.set('exports.json', bytesOf('[{"uri":'));
+  files.logged.set('exports.json', bytesOf('[{"uri":'));
   folder.failOn('read');
   await run(2);
   expect(contents()).toEqual(knightExport(2));

@@ -86,7 +86,7 @@ const withSubfolders = (folder) =>
 
 /**
  * The real file service over Maps. For tests it also has:
- *   stored, staged        Maps of private and staged files by name
+ *   stored, logged, staged  Maps of images, logs and staged files by name
  *   temporary             a Map of temporary files by URI
  *   addTemporary(bytes)   -> uri
  *   offerFolder(folder)   what pickFolder gives from now on: a memory folder, or null for cancel
@@ -97,6 +97,7 @@ const withSubfolders = (folder) =>
 export function createMemoryFiles() {
   const { failOn, heal, check } = createFailures();
   const stored = new Map();
+  const logged = new Map();
   const staged = new Map();
   const temporary = new Map();
   const granted = new Set();
@@ -110,9 +111,20 @@ export function createMemoryFiles() {
       return work(...args);
     };
 
-  function move(source, key, name) {
-    stored.set(name, bytesAt(source, key));
-    source.delete(key);
+  function storeOn(map) {
+    function move(source, key, name) {
+      map.set(name, bytesAt(source, key));
+      source.delete(key);
+    }
+    return {
+      uriOf: async (name) => `memory://private/${name}`,
+      rename: async (from, to) => move(map, from, to),
+      moveIn: fallible('adopt', (uri, name) => move(temporary, uri, name)),
+      write: fallible('write', (name, bytes) => void map.set(name, new Uint8Array(bytes))),
+      read: fallible('read', (name) => new Uint8Array(bytesAt(map, name))),
+      remove: fallible('remove', (name) => void map.delete(name)),
+      list: fallible('list', () => [...map.keys()]),
+    };
   }
 
   const files = createFileService({
@@ -121,15 +133,8 @@ export function createMemoryFiles() {
       read: fallible('readUri', (uri) => new Uint8Array(bytesAt(temporary, uri))),
       remove: async (uri) => void temporary.delete(uri),
     },
-    store: {
-      uriOf: async (name) => `memory://private/${name}`,
-      rename: async (from, to) => move(stored, from, to),
-      moveIn: fallible('adopt', (uri, name) => move(temporary, uri, name)),
-      write: fallible('write', (name, bytes) => void stored.set(name, new Uint8Array(bytes))),
-      read: fallible('read', (name) => new Uint8Array(bytesAt(stored, name))),
-      remove: fallible('remove', (name) => void stored.delete(name)),
-      list: fallible('list', () => [...stored.keys()]),
-    },
+    images: storeOn(stored),
+    logs: storeOn(logged),
     staging: {
       write: fallible('stage', (name, bytes) => void staged.set(name, new Uint8Array(bytes))),
       read: async (name) => bytesAt(staged, name),
@@ -147,6 +152,7 @@ export function createMemoryFiles() {
   return {
     ...files,
     stored,
+    logged,
     staged,
     temporary,
     failOn,

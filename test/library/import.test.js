@@ -1,5 +1,4 @@
 import { MAX_IMAGE_MEGABYTES, MEGABYTE } from '../../src/constants/limits.js';
-import { ERROR_LOG_FILE } from '../../src/utils/recordError.js';
 import { fakeImage } from '../fakes/fakeImaging.js';
 import { failEachStep } from './failEachStep.js';
 import { createPhone, sheetFile } from './phone.js';
@@ -173,7 +172,7 @@ test.each([
 
 test('a sweep that starts in the middle of an import takes only the stray file', async () => {
   await phone.files.write('stray.png', new Uint8Array(1));
-  await phone.files.write(ERROR_LOG_FILE, new Uint8Array(1));
+  await phone.files.logs.write('errors.json', ['kept']);
   const { thumbnail } = phone.imaging;
   let sweeping;
   phone.imaging.thumbnail = async (...values) => {
@@ -183,5 +182,6 @@ test('a sweep that starts in the middle of an import takes only the stray file',
   };
   const { sourceUri, thumbnailUri } = await phone.importFile(knight);
   await sweeping;
-  expect(phone.dump().stored).toEqual([thumbnailUri, sourceUri, ERROR_LOG_FILE].sort());
+  expect(phone.dump().stored).toEqual([thumbnailUri, sourceUri].sort());
+  expect(await phone.files.logs.read('errors.json')).toEqual(['kept']);
 });

@@ -72,8 +72,9 @@ export const createDeviceFiles = () =>
       read: async (uri) => readFile(new File(uri)),
       remove: async (uri) => removeFile(new File(uri)),
     },
-    // Folders of their own, since both are swept and the database and picker copies live next door.
-    store: storeIn(new Directory(Paths.document, 'sheets')),
+    // Images and staged frames are swept, so nothing else may share their folders.
+    images: storeIn(new Directory(Paths.document, 'sheets')),
+    logs: storeIn(new Directory(Paths.document, 'logs')),
     staging: storeIn(new Directory(Paths.cache, 'staging')),
     pickDirectory,
     reopenDirectory,

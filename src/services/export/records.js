@@ -19,12 +19,10 @@ const storedRecords = z.array(
 );
 
 /** The records (see exportConflicts.js) of the folders that were last exported to, by URI. */
-export function createRecords(files) {
+export function createRecords({ logs }) {
   async function readAll() {
     try {
-      if (!(await files.list()).includes(RECORDS_FILE)) return [];
-      const text = new TextDecoder().decode(await files.read(RECORDS_FILE));
-      return storedRecords.parse(JSON.parse(text));
+      return storedRecords.parse(await logs.read(RECORDS_FILE));
     } catch (error) {
       recordError(error, 'reading the records of exports');
       return [];
@@ -36,8 +34,7 @@ export function createRecords(files) {
 
     async write(uri, record) {
       const others = (await readAll()).filter((other) => other.uri !== uri);
-      const json = JSON.stringify([{ ...record, uri }, ...others].slice(0, MAX_FOLDERS));
-      await files.write(RECORDS_FILE, new TextEncoder().encode(json));
+      await logs.write(RECORDS_FILE, [{ ...record, uri }, ...others].slice(0, MAX_FOLDERS));
     },
   };
 }

@@ -7,9 +7,6 @@ import { coverName } from './covers.js';
 export const imageKey = ({ sourceHash, sourceWidth, sourceHeight }) =>
   `${sourceHash} ${sourceWidth}x${sourceHeight}`;
 
-// The error log and the record of exports share the folder.
-const isImage = (name) => !name.includes('.json');
-
 /** Keeps the private files, sheets and covers, in step with the projects that use them. */
 export function createImageStore({ repository, files, crypto, imaging }) {
   const enqueue = createTaskQueue();
@@ -24,7 +21,7 @@ export function createImageStore({ repository, files, crypto, imaging }) {
 
   async function removeUnused(names) {
     const used = new Set(await repository.listFileNames());
-    await removeAll([...names].filter((name) => isImage(name) && !used.has(name)));
+    await removeAll([...names].filter((name) => !used.has(name)));
   }
 
   const isIntact = async ({ sourceUri, sourceHash }) =>
