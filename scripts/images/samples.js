@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { cutPng, cutRgba } from '../../src/png/index.js';
+import { cutPng } from '../../src/png/index.js';
 import { identify } from '../../src/services/imaging/fileTypes.js';
-import { decodeLossless } from '../../src/services/imaging/webp/index.js';
 import { gridCells } from '../../src/slicing/grid.js';
 import {
   cellAt,
@@ -46,10 +45,7 @@ export async function checkSamples({ file, grid }) {
 
   const isPng = header.type === 'png';
   const expected = isPng ? decodePng(bytes) : codecs.decode(bytes);
-  const cuttings = {
-    pako: isPng ? cutPng(bytes, cells) : cutRgba(await decodeLossless(header), cells),
-    Skia: cropper.cut(file, cells),
-  };
+  const cuttings = { Skia: cropper.cut(file, cells), ...(isPng && { pako: cutPng(bytes, cells) }) };
 
   let compared = 0;
   for (const [name, cutting] of Object.entries(cuttings)) {

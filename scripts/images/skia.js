@@ -14,14 +14,13 @@ async function loadSkia() {
   return { ...headless, ...headless.getSkiaExports() };
 }
 
-const loadSkiaCompressor = async () => createSkiaCompressor(await loadSkia());
-
 /** The app's imaging for PNG and lossless WebP, which need no manipulator. A source is a path. */
 export async function loadImaging() {
+  const skia = await loadSkia();
   const parts = {
     files: { read: readFileSync, uriOf: (path) => path },
-    compress: await loadSkiaCompressor(),
-    decode: createSkiaDecoder(await loadSkia()),
+    compress: createSkiaCompressor(skia),
+    decode: createSkiaDecoder(skia),
   };
   const opener = createOpener(parts);
   return { ...opener, cropper: createCropper({ ...parts, ...opener }) };

@@ -1,5 +1,6 @@
 // The chunks that say what samples look like. They hold for any part of an image, so frames get them.
 import { deflate } from 'pako';
+import { concat, int32At, tagAt } from './chunks.js';
 
 export const GREY = 0;
 export const RGB = 2;
@@ -59,6 +60,15 @@ export function colorSpaceOf({ colors, colorType }) {
 // The profile's name, "ICC", its terminator and the compression method.
 const PROFILE_PREFIX = [0x49, 0x43, 0x43, 0, 0];
 
-/** The colour chunks for an ICC profile, if there is one. */
-export const profileChunks = (profile) =>
-  profile ? { iCCP: [...PROFILE_PREFIX, ...deflate(profile)] } : {};
+// An ICC profile begins with its length, and names what it describes and then its own format.
+const isRgbProfile = (profile) =>
+  int32At(profile, 0) <= profile.length &&
+  tagAt(profile, 16) === 'RGB ' &&
+  tagAt(profile, 36) === 'acsp';
+
+/** The colour chunks for another format's ICC profile: none unless it is whole and of RGB. */
+export function profileChunks(profile) {
+  if (!profile || !isRgbProfile(profile)) return {};
+  const packed = deflate(profile.subarray(0, int32At(profile, 0)));
+  return { iCCP: concat(() => [PROFILE_PREFIX, packed]) };
+}

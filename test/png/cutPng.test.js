@@ -1,8 +1,14 @@
 import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { PNG } from 'pngjs';
-import { cutPng, cutRgba } from '../../src/png/index.js';
-import { cellAt, changedCells, collectFrames, decodePng } from '../support/imagesCompare.js';
+import { cutPng, cutSheet } from '../../src/png/index.js';
+import {
+  cellAt,
+  changedCells,
+  collectFrames,
+  decodePng,
+  regionOf,
+} from '../support/imagesCompare.js';
 import { exifOf, paint } from '../support/imagesFormats.js';
 import { isSound, PNG_LAYOUTS, randomPng, splitChunks, typesOf } from '../support/imagesPng.js';
 
@@ -70,7 +76,8 @@ describe('frames too large to encode at once', () => {
     const sheet = noisySheet(520, 1050);
     const cells = Array.from({ length: 12 }, (_, at) => cellAt(at % 7, at, 512, 1030));
     const compress = jest.fn(writingWith({ filterType: 0, deflateLevel: 0 }));
-    const cutting = cutRgba({ ...sheet, pixels: sheet.data }, cells, { compress });
+    const readPixels = (...region) => regionOf(sheet, cellAt(...region));
+    const cutting = cutSheet({ ...sheet, readPixels }, cells, { compress });
     expect(changedCells(sheet, cells, await collectFrames(cutting))).toEqual([]);
     expect(compress.mock.calls.length).toBeGreaterThan(3 * cells.length);
   });
@@ -153,9 +160,10 @@ test('no frame follows an abort', async () => {
 });
 
 test('an abort is heard in the middle of one large frame', async () => {
-  const sheet = { width: 8192, height: 8192, pixels: new Uint8Array(8192 * 8192 * 4) };
+  const readPixels = (x, y, width, height) => new Uint8Array(width * height * 4);
+  const sheet = { width: 8192, height: 8192, readPixels };
   const controller = new AbortController();
   setTimeout(() => controller.abort());
-  const cutting = cutRgba(sheet, [cellAt(0, 0, 8192, 8192)], { signal: controller.signal });
+  const cutting = cutSheet(sheet, [cellAt(0, 0, 8192, 8192)], { signal: controller.signal });
   await expect(cutting.next()).rejects.toMatchObject({ name: 'AbortError' });
 });

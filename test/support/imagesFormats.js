@@ -42,11 +42,20 @@ export const quartersOf = (picture) =>
 export const exifOf = (orientation) =>
   join('II*\0', uint32(8), [1, 0x112, 3].flatMap(uint16), [1, orientation, 0].flatMap(uint32));
 
-export function withJpegExif(jpeg, orientation, thumbnail = []) {
-  const body = join('Exif\0\0', exifOf(orientation), thumbnail);
+function withSegment(jpeg, marker, body) {
   const length = uint16(body.length + 2).reverse();
-  return join(jpeg.subarray(0, 2), [0xff, 0xe1], length, body, jpeg.subarray(2));
+  return join(jpeg.subarray(0, 2), [0xff, marker], length, body, jpeg.subarray(2));
 }
+
+export const withJpegExif = (jpeg, orientation, thumbnail = []) =>
+  withSegment(jpeg, 0xe1, join('Exif\0\0', exifOf(orientation), thumbnail));
+
+/** The profile goes into two segments, the second before the first. */
+export const withJpegProfile = (jpeg, profile) =>
+  [profile.subarray(0, 150), profile.subarray(150)].reduce(
+    (file, part, place) => withSegment(file, 0xe2, join('ICC_PROFILE\0', [place + 1, 2], part)),
+    jpeg,
+  );
 
 /** 24 bits a pixel. The width must be a multiple of four. */
 export function encodeBmp({ width, height, data }) {
@@ -103,6 +112,13 @@ export function extendWebp({ width, height }, { webp, frames, profile, orientati
   return riffChunk('RIFF', join('WEBP', ...chunks.filter(Boolean)));
 }
 
+/** Skia gives each file an sRGB profile. Under another label, no decoder takes it for one. */
+const untagged = (label, encode) => (picture) => {
+  const bytes = encode(picture);
+  const at = Buffer.from(bytes.buffer).indexOf(label);
+  return bytes.fill('X'.charCodeAt(0), at, at + label.length);
+};
+
 /** libjpeg and libwebp, as CanvasKit has them. Its decoder does not premultiply. */
 export function codecsOf(CanvasKit) {
   const infoOf = ({ width, height }) => ({
@@ -131,8 +147,8 @@ export function codecsOf(CanvasKit) {
   return {
     decode,
     encodePng: encoder('PNG', 100),
-    encodeJpeg: encoder('JPEG', 92),
-    encodeLossyWebp: encoder('WEBP', 92),
+    encodeJpeg: untagged('ICC_PROFILE', encoder('JPEG', 92)),
+    encodeLossyWebp: untagged('ICCP', encoder('WEBP', 92)),
     encodeLosslessWebp: encoder('WEBP', 100),
   };
 }

@@ -1,25 +1,16 @@
-import {
-  colorSpaceOf,
-  cutPng,
-  cutRgba,
-  cutSheet,
-  drawablePng,
-  hasEnd,
-  parsePng,
-  plainPng,
-  profileChunks,
-} from '../../png/index.js';
+import { cutPng, cutSheet, drawablePng, hasEnd, parsePng, plainPng } from '../../png/index.js';
 import { createPacer, unlessAborted } from '../../utils/pacer.js';
 import { planBands } from './bands.js';
 import { identify, isComplete } from './fileTypes.js';
-import { decodeLossless } from './webp/index.js';
+import { unmultipliedWebp } from './webp/container.js';
 
 const MAX_SYSTEM_PIXELS = 4096 * 4096;
 const SCAN_PIXELS = 128 * 1024;
 
-// The system holds a second copy of the sheet, and what it makes of a file with no end is not known.
-const suitsSystem = (bytes, { width, height }) =>
-  width * height <= MAX_SYSTEM_PIXELS && isComplete(bytes);
+// The system holds a second copy of the sheet, may convert colours by their profile, and what it
+// makes of a file with no end is not known.
+const suitsSystem = (bytes, { profile }, { width, height }) =>
+  width * height <= MAX_SYSTEM_PIXELS && !profile && isComplete(bytes);
 
 async function isOpaque({ width, height, readPixels }, signal) {
   const pace = createPacer(signal);
@@ -32,27 +23,39 @@ async function isOpaque({ width, height, readPixels }, signal) {
   return true;
 }
 
-// A cutout is written as Preview shows it, but an exact key is cleared in the file's own samples.
-const isRepainted = (cutout) => Boolean(cutout) && !cutout.key;
+/** Cuts the pixels that Preview shows. */
+const cutShown = (cells, { sheet, cutout, ...options }) =>
+  cutSheet(cutout ?? sheet, cells, { colors: sheet.colorSpace, ...options });
 
-async function* cutFromPng(bytes, cells, { sheet, cutout, ...options }) {
+async function* cutFromPng(bytes, cells, options) {
+  const { sheet, cutout, signal } = options;
   const png = parsePng(bytes);
   const isRgb = png.pixelBits === 24 && !png.colors.tRNS;
   const isRgba = png.pixelBits === 32 && png.depth === 8;
-  if (!(isRepainted(cutout) || isRgb || (isRgba && (await isOpaque(sheet, options.signal))))) {
-    yield* cutPng(bytes, cells, { ...options, key: cutout?.key });
-  } else if (cutout) {
-    yield* cutSheet(cutout, cells, { ...options, colors: colorSpaceOf(png) });
+  if (isRgb || (isRgba && (await isOpaque(sheet, signal)))) {
+    yield* cutShown(cells, cutout ? options : { ...options, colors: png.colors, asRgb: isRgb });
   } else {
-    yield* cutSheet(sheet, cells, { ...options, colors: png.colors, asRgb: isRgb });
+    yield* cutPng(bytes, cells, { ...options, key: cutout?.key });
   }
 }
 
-async function* cutFromWebp(header, cells, { sheet, cutout, ...rest }) {
-  const options = { ...rest, colors: profileChunks(header.webp.profile) };
-  yield* isRepainted(cutout) || (await isOpaque(sheet, options.signal))
-    ? cutSheet(cutout ?? sheet, cells, options)
-    : cutRgba(await decodeLossless(header, options), cells, { ...options, key: cutout?.key });
+/** The first frame of an animation may cover only a part of its canvas, which is clear elsewhere. */
+function onCanvas(frame, place, canvas) {
+  if (frame.width === canvas.width && frame.height === canvas.height) return frame;
+
+  function readPixels(x, y, width, height) {
+    const pixels = new Uint8Array(width * height * 4);
+    const [left, top] = [Math.max(x, place.left), Math.max(y, place.top)];
+    const across = Math.min(x + width, place.left + frame.width) - left;
+    const down = Math.min(y + height, place.top + frame.height) - top;
+    if (across <= 0 || down <= 0) return pixels;
+    const part = frame.readPixels(left - place.left, top - place.top, across, down);
+    for (let row = 0, at = 0; row < down; row++, at += across * 4) {
+      pixels.set(part.subarray(at, at + across * 4), ((top - y + row) * width + left - x) * 4);
+    }
+    return pixels;
+  }
+  return { width: canvas.width, height: canvas.height, readPixels };
 }
 
 async function* disposingAfter(sheet, cutFrom) {
@@ -78,20 +81,19 @@ export function createCropper({ files, manipulator, compress, decode, openSheet 
     return disposingAfter(band, (sheet) => cutFromPng(bytes, cells, { ...options, sheet }));
   }
 
-  async function* cutBySystem(uri, cells, { sheet, ...options }) {
+  async function* cutBySystem(uri, cells, options) {
+    const { sheet, signal } = options;
     const bands = planBands(cells);
     const source = manipulator.open(uri);
     const crop = (band) => band && source.crop(band.bounds);
     try {
-      const { width, height } = await unlessAborted(source.size(), options.signal);
+      const { width, height } = await unlessAborted(source.size(), signal);
       // The frames must be what the canvas showed, however the system lays the file out.
-      if (width !== sheet.width || height !== sheet.height) {
-        return yield* cutSheet(sheet, cells, options);
-      }
+      if (width !== sheet.width || height !== sheet.height) return yield* cutShown(cells, options);
 
       let cropping = crop(bands[0]);
       for (const [position, band] of bands.entries()) {
-        const png = await unlessAborted(cropping, options.signal);
+        const png = await unlessAborted(cropping, signal);
         // The system crops the next band on its own thread while this one is cut.
         cropping = crop(bands[position + 1]);
         for await (const { index, bytes } of cutBand(png, band.cells, options)) {
@@ -103,20 +105,30 @@ export function createCropper({ files, manipulator, compress, decode, openSheet 
     }
   }
 
+  async function* cutFromWebp(lossless, cells, options) {
+    const { sheet, cutout, signal } = options;
+    if (await isOpaque(sheet, signal)) return yield* cutShown(cells, options);
+    const frame = decode(unmultipliedWebp(lossless.stream));
+    if (!frame) throw new Error('The WebP could not be decoded again');
+    const exactly = { ...options, colors: sheet.colorSpace, key: cutout?.key };
+    yield* disposingAfter(frame, () => cutSheet(onCanvas(frame, lossless, sheet), cells, exactly));
+  }
+
   async function* cutOpen(sourceUri, cells, options) {
     const { sheet, cutout } = options;
+    // A soft cutout has pixels of its own, but an exact key is cleared in the file's samples.
+    if (cutout && !cutout.key) return yield* cutShown(cells, options);
+
     const bytes = await files.read(sourceUri);
     const header = identify(bytes);
     if (header.type === 'png') {
       yield* cutFromPng(bytes, cells, options);
     } else if (header.webp?.lossless) {
-      yield* cutFromWebp(header, cells, options);
-    } else if (cutout) {
-      yield* cutSheet(cutout, cells, options);
-    } else if (suitsSystem(bytes, sheet)) {
+      yield* cutFromWebp(header.webp.lossless, cells, options);
+    } else if (!cutout && suitsSystem(bytes, header, sheet)) {
       yield* cutBySystem(await files.uriOf(sourceUri), cells, options);
     } else {
-      yield* cutSheet(sheet, cells, { ...options, asRgb: header.type === 'jpg' });
+      yield* cutShown(cells, { ...options, asRgb: !cutout && header.type === 'jpg' });
     }
   }
 

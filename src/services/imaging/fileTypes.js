@@ -1,6 +1,7 @@
 // What can be told about a file without decoding it.
 import { imageMeta } from 'image-meta';
 import { concat, hasEnd, tagAt } from '../../png/index.js';
+import { jpegEnding, jpegEnds, jpegProfile } from './jpeg.js';
 import { parseWebp } from './webp/container.js';
 
 // By a file's first bytes. Any text may begin with "BM" and TGA has no signature at all, so those
@@ -27,34 +28,20 @@ export function claimedType(bytes) {
   return Object.keys(SIGNATURES).find((type) => SIGNATURES[type].test(start));
 }
 
-/** What a file's header says: `{ type, width, height, animated, webp }`. Throws if nothing. */
+/** What a file's header says: `{ type, width, height, animated, profile, webp }`. Throws if nothing. */
 export function identify(bytes) {
   const { type, width, height, orientation, animated = false } = imageMeta(bytes);
   const isGuess = (type === 'bmp' || type === 'tga') && claimedType(bytes) !== type;
   if (isGuess || type === 'svg') throw new Error('Not a bitmap image');
   // EXIF orientations 5 to 8 lay the image on its side.
   const upright = orientation >= 5 ? { width: height, height: width } : { width, height };
-  return { type, ...upright, animated, webp: type === 'webp' ? parseWebp(bytes) : null };
+  const webp = type === 'webp' ? parseWebp(bytes) : null;
+  const profile = type === 'jpg' ? jpegProfile(bytes) : webp?.profile;
+  return { type, ...upright, animated, profile, webp };
 }
 
-const PROGRESSIVE_FRAME = 0xc2;
-const END_OF_IMAGE = 0xd9;
 const GIF_TRAILER = 0x3b;
 const UNCOMPRESSED_BMP = [0, 3, 6];
-
-// Padding, a stuffed zero and the restart markers stand alone. All others lead a segment.
-const leadsSegment = (marker) =>
-  marker >= 0xc0 && marker < 0xff && (marker < 0xd0 || marker > 0xd9);
-
-// Segments are skipped whole, since an EXIF thumbnail has an end marker of its own.
-function jpegHas(wanted, bytes) {
-  for (let at = bytes.indexOf(0xff, 2); at !== -1; at = bytes.indexOf(0xff, at)) {
-    const marker = bytes[at + 1];
-    if (marker === wanted) return true;
-    at += leadsSegment(marker) ? 2 + ((bytes[at + 2] << 8) | bytes[at + 3]) : 1;
-  }
-  return false;
-}
 
 function bmpEnds(bytes, view) {
   const available = bytes.length - view.getUint32(10, true);
@@ -85,7 +72,7 @@ function boxesEnd(bytes, view) {
 
 const END_CHECKS = {
   png: hasEnd,
-  jpg: (bytes) => jpegHas(END_OF_IMAGE, bytes),
+  jpg: jpegEnds,
   bmp: bmpEnds,
   heic: boxesEnd,
   avif: boxesEnd,
@@ -104,13 +91,11 @@ export function isComplete(bytes) {
 function missingEnding(bytes, type) {
   if (isComplete(bytes)) return type === 'bmp' ? [0, 0, 0] : [];
   if (type === 'gif') return [0, GIF_TRAILER];
-  if (type !== 'jpg') return [];
-  // A progressive JPEG has no last pixel, and is decoded only at its end marker.
-  return jpegHas(PROGRESSIVE_FRAME, bytes) ? [0xff, END_OF_IMAGE] : Array(8).fill(0);
+  return type === 'jpg' ? jpegEnding(bytes) : [];
 }
 
 /** The file with the few bytes that Skia reads past the last pixel, and that a writer may leave out. */
-export function withEnding(bytes, { type }) {
+export function withEnding(bytes, type) {
   const ending = missingEnding(bytes, type);
   return ending.length > 0 ? concat(() => [bytes, ending]) : bytes;
 }

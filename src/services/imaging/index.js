@@ -12,7 +12,7 @@ import { thumbnail, withOverview } from './pictures.js';
  *   inspect(bytes, { uri, signal })
  *     { extension, width, height, animated, maybeCutShort, sheet }, or a Refusal
  *   openSheet(sourceUri)
- *     a sheet, { image, overview, width, height, readPixels, dispose }, or a Refusal
+ *     a sheet, { image, overview, width, height, colorSpace, readPixels, dispose }, or a Refusal
  *   thumbnail(sheet, bounds, { cutout })
  *     PNG bytes
  *   cropper.cut(sourceUri, cells, { sheet, cutout, signal })
@@ -21,8 +21,8 @@ import { thumbnail, withOverview } from './pictures.js';
 export function createImaging({ files }) {
   const manipulator = createManipulator({ files });
   const decodeBare = createSkiaDecoder(skia);
-  function decode(bytes) {
-    const sheet = decodeBare(bytes);
+  function decode(...file) {
+    const sheet = decodeBare(...file);
     return sheet && withOverview(sheet);
   }
   const parts = { files, manipulator, decode, compress: createSkiaCompressor(skia) };

@@ -1,10 +1,11 @@
 import { MAX_SHEET_SIDE } from '../../constants/limits.js';
-import { drawablePng, parsePng, rewritePng } from '../../png/index.js';
+import { colorSpaceOf, drawablePng, parsePng, profileChunks, rewritePng } from '../../png/index.js';
 import { createPacer, isCancellation, unlessAborted } from '../../utils/pacer.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { claimedType, identify, isComplete, withEnding } from './fileTypes.js';
+import { drawableJpeg } from './jpeg.js';
 import { drawableWebp } from './webp/container.js';
-import { checkLossless } from './webp/index.js';
+import { checkGroups } from './webp/groups.js';
 
 const SKIA_TYPES = ['png', 'jpg', 'webp', 'gif', 'bmp'];
 
@@ -32,9 +33,22 @@ async function refusingFailure(bytes, work) {
   }
 }
 
-/** Opens files as sheets that lie exactly as the cropper cuts them. Decoding is the only check. */
+function drawableOf(bytes, { type, webp }, colorSpace) {
+  if (webp) return drawableWebp(bytes, webp);
+  // A profile that frames cannot have stays: Skia needs that of a CMYK file to make RGB of it.
+  return withEnding(colorSpace.iCCP ? drawableJpeg(bytes) : bytes, type);
+}
+
+/**
+ * Opens files as sheets that lie exactly as the cropper cuts them. Decoding is the only check.
+ * Skia's readPixels converts by a profile in a browser and not on a phone, so Skia is shown none: a
+ * sheet holds the stored samples, and its `colorSpace` has the PNG chunks that say how they look.
+ */
 export function createOpener({ files, manipulator, compress, decode }) {
-  const decodePng = (bytes) => decode(drawablePng(parsePng(bytes)));
+  function decodePng(bytes) {
+    const png = parsePng(bytes);
+    return decode(drawablePng(png), colorSpaceOf(png));
+  }
 
   async function bySystem(bytes, { uri, signal }) {
     // The system's decoders fill in what is missing.
@@ -42,7 +56,7 @@ export function createOpener({ files, manipulator, compress, decode }) {
     const source = manipulator.open(uri);
     try {
       checkSize(await unlessAborted(source.size(), signal));
-      return decode(await unlessAborted(source.toPng(), signal));
+      return decodePng(await unlessAborted(source.toPng(), signal));
     } finally {
       source.close();
     }
@@ -54,13 +68,15 @@ export function createOpener({ files, manipulator, compress, decode }) {
       // Skia also refuses a fault beside the pixels, so the reader that export uses decides.
       return decodePng(bytes) ?? decodePng(await rewritePng(bytes, { compress, signal }));
     }
-    if (webp?.lossless) await checkLossless(header, { signal });
-    if (webp && (webp.lossless || !isComplete(bytes))) return decode(drawableWebp(bytes, webp));
     // Skia and the system differ on a WebP's orientation.
-    if (!SKIA_TYPES.includes(type) || webp?.hasExif) return bySystem(bytes, { uri, signal });
+    const isTurnedWebp = webp?.hasExif && !webp.lossless && isComplete(bytes);
+    if (!SKIA_TYPES.includes(type) || isTurnedWebp) return bySystem(bytes, { uri, signal });
 
+    if (webp?.lossless) await checkGroups(webp.lossless.stream, header, createPacer(signal));
+    const colorSpace = profileChunks(header.profile);
+    const sheet = decode(drawableOf(bytes, header, colorSpace), colorSpace);
     // A project may rest on a damaged file that only the system reads, and must still open.
-    return decode(withEnding(bytes, header)) ?? (isStored ? bySystem(bytes, { uri }) : null);
+    return sheet ?? (isStored && !webp?.lossless ? bySystem(bytes, { uri }) : null);
   }
 
   const open = (bytes, options) =>

@@ -1,12 +1,15 @@
-import { tagAt } from '../../../png/index.js';
+import { concat, tagAt } from '../../../png/index.js';
 
 const FILE_HEADER_BYTES = 12;
 const FRAME_HEADER_BYTES = 16;
 const TAGS = ['ANMF', 'VP8L', 'ICCP', 'EXIF'];
-const UNKNOWN_TAG = [0x4a, 0x55, 0x4e, 0x4b];
+const ALPHA_HINT = { byte: 4, bit: 0x10 };
 
 const uint24At = (bytes, at) => bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16);
 const uint32At = (bytes, at) => uint24At(bytes, at) + bytes[at + 3] * 2 ** 24;
+
+const uint32Bytes = (value) => [value, value >> 8, value >> 16, value >> 24];
+const tagBytes = (tag) => new TextEncoder().encode(tag);
 
 const find = (chunks, wanted) => chunks.find(({ tag }) => tag === wanted);
 
@@ -47,7 +50,21 @@ export function parseWebp(bytes) {
 export function drawableWebp(bytes, { chunks }) {
   const copy = new Uint8Array(bytes);
   for (const { tag, start } of chunks) {
-    if (tag === 'EXIF' || tag === 'ICCP') copy.set(UNKNOWN_TAG, start - 8);
+    if (tag === 'EXIF' || tag === 'ICCP') copy.set(tagBytes('JUNK'), start - 8);
   }
   return copy;
+}
+
+/**
+ * A file of a lossless bitstream alone, which says that it has no alpha. That is only a hint: libwebp
+ * still decodes the alpha, but Skia then sees no reason to multiply the colours by it.
+ */
+export function unmultipliedWebp(stream) {
+  const padding = stream.length % 2 ? [0] : [];
+  const start = [...tagBytes('WEBPVP8L'), ...uint32Bytes(stream.length)];
+  const size = uint32Bytes(start.length + stream.length + padding.length);
+  const head = [...tagBytes('RIFF'), ...size, ...start];
+  const file = concat(() => [head, stream, padding]);
+  file[head.length + ALPHA_HINT.byte] &= ~ALPHA_HINT.bit;
+  return file;
 }
