@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '../constants/designTokens.js';
 import { usePalette } from '../hooks/useStyles.js';
 import AppText, { useAnnouncement } from './AppText.js';
 import Icon from './Icon.js';
 import WideButton from './WideButton.js';
+
+const NARROW_SCREEN = 380;
 
 const MOODS = {
   good: {
@@ -18,10 +20,13 @@ const MOODS = {
 
 /**
  * A remark on the state of things, with the `action` ({ label, onPress }) that mends it.
- * With `lines` it keeps the height of that many, whatever it says.
+ * A `steady` one keeps its height whatever it says, so the controls near it hold still.
  */
-export default function Callout({ text, mood = 'neutral', action, lines, style }) {
+export default function Callout({ text, mood = 'neutral', action, steady, style }) {
   const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const steadyLines = width / fontScale < NARROW_SCREEN ? 3 : 2;
+  const lines = steady ? steadyLines : undefined;
   const { icon, tone, fill, wording } = MOODS[mood];
   return (
     <View
@@ -29,7 +34,7 @@ export default function Callout({ text, mood = 'neutral', action, lines, style }
       {...useAnnouncement(text)}
       style={[styles.callout, { backgroundColor: palette[fill] }, style]}
     >
-      {lines && (
+      {steady && (
         <AppText aria-hidden kind="detail" style={styles.strut}>
           {Array(lines).fill(' ').join('\n')}
         </AppText>

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useStore } from 'zustand';
@@ -8,7 +9,23 @@ import AppText, { useAnnouncement } from './AppText.js';
 import { DetailsText } from './ErrorDetails.js';
 import FormScroller from './FormScroller.js';
 import Overlay from './Overlay.js';
+import ProgressTrack from './ProgressTrack.js';
 import WideButton from './WideButton.js';
+
+// Most jobs end sooner than this, and their progress would only flash.
+const PATIENCE_MS = 200;
+// A finger that is on its way cannot be stopped sooner.
+const REACTION_MS = 400;
+
+/** Whether `subject` has stayed the same for `ms`. */
+function useLasted(subject, ms) {
+  const [lasted, setLasted] = useState();
+  useEffect(() => {
+    const timer = setTimeout(() => setLasted(subject), ms);
+    return () => clearTimeout(timer);
+  }, [subject, ms]);
+  return lasted === subject;
+}
 
 /**
  * `actions` are the props of its buttons. Only the dismiss button and Back close it, so that a
@@ -45,16 +62,27 @@ export default function DialogCard({ title, actions = [], dismissLabel, onDismis
   );
 }
 
-/** Shows the question that `ask` was given. An element, `content`, may replace its `message`. */
-export function QuestionDialog() {
-  const { question, answer } = useStore(useKerf().questionStore);
-  if (!question) return null;
+export function ProgressDialog({ title, share, onCancel }) {
+  if (!useLasted(title, PATIENCE_MS)) return null;
+  return (
+    <DialogCard title={title} onDismiss={onCancel}>
+      <ProgressTrack label={title} share={share} />
+    </DialogCard>
+  );
+}
 
-  const { title, message, content, details, answers = [], dismissLabel } = question;
+function Question({ question, answer }) {
+  const { title, message, content, details, answers = [], dismissLabel, interrupts } = question;
+  const disabled = !useLasted(question, REACTION_MS) && interrupts;
+  const actions = answers.map(({ value, ...button }) => ({
+    ...button,
+    disabled,
+    onPress: () => answer(value),
+  }));
   return (
     <DialogCard
       title={title}
-      actions={answers.map(({ value, ...button }) => ({ ...button, onPress: () => answer(value) }))}
+      actions={actions}
       dismissLabel={dismissLabel}
       onDismiss={() => answer(null)}
     >
@@ -62,6 +90,15 @@ export function QuestionDialog() {
       {details && <DetailsText>{details}</DetailsText>}
     </DialogCard>
   );
+}
+
+/**
+ * Shows the question that `ask` was given. An element, `content`, may replace its `message`. One that
+ * `interrupts` a job may land under a finger that is heading for Cancel, so its answers wait a moment.
+ */
+export function QuestionDialog() {
+  const asked = useStore(useKerf().questionStore);
+  return asked.question && <Question {...asked} />;
 }
 
 const styles = StyleSheet.create({

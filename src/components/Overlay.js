@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { RADIUS } from '../constants/designTokens.js';
 import { useDeliberatePress } from '../hooks/useDeliberatePress.js';
 import { useTranslator } from '../hooks/useKerf.js';
-import { useNoticeRoom } from '../hooks/useNotices.js';
+import { hideNotice } from '../hooks/useNotices.js';
 import { useStyles } from '../hooks/useStyles.js';
 
 const GAP = 8;
@@ -22,10 +22,11 @@ export default function Overlay({ maxWidth, docked, onDismiss, children }) {
   const styles = useStyles(stylesFor);
   const [frame, setFrame] = useState(() => Dimensions.get('window'));
   const insets = useSafeAreaInsets();
-  const paddingTop = useNoticeRoom((room) => room.height);
   const dismiss = useDeliberatePress({ onPress: () => onDismiss?.() });
 
   useEffect(() => {
+    // A tall one reaches up to where a notice stands.
+    hideNotice();
     useOverlayCount.setState((count) => count + 1);
     return () => useOverlayCount.setState((count) => count - 1);
   }, []);
@@ -33,7 +34,7 @@ export default function Overlay({ maxWidth, docked, onDismiss, children }) {
   // Plain numbers: on iOS, Paper puts a size and its limit on two different views.
   const [aside, below] = docked ? [0, 0] : [GAP, insets.bottom + GAP];
   const width = Math.min(maxWidth, frame.width - 2 * aside);
-  const maxHeight = frame.height - insets.top - paddingTop - GAP - below;
+  const maxHeight = frame.height - insets.top - GAP - below;
 
   return (
     <Portal>
@@ -43,7 +44,7 @@ export default function Overlay({ maxWidth, docked, onDismiss, children }) {
           dismissable={Boolean(docked)}
           dismissableBackButton
           overlayAccessibilityLabel={t('common.dismiss')}
-          style={[styles.veil, { paddingTop }, docked && styles.docked]}
+          style={[styles.veil, docked && styles.docked]}
           contentContainerStyle={[styles.surface, !docked && styles.edged, { width, maxHeight }]}
           onDismiss={dismiss}
         >

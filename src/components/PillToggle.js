@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../constants/designTokens.js';
+import { MAX_TEXT_SCALE, RADIUS } from '../constants/designTokens.js';
 import { useStyles } from '../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Tappable from './Tappable.js';
@@ -22,7 +22,7 @@ export default function PillToggle({ label, options, labelOf, value, onChange })
             <AppText
               kind="control"
               tone={chosen ? 'onHighlight' : 'secondInk'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
             >
               {labelOf(option)}
             </AppText>

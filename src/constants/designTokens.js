@@ -53,6 +53,8 @@ export const RADIUS = { panel: 20, card: 16, button: 14, field: 12, pill: 999 };
 export const EDGE = 16;
 export const TOUCH = 44;
 export const READABLE_WIDTH = 640;
+/** How far text follows the system's size where its room is fixed. */
+export const MAX_TEXT_SCALE = 1.3;
 
 export const TYPEFACES = {
   medium: 'Montserrat_500Medium',

@@ -9,34 +9,30 @@ import { useAsk, useTranslator } from './useKerf.js';
 const BASE_MS = { success: 2500, info: 2500, error: 6000 };
 const MS_PER_CHARACTER = 50;
 
-/** Where the header has room for a notice, and the height that the one in view takes. */
-export const useNoticeRoom = create(() => ({ left: EDGE, width: undefined, height: 0 }));
+/** Where the header has room for a notice. */
+export const useNoticeRoom = create(() => ({ left: EDGE, width: undefined }));
+
+export const hideNotice = () => Toast.hide();
 
 export function useNotices() {
   const t = useTranslator();
   const ask = useAsk();
   return useMemo(() => {
     // A notice is worded as it is drawn, since a restore may have just changed the language.
-    function show(type, word, onDetails) {
+    function show(type, word, details) {
       const visibilityTime = BASE_MS[type] + word(t).length * MS_PER_CHARACTER;
-      Toast.show({ type, props: { word, onDetails }, visibilityTime });
+      Toast.show({ type, props: { word, details, ask }, visibilityTime });
     }
-
-    const showDetails = (error) =>
-      ask({
-        title: t('common.details'),
-        message: describeFailure(t, error),
-        details: detailsOf(error),
-        dismissLabel: t('common.close'),
-      });
+    const showing = (type) => (key, values) => show(type, (current) => current(key, values));
 
     return {
-      success: (key, values) => show('success', (current) => current(key, values)),
-      info: (key, values) => show('info', (current) => current(key, values)),
+      success: showing('success'),
+      info: showing('info'),
+      error: showing('error'),
       failure(error, where = 'running a job') {
         recordError(error, where);
-        const onDetails = isUnexpected(error) && (() => showDetails(error));
-        show('error', (current) => describeFailure(current, error), onDetails);
+        const details = isUnexpected(error) && detailsOf(error);
+        show('error', (current) => describeFailure(current, error), details);
       },
     };
   }, [t, ask]);

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_TEXT_SCALE } from '../constants/designTokens.js';
+import { clamp } from '../utils/clamp.js';
+
+const HEADER_HEIGHT = 60;
 
 /** Leaves the screen once, however often it is called. */
 export function useGoBack() {
@@ -7,7 +12,14 @@ export function useGoBack() {
   return () => navigation.isFocused() && navigation.goBack();
 }
 
+/** Sizes that are known at the first render. What waits to be measured moves the controls near it. */
 export function useScreenShape() {
-  const { width, height } = useWindowDimensions();
-  return { sideways: width > height * 1.2 };
+  const { width, height, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return {
+    width: width - left - right,
+    height,
+    sideways: width > height * 1.2,
+    headerHeight: HEADER_HEIGHT * clamp(fontScale, 1, MAX_TEXT_SCALE),
+  };
 }

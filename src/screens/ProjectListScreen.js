@@ -33,14 +33,6 @@ export default function ProjectListScreen({ navigation }) {
           onPress={() => navigation.navigate('Settings')}
         />
       </TopBar>
-      {error && (
-        <Callout
-          mood="bad"
-          text={t('projects.stale')}
-          action={{ label: t('projects.reload'), onPress: refresh }}
-          style={styles.stale}
-        />
-      )}
       {projects.length > 0 ? (
         <>
           <ProjectBrowser columns={columns} imageJobs={imageJobs} onOpen={open} />
@@ -56,9 +48,18 @@ export default function ProjectListScreen({ navigation }) {
           <WideButton variant="link" label={t('import.sample')} onPress={imageJobs.importSample} />
         </BlankSlate>
       )}
+      {error && (
+        <Callout
+          mood="bad"
+          text={t('projects.stale')}
+          action={{ label: t('projects.reload'), onPress: refresh }}
+          style={styles.stale}
+        />
+      )}
       {imageJobs.dialog}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ stale: { marginHorizontal: EDGE, marginBottom: 8 } });
+// It comes and goes by itself, so it stands under the list, beside the floating button.
+const styles = StyleSheet.create({ stale: { minHeight: 58, margin: EDGE, marginRight: 82 } });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_TEXT_SCALE } from '../../constants/designTokens.js';
 import { useEditor, useSaveStatus, useTranslator, useProject } from '../../hooks/useKerf.js';
 import { cellCount, includedCount } from '../../slicing/index.js';
 import AppText from '../AppText.js';
@@ -17,7 +18,7 @@ function SaveStatus() {
   return (
     <View style={styles.status}>
       <Icon {...SAVE_ICONS[status]} size={16} />
-      <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.3}>
+      <AppText kind="detail" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {t(`save.${status}`)}
       </AppText>
     </View>

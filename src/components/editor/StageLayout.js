@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useScreenShape } from '../../hooks/useScreen.js';
@@ -16,9 +16,8 @@ const DOCK_WIDTH = 440;
  */
 export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
   const styles = useStyles(stylesFor);
-  const beside = useScreenShape().sideways;
-  const screen = useWindowDimensions();
-  const { left, right, bottom } = useSafeAreaInsets();
+  const { sideways: beside, ...screen } = useScreenShape();
+  const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);
   const cramped = beside ? height < ROOMY_PANEL.beside : height * PANEL_SHARE < ROOMY_PANEL.below;
   const offerBeside = beside && screen.height < LOW_SCREEN;
@@ -26,7 +25,7 @@ export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
   // An offer comes unasked, so its room is kept free: the toolbar must not move under a finger.
   const besideOffer = offerBeside && {
     alignSelf: 'flex-start',
-    maxWidth: Math.min(DOCK_WIDTH, Math.floor((screen.width - left - right) * (1 - OFFER_SHARE))),
+    maxWidth: Math.min(DOCK_WIDTH, Math.floor(screen.width * (1 - OFFER_SHARE))),
   };
 
   return (

@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
-import { useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { useEditor, useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { firstCell, runsWithout } from '../../slicing/index.js';
 import { allFrames } from '../../slicing/picking.js';
+import { recordError } from '../../utils/recordError.js';
 import CornerHandles from '../canvas/CornerHandles.js';
 import SheetCanvas from '../canvas/SheetCanvas.js';
 import TouchArea from '../canvas/TouchArea.js';
@@ -38,10 +39,14 @@ function useBackButton(onBack) {
 /** The Editor under its header. The Grid panel is open for as long as there is a draft. */
 export default function Workspace() {
   const t = useTranslator();
-  const { editor, sheet } = useOpenProject();
+  const { editor, sheet, art } = useOpenProject();
   const { select, pick, endGesture } = useEditorActions();
   const narrow = useWindowDimensions().width < FULL_TOOLBAR;
+  const hasHistory = useEditor((state) => state.history.entries.length > 0);
   const [tool, setTool] = useState(null);
+
+  // Read ahead, so that Pick, Preview and Export need not wait for it and then change.
+  useEffect(() => void art.map().catch((error) => recordError(error, 'mapping the art')), [art]);
 
   const flow = useGridFlow({ paused: tool !== null });
   const { draft, review } = flow;
@@ -92,18 +97,18 @@ export default function Workspace() {
         <TouchArea
           viewport={viewport}
           label={t('editor.canvas')}
-          chip={(tool || (narrow && !draft)) && <HistoryButtons />}
+          chip={(tool || (narrow && hasHistory && !draft)) && <HistoryButtons />}
           {...touches}
         >
           <CornerHandles view={viewport.view} target={touches.target} />
         </TouchArea>
       }
       panel={panel && ((placement) => panels[panel]({ ...placement, onClose: closePanel }))}
-      offer={flow.offer && <GridOffer flow={flow} />}
+      offer={flow.offering && <GridOffer flow={flow} />}
       toolbar={
         <Toolbar
           withHistory={!narrow}
-          calm={flow.calm}
+          calm={flow.offering}
           onGrid={flow.open}
           onFrame={openFrame}
           onPick={() => setTool('pick')}

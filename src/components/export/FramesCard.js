@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS } from '../../constants/designTokens.js';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EDGE, RADIUS, READABLE_WIDTH } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
+import { useScreenShape } from '../../hooks/useScreen.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { commonBox } from '../../slicing/playback.js';
 import AppText from '../AppText.js';
@@ -9,6 +10,7 @@ import FrameTiles from '../canvas/FrameTiles.js';
 import Card from '../Card.js';
 
 const GAP = 6;
+const PADDING = 12;
 const MIN_TILE = 58;
 const MIN_HEIGHT = 140;
 const SHARE_OF_WINDOW = 1 / 3;
@@ -33,10 +35,12 @@ function arrangeTiles(count, width, height) {
   return { ...best, shown: count };
 }
 
-function FittedTiles({ files, width }) {
+function FittedTiles({ files }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
-  const maxHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height * SHARE_OF_WINDOW);
+  const screen = useScreenShape();
+  const width = Math.min(screen.width, READABLE_WIDTH) - 2 * (EDGE + PADDING);
+  const maxHeight = Math.max(MIN_HEIGHT, screen.height * SHARE_OF_WINDOW);
   const { columns, rows, size, shown } = arrangeTiles(files.length, width, maxHeight);
   const frames = useMemo(() => files.slice(0, shown).map(({ bounds }) => bounds), [files, shown]);
   const box = useMemo(() => commonBox(frames), [frames]);
@@ -59,7 +63,6 @@ function FittedTiles({ files, width }) {
 export default function FramesCard({ files }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
-  const [width, setWidth] = useState(0);
 
   return (
     <Card style={styles.card}>
@@ -69,16 +72,14 @@ export default function FramesCard({ files }) {
           {t('export.contents')}
         </AppText>
       </View>
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && <FittedTiles files={files} width={width} />}
-      </View>
+      <FittedTiles files={files} />
     </Card>
   );
 }
 
 const stylesFor = (palette) =>
   StyleSheet.create({
-    card: { gap: 10, padding: 12 },
+    card: { gap: 10, padding: PADDING },
     heading: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -28,6 +28,7 @@ export function overwriteQuestion(t, { replaced, stale, isForeign, subfolder }) 
   return {
     title: t(isForeign ? 'collision.foreignTitle' : ownTitle),
     answers,
+    interrupts: true,
     content: (
       <>
         <Loss wording="collision.replaces" names={replaced} />

@@ -71,6 +71,7 @@ export function useExportJob() {
       async function confirm(question) {
         setRunning(false);
         const answer = await ask(overwriteQuestion(t, question), { signal });
+        setRunning(Boolean(answer));
         if (answer === 'subfolder' && question.isForeign) changeSettings({ useSubfolders: true });
         return answer;
       }

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GRID_MODES } from '../../constants/choices.js';
 import { useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { includedCount, switchMode } from '../../slicing/index.js';
@@ -12,16 +12,13 @@ import GridFields from './GridFields.js';
 import { describeFrames, describeReview, nameFix } from './gridWording.js';
 
 const MOODS = { good: 'good', neutral: 'neutral', warning: 'bad' };
-const NARROW_SCREEN = 380;
 
-/** Its height never changes, so the fields under it stay where a finger left them. */
 function Verdict({ review, onFix }) {
   const t = useTranslator();
-  const { width, fontScale } = useWindowDimensions();
   const { problem, tone, fix, layout } = review;
   return (
     <Callout
-      lines={width / fontScale < NARROW_SCREEN ? 3 : 2}
+      steady
       mood={problem ? 'bad' : MOODS[tone]}
       text={describeReview(t, review)}
       action={fix && { label: nameFix(t, layout.grid, fix), onPress: () => onFix(fix) }}
@@ -71,7 +68,6 @@ export default function GridPanel({ flow, ...placement }) {
       }
       notice={<Verdict review={review} onFix={flow.choose} />}
       footer={<Footer review={review} ready={!(fitting && review.pending)} onApply={flow.apply} />}
-      onClose={flow.close}
     >
       {/* Beside the canvas there is little height, and the main fields come first. */}
       {!placement.beside && <GridChips flow={flow} />}

@@ -2,7 +2,7 @@ import { AXES, includedCount, includedFrames } from '../../slicing/index.js';
 
 const sizeOf = (grid) => `${grid.frameW}×${grid.frameH}`;
 
-const shapeOf = (t, grid) => ({
+export const shapeOf = (t, grid) => ({
   rows: t('count.rows', { count: grid.rows }),
   cols: t('count.cols', { count: grid.cols }),
 });
@@ -74,11 +74,11 @@ export function describeReview(t, review) {
   return where ? t('grid.leftOver', { where }) : t('grid.fitsExactly');
 }
 
-/** The title and the detail of the suggestion's card. */
+/** The title, the detail and any warning of the suggestion's card. */
 export function describeSuggestion(t, { layout, sprites }, review) {
   const { grid } = layout;
   const frames = t('count.frames', { count: includedCount(layout) });
-  const [title, facts] = sprites
+  const [title, detail] = sprites
     ? [
         t('grid.found', { count: sprites.count, rows: t('grid.inRows', { count: sprites.rows }) }),
         describeFrames(t, { ...layout, grid: { ...grid, mode: 'count' } }),
@@ -88,5 +88,5 @@ export function describeSuggestion(t, { layout, sprites }, review) {
         list(frames, describeMargins(t, grid), describeSpacing(t, grid)),
       ];
   const warns = review.tone === 'warning' && !review.pending;
-  return { title, detail: warns ? `${facts}. ${describeReview(t, review)}` : facts };
+  return { title, detail, warning: warns && describeReview(t, review) };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppSettings, useJob } from '../../hooks/useJob.js';
 import { useAsk, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
@@ -27,10 +27,11 @@ export function useGridFlow({ paused }) {
   const update = (fields) => setPanel((current) => ({ ...current, ...fields }));
   const change = (draft, fields) =>
     update({ draft, ...(hasGaps(draft) && { unfolded: true }), ...fields });
-  const close = useCallback(() => {
+
+  function close() {
     Keyboard.dismiss();
     setPanel(CLOSED);
-  }, []);
+  }
 
   function confirmLosses(counts) {
     const losses = Object.entries(counts)
@@ -57,7 +58,8 @@ export function useGridFlow({ paused }) {
     ...panel,
     review,
     offer,
-    calm: uncut || Boolean(offer),
+    // An uncut sheet is sure to get a card, so the Editor makes way for it beforehand.
+    offering: uncut || Boolean(offer),
     open: () => change(editor.getState().layout.grid),
     adjust: () => change(offer.layout.grid, { fitting }),
     change: (draft) => change(draft),

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useEditor, useOpenProject } from '../../hooks/useKerf.js';
-import { useResolved } from '../../hooks/useResolved.js';
+import { useArtMap, useResolved } from '../../hooks/useResolved.js';
 import { holdsArt } from '../../slicing/art/index.js';
 import { cellCount, includedFrames } from '../../slicing/index.js';
 import { recordError } from '../../utils/recordError.js';
@@ -39,7 +39,7 @@ export function useOffer(hidden) {
   const layout = useEditor(
     (state) => !hidden && state.layout.excluded === applied?.excluded && state.layout,
   );
-  const map = useResolved(useCallback(() => applied && art.map(), [art, applied]));
+  const map = useArtMap(Boolean(applied));
   const empties = useMemo(() => layout && map && emptiesOf(map, layout), [map, layout]);
 
   return {

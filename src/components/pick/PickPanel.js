@@ -40,14 +40,15 @@ function NumberFields({ onPick }) {
   );
 }
 
-// Memoised, so that picking one more frame renders only their count.
-const Controls = memo(function Controls({ picking, hasPick, byNumber, onByNumber }) {
+// Memoised, so that picking one more frame renders only their count. While `busy`, the pick is about
+// to change, so nothing may act on it.
+const Controls = memo(function Controls({ picking, busy, hasPick, byNumber, onByNumber }) {
   const t = useTranslator();
   const { keepOnlyAnimated } = useEditorActions();
   const hasAnimations = useEditor((state) => state.layout.animations.length > 0);
   const hasLine = useEditor((state) => state.selected !== null) || hasPick;
   const disabled = { row: !hasLine, column: !hasLine, none: !hasPick };
-  const tool = { disabled: !hasPick, fill: 'well', style: styles.tool };
+  const tool = { disabled: busy || !hasPick, fill: 'well', style: styles.tool };
   const inclusion = (action) => ({
     ...tool,
     label: t(`pick.${action}`),
@@ -61,7 +62,7 @@ const Controls = memo(function Controls({ picking, hasPick, byNumber, onByNumber
           <PillChip
             key={name}
             label={t(`pick.${name}`)}
-            disabled={disabled[name]}
+            disabled={busy || disabled[name]}
             onPress={onPress}
           />
         ))}
@@ -84,7 +85,7 @@ const Controls = memo(function Controls({ picking, hasPick, byNumber, onByNumber
       </View>
       <ChipRail>
         {hasAnimations ? (
-          <PillChip label={t('animations.keepOnly')} onPress={keepOnlyAnimated} />
+          <PillChip label={t('animations.keepOnly')} disabled={busy} onPress={keepOnlyAnimated} />
         ) : (
           <AppText kind="section" tone="muted" style={styles.section}>
             {t('animations.title')}
@@ -94,6 +95,7 @@ const Controls = memo(function Controls({ picking, hasPick, byNumber, onByNumber
           <PillChip
             key={kind}
             label={t(`animations.per.${kind}`)}
+            disabled={busy}
             onPress={() => picking.animateLines(kind)}
           />
         ))}
@@ -152,6 +154,7 @@ export default function PickPanel({ onShow, ...panelProps }) {
       {byNumber && <NumberFields onPick={picking.pickAndShow} />}
       <Controls
         picking={picking}
+        busy={busy}
         hasPick={count > 0}
         byNumber={byNumber}
         onByNumber={toggleNumbers}

@@ -24,11 +24,11 @@ export function usePicking({ onShow, onAdded }) {
 
   const picking = useMemo(() => {
     const { actions } = editor.getState();
-    const withMap = (job) =>
-      run(async () => {
-        const map = await art.map();
-        if (isOpen.current) job(map, editor.getState());
-      });
+
+    function withMap(job) {
+      const act = (map) => isOpen.current && job(map, editor.getState());
+      return art.mapIfRead() ? act(art.mapIfRead()) : run(() => art.map().then(act));
+    }
 
     function usingUp(action) {
       action(editor.getState());

@@ -1,17 +1,15 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TOUCH } from '../../constants/designTokens.js';
 import { MAX_TOLERANCE } from '../../constants/limits.js';
-import {
-  useEditorActions,
-  useOpenProject,
-  useProject,
-  useTranslator,
-} from '../../hooks/useKerf.js';
-import { useResolved } from '../../hooks/useResolved.js';
+import { useEditorActions, useProject, useTranslator } from '../../hooks/useKerf.js';
+import { useNotices } from '../../hooks/useNotices.js';
+import { useArtMap } from '../../hooks/useResolved.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { paintedBackground } from '../../slicing/cutout/index.js';
 import AppText from '../AppText.js';
-import Callout from '../Callout.js';
 import Card from '../Card.js';
+import Icon from '../Icon.js';
 import RoundButton from '../RoundButton.js';
 import { Spinner } from '../ProgressTrack.js';
 import { SwitchRow } from '../ListRow.js';
@@ -70,20 +68,21 @@ function Tolerance({ ofSheet, disabled }) {
 }
 
 /** The switch, with a slider where the background is not one exact colour. */
-export default function RemoveBackground({ disabled }) {
+function Removal({ background, disabled }) {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
+  const notices = useNotices();
   const { removeBackground } = useProject();
   const { setFields } = useEditorActions();
   const { working, failed } = useCutout();
-  const map = useResolved(useOpenProject().art.map);
-  const background = map && paintedBackground(map);
-  if (!background) return null;
+  useEffect(() => void (failed && notices.error('cutout.failed')), [failed, notices]);
 
   return (
-    <Card style={styles.card}>
+    <>
       <View style={styles.row}>
-        {working ? <Spinner style={styles.spinner} /> : <Swatch colors={background.colors} />}
+        {working && <Spinner style={styles.spinner} />}
+        {failed && <Icon name="alert-circle" size={SWATCH} tone="bad" />}
+        {!working && !failed && <Swatch colors={background.colors} />}
         <View style={styles.grow}>
           <SwitchRow
             label={t('cutout.remove')}
@@ -96,7 +95,38 @@ export default function RemoveBackground({ disabled }) {
       {removeBackground && background.kind !== 'key' && (
         <Tolerance ofSheet={background.tolerance} disabled={disabled} />
       )}
-      {failed && <Callout mood="bad" text={t('cutout.failed')} style={styles.failure} />}
+    </>
+  );
+}
+
+/**
+ * Shown for a sheet with a background. On a screen that opens before that is known, the card takes
+ * its room at once and keeps it, so the answer moves no control.
+ */
+export default function RemoveBackground({ disabled }) {
+  const t = useTranslator();
+  const styles = useStyles(stylesFor);
+  const map = useArtMap();
+  const [wasKnown] = useState(Boolean(map));
+  const background = map && paintedBackground(map);
+  if (wasKnown && !background) return null;
+
+  return (
+    <Card style={styles.card}>
+      {background ? (
+        <Removal background={background} disabled={disabled} />
+      ) : (
+        <View style={styles.row}>
+          {map ? (
+            <Icon name="checkmark" size={SWATCH} tone="muted" />
+          ) : (
+            <Spinner style={styles.spinner} />
+          )}
+          <AppText tone="muted" numberOfLines={1} style={styles.grow}>
+            {t(map ? 'cutout.none' : 'cutout.looking')}
+          </AppText>
+        </View>
+      )}
     </Card>
   );
 }
@@ -104,7 +134,7 @@ export default function RemoveBackground({ disabled }) {
 const stylesFor = (palette) =>
   StyleSheet.create({
     card: { paddingHorizontal: 16, paddingVertical: 6 },
-    row: { flexDirection: 'row', alignItems: 'center' },
+    row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center' },
     grow: { flex: 1, marginLeft: 10 },
     number: { minWidth: 36, textAlign: 'right' },
     spinner: { width: SWATCH },
@@ -119,5 +149,4 @@ const stylesFor = (palette) =>
       borderColor: palette.muted,
     },
     square: { width: '50%', height: '50%' },
-    failure: { marginBottom: 10 },
   });

@@ -1,29 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useLibraryJob } from '../../hooks/useJob.js';
 import { useAsk, useKerf, useTranslator } from '../../hooks/useKerf.js';
 import { useNotices } from '../../hooks/useNotices.js';
-import DialogCard from '../DialogCard.js';
-import ProgressTrack from '../ProgressTrack.js';
+import { ProgressDialog } from '../DialogCard.js';
 import { differentImage, otherSize, rejectedFiles } from './imageQuestions.js';
-
-// Most jobs end sooner than this, and a dialog would only flash.
-const PATIENCE_MS = 200;
-
-function ProgressDialog({ title, share, onCancel }) {
-  const [slow, setSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!slow) return null;
-  return (
-    <DialogCard title={title} onDismiss={onCancel}>
-      <ProgressTrack label={title} share={share} />
-    </DialogCard>
-  );
-}
 
 /**
  * The jobs that bring an image in, and the `dialog` that shows their progress.
@@ -49,7 +29,7 @@ export function useImageJobs({ onReady, onRelinked }) {
 
   function askMidway(question) {
     setProgress(null);
-    return ask(question);
+    return ask({ ...question, interrupts: true });
   }
 
   /** A caveat matters more than the word that all went well. */

@@ -1,9 +1,11 @@
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { MAX_TEXT_SCALE, TYPE_SCALE } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { useNoticeRoom } from '../../hooks/useNotices.js';
+import { hideNotice, useNoticeRoom } from '../../hooks/useNotices.js';
+import { useScreenShape } from '../../hooks/useScreen.js';
 import AppText, { useAnnouncement } from '../AppText.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
@@ -16,38 +18,55 @@ const MARKS = {
   error: { icon: 'alert-circle', tone: 'bad' },
 };
 
-const takeRoom = (height) => useNoticeRoom.setState({ height });
+const MARGIN = 2;
 
-function Notice({ icon, tone, word, onDetails }) {
+/**
+ * It is as tall as the header, so it neither covers a control nor moves one. What does not fit
+ * there, a long message or an error's `details`, opens in a dialog.
+ */
+function Notice({ icon, tone, word, details, ask }) {
   const t = useTranslator();
-  const { left, width } = useNoticeRoom();
-  const hide = () => Toast.hide();
-  useEffect(() => () => takeRoom(0), []);
+  const height = useScreenShape().headerHeight - 2 * MARGIN;
+  const message = word(t);
+  const [overlong, setOverlong] = useState(null);
+  const line = { maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.line };
 
-  function openDetails() {
-    hide();
-    onDetails();
-  }
+  const measure = ({ nativeEvent }) => nativeEvent.layout.height > height && setOverlong(message);
+  const open = () =>
+    ask({ title: t('common.details'), message, details, dismissLabel: t('common.close') });
 
-  const text = <AppText kind="detail">{word(t)}</AppText>;
   return (
-    <View
-      style={[styles.frame, { left, width }]}
-      onLayout={({ nativeEvent }) => takeRoom(nativeEvent.layout.height)}
-    >
-      <Card role="alert" {...useAnnouncement(word(t))} style={styles.notice}>
+    <View style={[styles.frame, useNoticeRoom()]}>
+      <Card role="alert" {...useAnnouncement(message)} style={styles.notice}>
         <Icon name={icon} size={18} tone={tone} />
-        {onDetails ? (
-          <Tappable style={styles.words} onPress={openDetails}>
-            {text}
-            <AppText kind="control" tone="onWash">
+        {details || overlong === message ? (
+          <Tappable style={[styles.words, { height }]} onPress={open}>
+            <AppText {...line} kind="detail" numberOfLines={2}>
+              {message}
+            </AppText>
+            <AppText {...line} kind="smallControl" tone="onWash">
               {t('common.details')}
             </AppText>
           </Tappable>
         ) : (
-          <View style={styles.words}>{text}</View>
+          <View style={[styles.words, { height }]}>
+            <AppText
+              key={message}
+              {...line}
+              kind="detail"
+              style={[styles.line, styles.whole]}
+              onLayout={measure}
+            >
+              {message}
+            </AppText>
+          </View>
         )}
-        <RoundButton icon="close" tone="muted" label={t('common.hideNotice')} onPress={hide} />
+        <RoundButton
+          icon="close"
+          tone="muted"
+          label={t('common.hideNotice')}
+          onPress={hideNotice}
+        />
       </Card>
     </View>
   );
@@ -61,14 +80,10 @@ export default function NoticeHost() {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'flex-start', maxWidth: 520, paddingVertical: 4 },
-  notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10 },
-  words: {
-    flex: 1,
-    minHeight: 50,
-    alignItems: 'flex-start',
-    justifyContent: 'center',
-    paddingLeft: 8,
-    paddingVertical: 6,
-  },
+  frame: { alignSelf: 'flex-start', maxWidth: 520, paddingVertical: MARGIN },
+  notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10, borderWidth: 0 },
+  words: { flex: 1, alignItems: 'stretch', justifyContent: 'center', marginLeft: 8 },
+  line: { lineHeight: TYPE_SCALE.smallControl.lineHeight },
+  // Within the flow, a phone would measure the text no taller than its room.
+  whole: { position: 'absolute', left: 0, right: 0 },
 });

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { RADIUS, TOUCH, TYPE_SCALE } from '../../constants/designTokens.js';
+import { MAX_TEXT_SCALE, RADIUS, TOUCH, TYPE_SCALE } from '../../constants/designTokens.js';
 import { repeatsPress } from '../../hooks/useDeliberatePress.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles, usePalette } from '../../hooks/useStyles.js';
@@ -10,8 +10,6 @@ import { useTypedNumber } from './useTypedNumber.js';
 import AppText, { useAnnouncement } from '../AppText.js';
 import Icon from '../Icon.js';
 import StepButton from './StepButton.js';
-
-const MAX_TEXT_SCALE = 1.3;
 
 /**
  * A whole number to type, step, hold or scrub. It stays within `min` and `max`, and says so when it
