@@ -40,6 +40,32 @@ export function useDeliberatePress({ onPress, disabled, family }) {
   };
 }
 
+/**
+ * The same for a control that the system works without a press. Spread `watch` on a View around it,
+ * ask `isStray()` before acting, and call `end()` when the touch has had its effect.
+ */
+export function useStrayTouch() {
+  const stray = useRef(false);
+  const mark = (isStray) => void (stray.current = isStray);
+  return {
+    watch: { onStartShouldSetResponderCapture: () => mark(repeatsPress()) },
+    isStray: () => stray.current,
+    end: () => mark(false),
+  };
+}
+
+/** The props of a View around a field, which then gives up a focus that a stray touch gave it. */
+export function useDeliberateFocus() {
+  const { watch, isStray, end } = useStrayTouch();
+  return {
+    ...watch,
+    onFocus({ target }) {
+      if (isStray()) target.blur();
+      end();
+    },
+  };
+}
+
 /** A phone leaves a field focused through a press. `callback` gets the control's `family`. */
 export function useBeforeAnyPress(callback) {
   const call = useEffectEvent(callback);

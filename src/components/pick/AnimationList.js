@@ -143,5 +143,5 @@ const styles = StyleSheet.create({
   },
   tile: { width: TILE, height: TILE, borderRadius: RADIUS.field },
   well: { flex: 1, flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field },
-  name: { flex: 1, minWidth: 0, height: TILE },
+  name: { flex: 1 },
 });

@@ -46,7 +46,7 @@ export default function PlaybackCard({ animation, fps, mode }) {
           max={MAX_FPS}
           style={styles.slider}
           onChange={setSpeed}
-          onSettle={() => endGesture()}
+          onSettle={endGesture}
         />
         {nudge('add', 'faster', 1, MAX_FPS)}
       </View>

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { MAX_TEXT_SCALE, RADIUS, TOUCH, TYPE_SCALE } from '../../constants/designTokens.js';
-import { repeatsPress } from '../../hooks/useDeliberatePress.js';
+import { useDeliberateFocus } from '../../hooks/useDeliberatePress.js';
 import { useTranslator } from '../../hooks/useKerf.js';
 import { useStyles, usePalette } from '../../hooks/useStyles.js';
 import { useScrub } from './useScrub.js';
@@ -60,37 +60,39 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
           </AppText>
         </View>
         {stepButton('remove', 'common.decrease', -1)}
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={[styles.field, shielded && styles.shield]}
-          onPress={() => (repeatsPress() ? input.current.blur() : input.current.focus())}
-        >
-          <TextInput
-            ref={input}
-            aria-label={label}
-            aria-invalid={invalid}
-            value={typing.text}
-            readOnly={scrubbing}
-            inputMode="numeric"
-            returnKeyType="done"
-            inputAccessoryViewButtonLabel={t('common.done')}
-            keyboardAppearance={palette.dark ? 'dark' : 'light'}
-            maxLength={5}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            disableFullscreenUI
-            selectTextOnFocus
-            style={[styles.input, styles.underLabel]}
-            onKeyPress={typing.pressKey}
-            onChangeText={typing.type}
-            onSubmitEditing={typing.finish}
-            onFocus={() => setFocused(true)}
-            onBlur={() => {
-              setFocused(false);
-              typing.finish();
-            }}
-          />
-        </Pressable>
+        <View {...useDeliberateFocus()} style={styles.field}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={[styles.field, shielded && styles.shield]}
+            onPress={() => input.current.focus()}
+          >
+            <TextInput
+              ref={input}
+              aria-label={label}
+              aria-invalid={invalid}
+              value={typing.text}
+              readOnly={scrubbing}
+              inputMode="numeric"
+              returnKeyType="done"
+              inputAccessoryViewButtonLabel={t('common.done')}
+              keyboardAppearance={palette.dark ? 'dark' : 'light'}
+              maxLength={5}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              disableFullscreenUI
+              selectTextOnFocus
+              style={[styles.input, styles.underLabel]}
+              onKeyPress={typing.pressKey}
+              onChangeText={typing.type}
+              onSubmitEditing={typing.finish}
+              onFocus={() => setFocused(true)}
+              onBlur={() => {
+                setFocused(false);
+                typing.finish();
+              }}
+            />
+          </Pressable>
+        </View>
         {stepButton('add', 'common.increase', 1)}
       </View>
     </GestureDetector>
