@@ -2,6 +2,7 @@ import { chromium } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { launchOptions, PHONE } from './support/chromium.js';
 import { KerfDriver } from './support/driver.js';
+import { holdNotices, holdTimers } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { KNIGHT, KNIGHT_GRID, paintSheet, spriteSheet } from './support/sheets.js';
 import { drag } from './support/touch.js';
@@ -80,8 +81,12 @@ test('acceptance 7: an edit survives a killed browser', async ({ appUrl }, testI
   await first.kerf.startKnight();
   await first.kerf.openFrame(0);
   const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  await first.kerf.sees('Saved');
+  // An edit has two seconds to be safe, and the save may wait for less than one of them.
+  await holdTimers(first.kerf.page, 1000);
   await first.kerf.fill({ Right: 21 });
-  await new Promise((resolve) => setTimeout(resolve, 1900));
+  await first.kerf.sees('Width 21 · Height 32');
+  await first.kerf.sees('Saved');
   const gone = first.context.waitForEvent('close');
   process.kill(processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
   await gone;
@@ -154,6 +159,7 @@ test('acceptance 10: the favorites filter and search narrow the list', async ({ 
 });
 
 test('acceptance 11: deleted projects return from a backup', async ({ kerf }) => {
+  await holdNotices(kerf.page);
   await kerf.addProjects(spriteSheet('slime.png', { rows: 2 }));
   await kerf.startKnight();
   await kerf.tap('Back');
@@ -192,6 +198,6 @@ test('acceptance 12: Russian and dark apply everywhere, and persist', async ({ k
     await kerf.tapEach(...taps);
     await expectRussianAndDark(text);
   }
-  await page.reload();
+  await kerf.restart();
   await expectRussianAndDark('Проекты');
 });

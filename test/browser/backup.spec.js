@@ -1,4 +1,5 @@
 import { multiplied } from '../backup/backupJson.js';
+import { holdNotices } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { KNIGHT, spriteSheet } from './support/sheets.js';
 
@@ -11,6 +12,8 @@ async function restoreWithoutImages(kerf, files, ...names) {
   await expect(kerf.page.getByRole('dialog')).toContainText(`Images to relink${files}`);
   await kerf.tapEach('Merge backup', 'Hide message');
 }
+
+test.beforeEach(({ kerf }) => holdNotices(kerf.page));
 
 test('Relink all counts projects, names the files it rejects, and stays till the last @slow', async ({
   kerf,

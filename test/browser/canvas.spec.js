@@ -3,6 +3,7 @@ import { BLUE, RED } from './support/pixels.js';
 import { takeRenders, watchRenders } from './support/renders.js';
 import { KNIGHT_GRID, paintSheet } from './support/sheets.js';
 import { centreOf, moved, pinch, stroke } from './support/touch.js';
+import { atRest } from './support/waits.js';
 
 // Only the middle of frame 11 is red.
 const TARGET = paintSheet('target.png', 256, 128, (x, y) =>
@@ -10,6 +11,7 @@ const TARGET = paintSheet('target.png', 256, 128, (x, y) =>
 );
 
 async function redSpot(kerf) {
+  await atRest(kerf.page);
   await kerf.expectOnCanvas(RED).toBeGreaterThan(0);
   const { left, top, right, bottom } = await kerf.look(RED);
   return moved(await kerf.canvas().boundingBox(), (left + right) / 2, (top + bottom) / 2);
@@ -60,6 +62,7 @@ test('a pinch and a pan render nothing but the zoom chip @slow', async ({ kerf, 
 
 test('zoom stops at 10% and 3200%, and no pan loses the sheet @slow', async ({ kerf, page }) => {
   await kerf.importSheet(paintSheet('red.png', 256, 128, () => [255, 0, 0, 255]));
+  await kerf.sees('No grid found');
   const centre = await centreOf(kerf.canvas());
   for (const [from, to, limit] of [
     [340, 20, 10],
@@ -85,6 +88,7 @@ test('a 2×2 black and white sheet at 3200% shows no grey @slow', async ({ kerf 
   await kerf.importSheet(
     paintSheet('bw.png', 2, 2, (x, y) => [...Array(3).fill(shade(x, y)), 255]),
   );
+  await kerf.sees('No grid found');
   await expect.poll(() => kerf.zoom()).toBe(3200);
 
   const black = (...channels) => channels.every((channel) => channel === 0);

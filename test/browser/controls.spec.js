@@ -1,15 +1,15 @@
-import { breakDatabase } from './support/faults.js';
+import { failToSave, holdNotices } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { KNIGHT, spriteSheet } from './support/sheets.js';
-import { centreOf } from './support/touch.js';
+import { centreOf, tapAt } from './support/touch.js';
+import { atRest, doubleTapOver, tapHandled } from './support/waits.js';
 
-const AUTOSAVE_MS = 1000;
 const SLOW_PHONE_MS = 600;
 
 /** Two taps 160 ms apart, the second of which reaches the app late, as on a slow phone. */
 async function doubleTap(page, { x, y }) {
   const session = await page.context().newCDPSession(page);
-  await page.waitForTimeout(SLOW_PHONE_MS);
+  await doubleTapOver(page, () => ({ x, y }));
   const start = Date.now();
   const send = (type, touchPoints, at) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (start + at) / 1000 });
@@ -19,13 +19,14 @@ async function doubleTap(page, { x, y }) {
   ]) {
     await send('touchStart', [{ x: x + slip, y }], at);
     await send('touchEnd', [], at + 50);
-    await page.waitForTimeout(SLOW_PHONE_MS);
+    await Promise.all([tapHandled(page), page.waitForTimeout(SLOW_PHONE_MS)]);
   }
   await session.detach();
 }
 
 /** A point of the control `over` that also lies in one of `boxes`. */
 async function sharedPoint(over, boxes) {
+  await atRest(over.page());
   const top = await over.boundingBox();
   const span = (box, at, size) => [
     Math.max(box[at], top[at]),
@@ -55,7 +56,7 @@ function controlsUnderNotice() {
 
 async function expectNoticeToCoverNothing(page) {
   await page.getByRole('alert').waitFor();
-  await page.waitForTimeout(SLOW_PHONE_MS);
+  await atRest(page);
   await expect.poll(() => page.evaluate(controlsUnderNotice)).toEqual([]);
 }
 
@@ -73,12 +74,11 @@ test('a number being deleted is never saved, and a clamped one says so @slow', a
 
   await kerf.tap(kerf.field('Right'));
   for (const left of ['25', '2', '']) {
-    await page.waitForTimeout(AUTOSAVE_MS);
+    await kerf.sees('Saved');
     await page.keyboard.press('End');
     await page.keyboard.press('Backspace');
     await kerf.expectFields({ Right: left });
   }
-  await page.waitForTimeout(AUTOSAVE_MS);
   await kerf.reloadInto('knight');
   await kerf.openFrame(0);
   await kerf.expectFields({ Right: 256 });
@@ -95,8 +95,9 @@ test('a tap on a disabled Apply never applies @slow', async ({ kerf, page }) => 
     await kerf.fill({ Rows: '' });
     await expect(kerf.button('Apply')).toBeDisabled();
     const { x, y } = await centreOf(kerf.button('Apply'));
+    await doubleTapOver(page, () => ({ x, y }));
     await press(x, y);
-    await page.waitForTimeout(SLOW_PHONE_MS);
+    await tapHandled(page);
     await expect(kerf.role('region', 'Grid')).toBeVisible();
   }
 });
@@ -108,6 +109,7 @@ test('a double tap never falls through a dialog, a menu or a card @slow', async 
   await kerf.addProjects(...['a', 'b', 'c', 'd', 'e'].map((name) => spriteSheet(`${name}.png`)));
   const cards = page.getByRole('group');
   const stars = page.getByRole('checkbox', { name: 'Favorite', exact: true });
+  await expect(cards).toHaveCount(5);
   const underneath = [...(await boxesOf(stars)), ...(await boxesOf(kerf.button('More actions')))];
   async function expectNothingElse(count) {
     await expect(cards).toHaveCount(count);
@@ -142,6 +144,34 @@ test('a double tap never falls through a dialog, a menu or a card @slow', async 
   await expect(kerf.button('Exclude 3 empty frames')).toBeVisible();
 });
 
+test('the rest of a double tap moves no slider and focuses no field @slow', async ({
+  kerf,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await kerf.startKnight();
+  await kerf.tap('Preview');
+  const speed = kerf.role('slider', 'Speed');
+  await atRest(page);
+  const slider = await boxesOf(speed);
+  await kerf.tap('Back');
+  const onSlider = await sharedPoint(kerf.button('Preview'), slider);
+  await doubleTap(page, onSlider);
+  await expect(speed).toHaveAttribute('aria-valuenow', '12');
+  await tapAt(kerf, onSlider);
+  await expect(speed).not.toHaveAttribute('aria-valuenow', '12');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await kerf.tapEach('Back', 'Back', 'Sort');
+  const search = kerf.field('Search projects');
+  const onSearch = await sharedPoint(page.getByRole('radio').first(), await boxesOf(search));
+  await doubleTap(page, onSearch);
+  await expect(kerf.button('Close')).toHaveCount(0);
+  await expect(search).not.toBeFocused();
+  await tapAt(kerf, onSearch);
+  await expect(search).toBeFocused();
+});
+
 for (const [width, height] of [
   [320, 568],
   [844, 390],
@@ -153,10 +183,8 @@ for (const [width, height] of [
       kerf,
       page,
     }) => {
-      await kerf.startKnight();
-      await kerf.sees('Saved');
-      await breakDatabase(page, true);
-      await kerf.tapEach('Frame', kerf.role('switch', 'Include in export'));
+      await holdNotices(page);
+      await failToSave(kerf);
 
       for (const taps of [[], ['Close'], ['Preview'], ['Back', 'Export']]) {
         await kerf.tapEach(...taps, 'Retry');

@@ -10,6 +10,7 @@ import {
   withJpegExif,
 } from '../support/imagesFormats.js';
 import { randomPng, withSize } from '../support/imagesPng.js';
+import { holdNotices } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { listPrivateFiles } from './support/folder.js';
 import { BLUE, RED } from './support/pixels.js';
@@ -36,6 +37,8 @@ async function blueFromRedOnCanvas(kerf) {
   const [red, blue] = [await kerf.look(RED), await kerf.look(BLUE)];
   return ['left', 'top'].map((edge) => Math.sign(Math.trunc((blue[edge] - red[edge]) / 30)) + 0);
 }
+
+test.beforeEach(({ kerf }) => holdNotices(kerf.page));
 
 for (const { kind, bytes, animated, ...upright } of [
   ...FORMATS.filter(({ extension }) => extension !== 'png'),
@@ -101,5 +104,7 @@ test('refused files are told by their cause, and leave nothing', async ({ kerf, 
   await kerf.offerSheet({ name: 'vast.png', buffer: withSize(randomPng(), 8193, 64) });
   await kerf.sees(/^Image too large: 8,?193×64/);
   await kerf.sees('No projects yet');
-  expect((await listPrivateFiles(page)).filter((name) => name !== 'errors.json')).toEqual([]);
+  expect((await listPrivateFiles(page)).filter((name) => !name.startsWith('errors.json'))).toEqual(
+    [],
+  );
 });

@@ -1,9 +1,8 @@
-import { breakDatabase } from './support/faults.js';
+import { breakDatabase, failToSave, holdNotices, holdTimers } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { paintSheet } from './support/sheets.js';
 import { drag } from './support/touch.js';
-
-const includeSwitch = (kerf) => kerf.role('switch', 'Include in export');
+import { atRest } from './support/waits.js';
 
 test('a hold, a scrub, a typed number and a handle drag are one undo step each @slow', async ({
   kerf,
@@ -66,6 +65,7 @@ test('one tap trims the blank border that all frames share @slow', async ({ kerf
     paintSheet('idle.png', 800, 200, (x, y) => [200, y, 60, inBody(x, y) ? 255 : 0]),
   );
   await kerf.applyGrid({ Rows: 1, Columns: 4 });
+  await holdNotices(kerf.page);
   await kerf.tapEach('Frame', 'Trim blank edges');
   await kerf.sees('Width 37 · Height 52');
   await kerf.tap('Trim blank edges');
@@ -82,11 +82,7 @@ test('a failed save shows a banner, and is retried until it lands @slow', async 
   kerf,
   page,
 }) => {
-  await kerf.startKnight();
-  await kerf.sees('Saved');
-  await breakDatabase(page, true);
-  await kerf.tapEach('Frame', includeSwitch(kerf));
-  await kerf.sees(/^Your latest changes aren’t saved yet/);
+  await failToSave(kerf);
   await kerf.sees('Not saved');
 
   await breakDatabase(page, false);
@@ -98,11 +94,8 @@ test('going to the background saves without waiting for a timer @slow', async ({
   await kerf.startKnight();
   await kerf.tap('Frame');
   await kerf.sees('Saved');
-  await page.evaluate(() => {
-    const { setTimeout } = window;
-    window.setTimeout = (task, delay) => (delay >= 500 ? 0 : setTimeout(task, delay));
-  });
-  await kerf.tap(includeSwitch(kerf));
+  await holdTimers(page, 500);
+  await kerf.tap(kerf.role('switch', 'Include in export'));
   await kerf.sees('Saving…');
 
   await page.evaluate(() => {
@@ -123,10 +116,12 @@ test('when the keyboard takes its room, the field and some canvas stay in view @
     ['Name of animation 1', 'Close', 'Pick', 'All', 'New animation'],
   ]) {
     await page.setViewportSize({ width: 320, height: 568 });
+    await atRest(page);
     await kerf.tapEach(...taps);
     await expect(kerf.field(name)).toBeFocused();
     await page.setViewportSize({ width: 320, height: 310 });
     await expect(kerf.field(name)).toBeInViewport({ ratio: 1 });
+    await atRest(page);
     expect((await kerf.canvas().boundingBox()).height).toBeGreaterThan(60);
   }
 });

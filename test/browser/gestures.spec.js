@@ -13,6 +13,7 @@ import {
   tapAt,
   withFingers,
 } from './support/touch.js';
+import { atRest } from './support/waits.js';
 
 const SHEETS = {
   small: { rows: 4, cols: 8, width: 256, height: 128 },
@@ -193,6 +194,7 @@ for (const [size, sheet] of Object.entries(SHEETS)) {
       await tapAt(kerf, at(0, 7));
       await kerf.sees('12 frames picked');
 
+      await atRest(page);
       const lit = (await kerf.look(YELLOW)).count;
       await dragUntilSecondFinger(page, at(0, 0), () =>
         kerf.expectOnCanvas(YELLOW).toBeGreaterThan(lit),

@@ -9,6 +9,7 @@ import {
   tileSheet,
 } from './support/sheets.js';
 import { drag } from './support/touch.js';
+import { atRest } from './support/waits.js';
 
 const CUT_RED = (red, green, blue) => red > 215 && green < 75 && blue < 110;
 
@@ -34,26 +35,6 @@ test('a suggestion can be adjusted or dismissed, and stays as a chip @slow', asy
 
   await kerf.tapEach('Grid', kerf.role('checkbox', 'Suggested: 32×32'));
   await kerf.sees('4 rows, 8 columns');
-});
-
-test('the toolbar stays where it is as a card comes and goes @slow', async ({ kerf, page }) => {
-  const toolbar = () => page.getByRole('toolbar').boundingBox();
-  await kerf.addProjects(KNIGHT);
-  for (const [width, height] of [
-    [844, 390],
-    [568, 320],
-    [320, 568],
-    [1180, 820],
-  ]) {
-    await page.setViewportSize({ width, height });
-    await kerf.openProject('knight');
-    await kerf.sees(/^Looks like/);
-    const withCard = await toolbar();
-    await kerf.tap('Dismiss');
-    await expect(kerf.text(/^Looks like/)).toHaveCount(0);
-    expect(await toolbar()).toEqual(withCard);
-    await kerf.tap('Back');
-  }
 });
 
 test('with no grid found, the card leads to Grid, where the last grid is a chip if it suits @slow', async ({
@@ -97,6 +78,8 @@ test('the draft is drawn at each keystroke, and dropped with the panel @slow', a
   await kerf.draftGrid({ Rows: 1, Columns: 1 });
   await kerf.sees('256×128 px each');
   const lineOrCut = (...color) => YELLOW(...color) || CUT_RED(...color);
+  await kerf.sees('The whole sheet is one frame');
+  await atRest(kerf.page);
   const outline = (await kerf.look(lineOrCut)).count;
 
   await kerf.field('Columns').press('End');

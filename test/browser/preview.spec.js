@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures.js';
 import { BLUE, findPixels, RED } from './support/pixels.js';
 import { paintSheet, spriteSheet } from './support/sheets.js';
 import { drag } from './support/touch.js';
+import { atRest } from './support/waits.js';
 
 const FRAME_EDGE = (...channels) => channels.every((value) => value === 0x8a);
 const MAGENTA = (red, green, blue) => red > 200 && green < 60 && blue > 200;
@@ -30,18 +31,16 @@ async function differenceFromStage(kerf, { width, height, data }) {
   return worst;
 }
 
-/** The next `count` labels that the stage shows. */
-const watchLabels = (page, count) =>
-  page.getByRole('timer').evaluate(
-    (timer, wanted) =>
-      new Promise((resolve) => {
-        const seen = [];
-        new MutationObserver(
-          () => seen.push(timer.textContent) === wanted && resolve(seen.join(' ')),
-        ).observe(timer, { subtree: true, characterData: true, childList: true });
-      }),
-    count,
-  );
+/** Returns what gives the labels that the stage has shown since. */
+async function watchLabels(page) {
+  const labels = await page.getByRole('timer').evaluateHandle((timer) => {
+    const seen = [];
+    const changes = { subtree: true, characterData: true, childList: true };
+    new MutationObserver(() => seen.push(timer.textContent)).observe(timer, changes);
+    return seen;
+  });
+  return () => labels.evaluate((seen) => seen.join(' '));
+}
 
 test('a frame is shown at a whole multiple inside its edge, and no neighbour bleeds in @slow', async ({
   kerf,
@@ -100,7 +99,9 @@ test('each animation plays at its own speed and mode, and a drag is one undo ste
   await kerf.tap(radio('Ping-pong'));
   await drag(kerf.role('slider', 'Speed'), -115, 0);
   await kerf.sees(/^[2-5] fps$/);
-  expect(await watchLabels(page, 8)).toContain('row2_000 row2_001 row2_002 row2_001 row2_000');
+  await expect
+    .poll(await watchLabels(page))
+    .toContain('row2_000 row2_001 row2_002 row2_001 row2_000');
 
   await kerf.tap(radio('All'));
   await kerf.sees('12 fps');
@@ -179,19 +180,15 @@ test('the stage stays the largest thing, on a small phone and on its side @slow'
 }) => {
   await kerf.importSheet(knightsOn('checkerboard'));
   await kerf.applyGrid({ Rows: 2, Columns: 3 });
-  await kerf.tapEach(
-    'Pick',
-    'One per row',
-    'Close',
-    'Preview',
-    kerf.role('radio', 'row1'),
-    removal(kerf),
-  );
+  await kerf.tapEach('Pick', 'One per row');
+  await kerf.expectFields({ 'Name of animation 1': 'row1' });
+  await kerf.tapEach('Close', 'Preview', kerf.role('radio', 'row1'), removal(kerf));
   for (const size of [
     { width: 320, height: 568 },
     { width: 568, height: 320 },
   ]) {
     await page.setViewportSize(size);
+    await atRest(page);
     await kerf.role('slider', 'Tolerance').scrollIntoViewIfNeeded();
     await expect(kerf.canvas()).toBeInViewport({ ratio: 1 });
     const { width, height } = await kerf.canvas().boundingBox();

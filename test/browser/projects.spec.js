@@ -2,6 +2,7 @@ import { breakDatabase } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { listPrivateFiles } from './support/folder.js';
 import { KNIGHT, spriteSheet } from './support/sheets.js';
+import { atRest } from './support/waits.js';
 
 const KEEP_FIRST_ROW = ['Pick', 'Pick by number', 'Row', 'Keep only these', 'Close'];
 
@@ -32,7 +33,7 @@ test('search takes text as it is, and sort and filters persist @slow', async ({ 
   await kerf.tapEach('Pick', 'All', 'Exclude', 'Close');
   await kerf.sees('Saved');
 
-  await page.reload();
+  await kerf.restart();
   await expectOrder(page, ['50%_off', 'walk10']);
   await kerf.tap(kerf.role('checkbox', 'Has exclusions'));
   await expectOrder(page, ['walk10']);
@@ -61,7 +62,7 @@ test('a duplicate shares the image, which goes with its last project @slow', asy
   await kerf.startKnight();
   await kerf.tapEach(...KEEP_FIRST_ROW, 'Back');
   await kerf.useMenu('knight', 'Duplicate');
-  await kerf.tap('Hide message');
+  await expect(kerf.card('knight (copy)')).toBeVisible();
   await kerf.deleteProjects('knight');
 
   await kerf.openProject('knight (copy)');
@@ -129,7 +130,7 @@ test('Replace image keeps the choices on a taller sheet, and heals a damaged one
       if (/^\w{64}\.png$/.test(file.name)) await (await file.createWritable()).close();
     }
   });
-  await page.reload();
+  await kerf.restart();
   await kerf.tap(/^knight/);
   await kerf.sees('The project didn’t open');
   await kerf.pickFiles('Replace image', taller);
@@ -170,9 +171,13 @@ test('a database that cannot open shows Retry, which works once it can @slow', a
   await second.goto(kerf.url);
   await expect(second.getByText('Kerf can’t open your projects')).toBeVisible();
 
+  // The browser frees a closed tab's database in its own time, and no event tells when.
   await kerf.page.close();
-  await expect(async () => {
-    await second.getByRole('button', { name: 'Retry' }).tap();
-    await expect(second.getByRole('group', { name: 'knight' })).toBeVisible({ timeout: 5000 });
-  }).toPass({ timeout: 30_000 });
+  const retry = second.getByRole('button', { name: 'Retry' });
+  const card = second.getByRole('group', { name: 'knight' });
+  while (!(await card.isVisible())) {
+    await retry.tap();
+    await atRest(second);
+    await expect(card.or(retry)).toBeVisible();
+  }
 });

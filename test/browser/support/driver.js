@@ -3,15 +3,9 @@ import { PNG } from 'pngjs';
 import { answerFolderPicker, readFolder } from './folder.js';
 import { findPixels } from './pixels.js';
 import { KNIGHT, KNIGHT_GRID } from './sheets.js';
+import { atRest, databaseIdle, doubleTapOver, noteActivity, tapHandled } from './waits.js';
 
 const exact = true;
-const DOUBLE_TAP_MS = 420;
-const SAME_SPOT = 44;
-
-function noteTouches() {
-  const note = ({ clientX: x, clientY: y }) => (window.lastTouch = { x, y });
-  window.addEventListener('pointerdown', note, true);
-}
 
 // Scripts use the driver too, and have no Playwright config.
 const expect = hastyExpect.configure({ timeout: 20_000 });
@@ -19,7 +13,6 @@ const expect = hastyExpect.configure({ timeout: 20_000 });
 /** Uses the app as a person would, by what it shows in English. */
 export class KerfDriver {
   taps = 0;
-  lastTap = { time: 0 };
 
   constructor(page, url) {
     this.page = page;
@@ -28,7 +21,7 @@ export class KerfDriver {
 
   async start() {
     await this.page.addInitScript(answerFolderPicker);
-    await this.page.addInitScript(noteTouches);
+    await this.page.addInitScript(noteActivity);
     await this.page.goto(this.url);
     await this.page.getByRole('heading').first().waitFor();
     return this;
@@ -52,20 +45,16 @@ export class KerfDriver {
     const control = target.tap ? target : this.button(target).last();
     await this.avoidDoubleTap(control);
     await control.tap();
-    this.lastTap = { time: Date.now(), ...(await this.page.evaluate(() => window.lastTouch)) };
+    await tapHandled(this.page);
   }
 
-  /** A script is quicker than a person, and the app takes two quick taps on one spot as one. */
-  async avoidDoubleTap(control) {
-    const remaining = () => this.lastTap.time + DOUBLE_TAP_MS - Date.now();
-    if (remaining() <= 0) return;
-    const { x, y } = await control.evaluate((element) => {
+  avoidDoubleTap(control) {
+    const middle = (element) => {
       element.scrollIntoViewIfNeeded();
       const { left, top, width, height } = element.getBoundingClientRect();
       return { x: left + width / 2, y: top + height / 2 };
-    });
-    const near = Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < SAME_SPOT;
-    if (near) await this.page.waitForTimeout(Math.max(0, remaining()));
+    };
+    return doubleTapOver(this.page, () => control.evaluate(middle));
   }
 
   async tapEach(...targets) {
@@ -123,9 +112,14 @@ export class KerfDriver {
     await this.pickFiles(/^Restore/, file);
   }
 
+  async restart() {
+    await databaseIdle(this.page);
+    await this.page.reload();
+  }
+
   async reloadInto(name) {
     await this.sees('Saved');
-    await this.page.reload();
+    await this.restart();
     await this.openProject(name);
   }
 
@@ -188,7 +182,9 @@ export class KerfDriver {
   expectOnCanvas = (matches, read = (found) => found.count) =>
     expect.poll(async () => read(await this.look(matches)));
 
+  /** The percentage, once the view has come to rest. */
   async zoom() {
+    await atRest(this.page);
     return parseInt((await this.button(/^Zoom: /).innerText()).match(/\d+/)[0], 10);
   }
 

@@ -1,11 +1,14 @@
 import { expect } from '@playwright/test';
 import { fitView } from '../../../src/utils/viewport.js';
+import { atRest, doubleTapOver } from './waits.js';
 
 const STEPS = 12;
 // A finger that lifts while moving starts a fling, and Chromium swallows the tap that ends one.
 const REST_MS = 120;
 
 export async function centreOf(locator) {
+  await locator.waitFor();
+  await atRest(locator.page());
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
@@ -45,6 +48,7 @@ export async function lift(page, touch) {
 /** Puts fingers down, slides them and lifts them. `beforeLift` runs with the fingers down. */
 export const stroke = (page, strokes, { steps, beforeLift } = {}) =>
   withFingers(page, async (touch) => {
+    await doubleTapOver(page, () => strokes[0][0]);
     await touch(strokes.map(([from]) => from));
     await slide(touch, strokes, steps);
     await beforeLift?.();
@@ -68,8 +72,9 @@ export const pinch = (page, centre, from, to, options) =>
 export async function fittedCells(kerf, { width, height, rows, cols }) {
   let area;
   const isFitted = async () => {
+    const percent = await kerf.zoom();
     area = await kerf.canvas().boundingBox();
-    return (await kerf.zoom()) === Math.round(fitView({ width, height }, area).zoom * 100);
+    return percent === Math.round(fitView({ width, height }, area).zoom * 100);
   };
   await expect.poll(isFitted, { timeout: 20_000 }).toBe(true);
   const { x, y, zoom } = fitView({ width, height }, area);
@@ -78,11 +83,24 @@ export async function fittedCells(kerf, { width, height, rows, cols }) {
 }
 
 /** A tap on the canvas, counted like any other. */
-export function tapAt(kerf, { x, y }) {
+export async function tapAt(kerf, point) {
   kerf.taps += 1;
-  return kerf.page.touchscreen.tap(x, y);
+  await doubleTapOver(kerf.page, () => point);
+  await kerf.page.touchscreen.tap(point.x, point.y);
 }
 
-/** Both taps are sent at once, so that a busy page cannot put a pause between them. */
-export const doubleTap = (page, point) =>
-  withFingers(page, (touch) => Promise.all([[point], [], [point], []].map(touch)));
+/**
+ * A double tap on the canvas. A phone times it on a thread of its own, but a page may be busy
+ * drawing between the two, so its clock stands still for them.
+ */
+export async function doubleTap(page, point) {
+  await doubleTapOver(page, () => point);
+  const clock = await page.evaluateHandle(() => {
+    const [{ now }, time] = [Date, Date.now()];
+    Date.now = () => time;
+    return now;
+  });
+  await withFingers(page, (touch) => Promise.all([[point], [], [point], []].map(touch)));
+  await atRest(page);
+  await page.evaluate((now) => void (Date.now = now), clock);
+}

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { holdNotices } from './faults.js';
 import { tourEditor } from './tour/editor.js';
 import { tourExport } from './tour/export.js';
 import { tourGrid } from './tour/grid.js';
@@ -33,7 +34,7 @@ function guideFor(kerf, language, visit) {
   return { kerf, say, tap, stop, visit };
 }
 
-const restart = ({ kerf }) => kerf.page.reload();
+const restart = ({ kerf }) => kerf.restart();
 
 /** The earlier parts have made a save and an export fail. */
 async function tourFailures({ kerf, say, tap, stop, visit }) {
@@ -50,6 +51,7 @@ async function tourFailures({ kerf, say, tap, stop, visit }) {
 /** Walks a fresh install through every screen, panel and dialog, and calls `visit(name, page)`. */
 export async function tour(kerf, language, visit) {
   const guide = guideFor(kerf, language, visit);
+  await holdNotices(kerf.page);
   for (const part of [
     tourGrid,
     tourEditor,

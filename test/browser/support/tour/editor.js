@@ -16,7 +16,7 @@ export async function tourEditor({ kerf, say, tap, stop }) {
   await tap('pick.all', 'pick.exclude', 'common.close', 'zoom.level');
   await stop('editor-save-failed', 'save.banner');
   await breakDatabase(kerf.page, false);
-  await kerf.sees(say('save.saved'));
+  await stop('editor-save-recovered', 'save.recovered');
   await tap('zoom.level', 'tools.preview');
   await stop('preview-empty', 'preview.empty');
   await tap('common.back', 'tools.export');

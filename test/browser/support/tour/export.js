@@ -1,4 +1,4 @@
-import { hamperWrites } from '../faults.js';
+import { hamperWrites, writesUsedUp } from '../faults.js';
 
 /** From the Editor to the list. */
 export async function tourExport({ kerf, tap, stop }) {
@@ -16,6 +16,7 @@ export async function tourExport({ kerf, tap, stop }) {
 
   await hamperWrites(kerf.page, { allowed: 6, delayMs: Infinity });
   await tap('collision.overwrite');
+  await writesUsedUp(kerf.page);
   await stop('export-progress', 'export.writing');
   await tap('common.back');
   await stop('export-leave', 'export.leaveTitle');
