@@ -25,5 +25,6 @@ export function useResolved(load, { keepLast } = {}) {
 /** The map of the open sheet's art, or undefined while it is being read. Only `wanted` waits for it. */
 export function useArtMap(wanted = true) {
   const { art } = useOpenProject();
-  return useResolved(useCallback(() => wanted && art.map(), [art, wanted])) || art.mapIfRead();
+  const awaited = useResolved(useCallback(() => wanted && art.map(), [art, wanted]));
+  return awaited || art.mapIfRead();
 }
