@@ -7,12 +7,12 @@ import { useStyles } from '../../hooks/useStyles.js';
 import FrameTiles from '../canvas/FrameTiles.js';
 import Tappable from '../Tappable.js';
 
-const GAP = 6;
+const LEAST_GAP = 4;
 
-function Marker({ playhead, slots, size }) {
+function Marker({ playhead, slots, gap }) {
   const styles = useStyles(stylesFor);
-  const left = (useStore(playhead).place % slots) * (size + GAP);
-  return <View style={[styles.marker, { left, width: size, height: size }]} />;
+  const left = (useStore(playhead).place % slots) * (TOUCH + gap);
+  return <View style={[styles.marker, { left }]} />;
 }
 
 /** The frames around the playhead, a row at a time, in as many tiles as a thumb can hit. */
@@ -21,33 +21,35 @@ export default function FrameStrip({ reel: { frames, box }, playhead, onPick }) 
   const styles = useStyles(stylesFor);
   const [width, setWidth] = useState(TOUCH);
   const onLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
-  const slots = Math.max(1, Math.floor((width + GAP) / (TOUCH + GAP)));
-  const size = (width + GAP) / slots - GAP;
+  const slots = Math.max(1, Math.floor((width + LEAST_GAP) / (TOUCH + LEAST_GAP)));
+  const gap = (width - slots * TOUCH) / Math.max(1, slots - 1);
   const first = useStore(playhead, ({ place }) => place - (place % slots));
   const shown = useMemo(() => frames.slice(first, first + slots), [frames, first, slots]);
 
   return (
-    <View style={[styles.strip, { height: size }]} onLayout={onLayout}>
-      <FrameTiles frames={shown} box={box} size={size} gap={GAP} />
+    <View style={[styles.strip, { gap }]} onLayout={onLayout}>
+      <FrameTiles frames={shown} box={box} size={TOUCH} gap={gap} />
       {shown.map(({ label }, slot) => (
         <Tappable
           key={slot}
           aria-label={t('preview.showFrame', { name: label })}
-          style={[styles.tile, { width: size }]}
+          style={styles.tile}
           onPress={() => onPick(first + slot)}
         />
       ))}
-      <Marker playhead={playhead} slots={slots} size={size} />
+      <Marker playhead={playhead} slots={slots} gap={gap} />
     </View>
   );
 }
 
 const stylesFor = (palette) =>
   StyleSheet.create({
-    strip: { flexDirection: 'row', gap: GAP },
+    strip: { flexDirection: 'row' },
     tile: { borderRadius: RADIUS.field },
     marker: {
       position: 'absolute',
+      width: TOUCH,
+      height: TOUCH,
       borderRadius: RADIUS.field,
       borderWidth: 2.5,
       borderColor: palette.star,

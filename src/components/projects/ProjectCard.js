@@ -30,7 +30,8 @@ export default memo(function ProjectCard({ project, now, onAction }) {
             <AppText kind="detail" tone="secondInk">
               {t('projects.facts', { ...project, included, count })}
             </AppText>
-            <AppText kind="detail" tone="muted">
+            {/* It changes by the minute, and a second line would move the cards below. */}
+            <AppText kind="detail" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
               {t('projects.edited', { when: describeAge(t, project.updatedAt, now) })}
             </AppText>
           </View>
