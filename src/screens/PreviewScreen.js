@@ -21,7 +21,7 @@ export default function PreviewScreen() {
     <Page wide={sideways}>
       <TopBar title={t('tools.preview')} subtitle={`${count} · ${name}`} />
       {reel.frames.length > 0 ? (
-        <Player reels={reels} reel={reel} beside={sideways} onChoose={setReel} />
+        <Player reels={reels} reel={reel} onChoose={setReel} />
       ) : (
         <NothingIncluded />
       )}

@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 import { expect, test } from './support/fixtures.js';
 import { pickerStarts, readFolder } from './support/folder.js';
 import { serveBuild } from './support/server.js';
-import { spriteSheet } from './support/sheets.js';
+import { HERO, heroRowLength, heroSheet, spriteSheet } from './support/sheets.js';
 import { fittedCells, tapAt } from './support/touch.js';
 
 const fromRoot = (path) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -13,19 +13,13 @@ const fromRoot = (path) => fileURLToPath(new URL(`../../${path}`, import.meta.ur
 const PICKER_TAPS = 2;
 const MAGENTA = [255, 0, 255, 255];
 
-// The shape of an LPC character sheet.
-const HERO = { rows: 21, cols: 13, size: 64, width: 832, height: 1344 };
-const lengthOf = (row) => [7, 8, 9, 6, 13, 6][row >> 2];
-const heroSheet = (ground) =>
-  spriteSheet('hero.png', { ...HERO, ground, filled: (row, col) => col < lengthOf(row) });
-
 /** The export must be these `{ name: row }` of the sheet and nothing else, to the pixel. */
 function expectRows(files, sheet, rows) {
   const source = PNG.sync.read(sheet.buffer);
   const { frames, animations } = JSON.parse(files.get('sprites.json'));
   const filesOf = ([name, row]) =>
     Array.from(
-      { length: lengthOf(row) },
+      { length: heroRowLength(row) },
       (_, col) => `hero_${name}_${String(col).padStart(3, '0')}.png`,
     );
   const named = Object.entries(rows);

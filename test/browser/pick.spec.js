@@ -1,10 +1,6 @@
 import { expect, test } from './support/fixtures.js';
-import { spriteSheet } from './support/sheets.js';
+import { HERO, heroSheet, spriteSheet } from './support/sheets.js';
 import { fittedCells, stroke, tapAt } from './support/touch.js';
-
-const HERO = { rows: 21, cols: 13, size: 64, width: 832, height: 1344 };
-const heroSheet = () =>
-  spriteSheet('hero.png', { ...HERO, filled: (row, col) => col < [7, 8, 9, 6, 13, 6][row >> 2] });
 
 test('one character comes out of a 12×8 RPG Maker sheet in at most 10 taps and a drag', async ({
   kerf,

@@ -118,12 +118,8 @@ export function drawLabels(canvas, paint, font, view, area, labels, inks) {
     if (startsRow && besideAt >= 0) {
       drawTag(canvas, paint, font, name, { x: besideAt, y: y + (height - TAG.height) / 2 }, colors);
     } else if (letters >= Math.min(name.length, LEAST_LETTERS + 1)) {
-      const text =
-        name.length > letters
-          ? `${Array.from(name)
-              .slice(0, letters - 1)
-              .join('')}…`
-          : name;
+      const start = Array.from(name).slice(0, letters - 1);
+      const text = name.length > letters ? `${start.join('')}…` : name;
       drawTag(canvas, paint, font, text, { x: left, y: y + height - TAG.height }, colors);
     }
   }

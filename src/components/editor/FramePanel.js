@@ -30,8 +30,6 @@ const MOVES = [
 ];
 
 // Letting go of an arrow does not end the move: its steps are one change until something else is done.
-const keepMoving = () => {};
-
 const MoveRow = memo(function MoveRow() {
   const t = useTranslator();
   const styles = useStyles(stylesFor);
@@ -46,9 +44,7 @@ const MoveRow = memo(function MoveRow() {
             key={name}
             icon={icon}
             label={t(`frame.${name}`)}
-            style={styles.arrow}
             onStep={() => moveFrame(editor.getState().selected, shift)}
-            onSettle={keepMoving}
           />
         ))}
       </View>
@@ -158,5 +154,4 @@ const stylesFor = (palette) =>
     action: { flexGrow: 1, flexShrink: 1 },
     move: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     arrows: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: palette.well },
-    arrow: { paddingTop: 0 },
   });

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useEditor, useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
+import { useScreenShape } from '../../hooks/useScreen.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { firstCell, runsWithout } from '../../slicing/index.js';
 import { allFrames } from '../../slicing/picking.js';
@@ -41,7 +42,7 @@ export default function Workspace() {
   const t = useTranslator();
   const { editor, sheet, art } = useOpenProject();
   const { select, pick, endGesture } = useEditorActions();
-  const narrow = useWindowDimensions().width < FULL_TOOLBAR;
+  const narrow = useScreenShape().width < FULL_TOOLBAR;
   const hasHistory = useEditor((state) => state.history.entries.length > 0);
   const [tool, setTool] = useState(null);
 

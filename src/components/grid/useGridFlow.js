@@ -62,7 +62,7 @@ export function useGridFlow({ paused }) {
     offering: uncut || Boolean(offer),
     open: () => change(editor.getState().layout.grid),
     adjust: () => change(offer.layout.grid, { fitting }),
-    change: (draft) => change(draft),
+    change,
     choose: (draft) => change(draft, { fitting: false }),
     // Unfolding would resize the canvas under the finger.
     dragTo: (draft) => update({ draft }),

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/designTokens.js';
 import { useEditor, useEditorActions, useTranslator } from '../../hooks/useKerf.js';
+import { useScreenShape } from '../../hooks/useScreen.js';
 import { playingOrder } from '../../slicing/animations.js';
 import PillChip, { ChipRail } from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
@@ -74,14 +75,15 @@ function useSelectionOnLeaving({ state, playhead }, frames) {
   }, [navigation, select, state, playhead, frames]);
 }
 
-export default function Player({ reels, reel, beside, onChoose }) {
+export default function Player({ reels, reel, onChoose }) {
   const { frames, animation } = reel;
   const fps = useEditor(({ project, layout }) => (layout.animations[animation] ?? project).fps);
   const mode = useEditor(({ layout }) => layout.animations[animation]?.mode);
   const order = useMemo(() => playingOrder(frames.length, mode), [frames, mode]);
   const playback = usePlayback({ order, fps, repeats: mode !== 'once' });
   useSelectionOnLeaving(playback, frames);
-  const maxHeight = useWindowDimensions().height < SHORT_SCREEN ? '49%' : '56%';
+  const { height, sideways: beside } = useScreenShape();
+  const maxHeight = height < SHORT_SCREEN ? '49%' : '56%';
 
   return (
     <View style={[styles.player, beside && styles.sideBySide]}>

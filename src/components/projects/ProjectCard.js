@@ -1,7 +1,10 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import checkerSquares from '../../../assets/checker.png';
 import { RADIUS } from '../../constants/designTokens.js';
-import { useTranslator } from '../../hooks/useKerf.js';
+import { useKerf, useTranslator } from '../../hooks/useKerf.js';
+import { useResolved } from '../../hooks/useResolved.js';
+import { usePalette } from '../../hooks/useStyles.js';
 import { describeAge } from '../../i18n/time.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -9,7 +12,26 @@ import { IconTile } from '../Icon.js';
 import PillChip from '../PillChip.js';
 import RoundButton from '../RoundButton.js';
 import Tappable from '../Tappable.js';
-import CoverPicture, { COVER_SIZE } from './CoverPicture.js';
+
+const COVER_SIZE = 72;
+
+function CoverPicture({ fileName }) {
+  const { checker } = usePalette();
+  const { files } = useKerf();
+  const uri = useResolved(useCallback(() => fileName && files.uriOf(fileName), [files, fileName]));
+
+  return (
+    <View aria-hidden style={[styles.cover, { backgroundColor: checker[0] }]}>
+      <Image
+        source={checkerSquares}
+        tintColor={checker[1]}
+        fadeDuration={0}
+        style={styles.squares}
+      />
+      {uri && <Image source={{ uri }} resizeMode="contain" style={styles.picture} />}
+    </View>
+  );
+}
 
 /** `onAction(name, project)` hears 'open', 'favorite', 'menu' or 'relink'. */
 export default memo(function ProjectCard({ project, now, onAction }) {
@@ -84,6 +106,15 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     borderRadius: RADIUS.card,
   },
+  cover: {
+    width: COVER_SIZE,
+    height: COVER_SIZE,
+    padding: 4,
+    overflow: 'hidden',
+    borderRadius: RADIUS.field,
+  },
+  squares: { position: 'absolute', left: 0, top: 0, width: COVER_SIZE, height: COVER_SIZE },
+  picture: { flex: 1 },
   facts: { flex: 1, gap: 2 },
   buttons: { paddingRight: 2 },
   lack: { flexGrow: 1, maxWidth: '100%', gap: 2 },

@@ -1,5 +1,7 @@
 // The dialogs of Relink and Replace image, as `ask` takes them.
 
+import { shapeOf } from '../grid/gridWording.js';
+
 const NAMES_SHOWN = 5;
 
 function listNames(t, names) {
@@ -20,7 +22,6 @@ export const rejectedFiles = (t, { relinked, rejected }) => ({
     t('relink.rejected', { count: rejected.length, names: listNames(t, rejected) }),
     t('relink.rejectedHint'),
   ].join('\n\n'),
-  answers: [],
   dismissLabel: t('common.close'),
 });
 
@@ -32,15 +33,10 @@ export function otherSize(t, project, { source, grid, losses }) {
   const work = [counted('frames'), counted('edited'), named('removed'), named('shortened')];
   const lost = [...work, losses.steps > 0 && t('replace.lost.steps')].filter(Boolean);
 
-  const newGrid = {
-    ...grid,
-    rows: t('count.rows', { count: grid.rows }),
-    cols: t('count.cols', { count: grid.cols }),
-  };
   return {
     title: t('replace.title', { size: sizeOf(source), oldSize: sizeOf(project) }),
     message: [
-      t(losses.grid ? 'replace.noGrid' : 'replace.newGrid', newGrid),
+      t(losses.grid ? 'replace.noGrid' : 'replace.newGrid', { ...grid, ...shapeOf(t, grid) }),
       lost.length > 0 ? [t('replace.loses'), ...lost].join('\n• ') : t('replace.losesNothing'),
     ].join('\n\n'),
     answers: [

@@ -20,7 +20,7 @@ export default function StepButton({ icon, label, family, style, onStep, onSettl
 
   function tap() {
     onStep();
-    onSettle();
+    onSettle?.();
   }
 
   function hold() {
@@ -29,7 +29,7 @@ export default function StepButton({ icon, label, family, style, onStep, onSettl
   }
 
   function release() {
-    if (held) onSettle();
+    if (held) onSettle?.();
     setHeld(false);
   }
 

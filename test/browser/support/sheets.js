@@ -53,3 +53,11 @@ export const LOOSE_SPRITES = paintSheet('balls.png', 300, 130, (x, y) =>
     ? [40, 90 + (y % 60), 200, 255]
     : CLEAR,
 );
+
+// The shape of an LPC character sheet.
+export const HERO = { rows: 21, cols: 13, size: 64, width: 832, height: 1344 };
+
+export const heroRowLength = (row) => [7, 8, 9, 6, 13, 6][row >> 2];
+
+export const heroSheet = (ground) =>
+  spriteSheet('hero.png', { ...HERO, ground, filled: (row, col) => col < heroRowLength(row) });
