@@ -1,6 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { recordError } from '../utils/recordError.js';
-import { useOpenProject } from './useKerf.js';
 
 /**
  * What `load(signal)` resolves to, or while it is pending, undefined or with `keepLast` the last
@@ -20,11 +19,4 @@ export function useResolved(load, { keepLast } = {}) {
   }, [load]);
 
   return keepLast || settled?.load === load ? settled?.value : undefined;
-}
-
-/** The map of the open sheet's art, or undefined while it is being read. Only `wanted` waits for it. */
-export function useArtMap(wanted = true) {
-  const { art } = useOpenProject();
-  const awaited = useResolved(useCallback(() => wanted && art.map(), [art, wanted]));
-  return awaited || art.mapIfRead();
 }

@@ -13,7 +13,7 @@ test.each([
   const editor = { getState: (await openEditor()).editor.state };
   editor.getState().actions.select(3);
   let finishMap;
-  const art = { map: () => new Promise((resolve) => (finishMap = resolve)), mapIfRead() {} };
+  const art = { map: () => new Promise((resolve) => (finishMap = resolve)) };
   const kerf = { questionStore: createQuestionStore() };
   const wrapper = (props) => (
     <KerfContext value={kerf}>

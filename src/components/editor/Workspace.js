@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useMapAhead } from '../../hooks/useArtMap.js';
 import { useEditor, useEditorActions, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { useScreenShape } from '../../hooks/useScreen.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { firstCell, runsWithout } from '../../slicing/index.js';
 import { allFrames } from '../../slicing/picking.js';
-import { recordError } from '../../utils/recordError.js';
 import CornerHandles from '../canvas/CornerHandles.js';
 import SheetCanvas from '../canvas/SheetCanvas.js';
 import TouchArea from '../canvas/TouchArea.js';
@@ -40,14 +40,12 @@ function useBackButton(onBack) {
 /** The Editor under its header. The Grid panel is open for as long as there is a draft. */
 export default function Workspace() {
   const t = useTranslator();
-  const { editor, sheet, art } = useOpenProject();
+  const { editor, sheet } = useOpenProject();
   const { select, pick, endGesture } = useEditorActions();
   const narrow = useScreenShape().width < FULL_TOOLBAR;
   const hasHistory = useEditor((state) => state.history.entries.length > 0);
   const [tool, setTool] = useState(null);
-
-  // Read ahead, so that Pick, Preview and Export need not wait for it and then change.
-  useEffect(() => void art.map().catch((error) => recordError(error, 'mapping the art')), [art]);
+  useMapAhead();
 
   const flow = useGridFlow({ paused: tool !== null });
   const { draft, review } = flow;

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useArtMap } from '../../hooks/useArtMap.js';
 import { useEditor, useOpenProject } from '../../hooks/useKerf.js';
-import { useArtMap, useResolved } from '../../hooks/useResolved.js';
+import { useResolved } from '../../hooks/useResolved.js';
 import { holdsArt } from '../../slicing/art/index.js';
 import { cellCount, includedFrames } from '../../slicing/index.js';
 import { recordError } from '../../utils/recordError.js';

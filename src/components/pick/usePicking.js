@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { mapIfRead } from '../../hooks/useArtMap.js';
 import { useJob } from '../../hooks/useJob.js';
 import { useOpenProject } from '../../hooks/useKerf.js';
 import { useNotices } from '../../hooks/useNotices.js';
@@ -27,7 +28,7 @@ export function usePicking({ onShow, onAdded }) {
 
     function withMap(job) {
       const act = (map) => isOpen.current && job(map, editor.getState());
-      return art.mapIfRead() ? act(art.mapIfRead()) : run(() => art.map().then(act));
+      return mapIfRead(art) ? act(mapIfRead(art)) : run(() => art.map().then(act));
     }
 
     function usingUp(action) {
