@@ -20,7 +20,10 @@ export default function ValueSlider(props) {
   }
 
   return (
-    <View {...touch.watch} style={[disabled && { opacity: 0.4 }, style]}>
+    <View
+      onStartShouldSetResponderCapture={touch.begin}
+      style={[disabled && { opacity: 0.4 }, style]}
+    >
       <Slider
         key={strays}
         // The native view ignores the aria- props, and a browser reads only those.

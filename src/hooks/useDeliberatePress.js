@@ -41,27 +41,29 @@ export function useDeliberatePress({ onPress, disabled, family }) {
 }
 
 /**
- * The same for a control that the system works without a press. Spread `watch` on a View around it,
- * ask `isStray()` before acting, and call `end()` when the touch has had its effect.
+ * The same for a control that the system works without a press. A View around it calls `begin()` as
+ * a touch lands. It asks `isStray()` before acting, and calls `end()` once the touch has had its effect.
  */
 export function useStrayTouch() {
   const stray = useRef(false);
-  const mark = (isStray) => void (stray.current = isStray);
   return {
-    watch: { onStartShouldSetResponderCapture: () => mark(repeatsPress()) },
+    begin: () => void (stray.current = repeatsPress()),
     isStray: () => stray.current,
-    end: () => mark(false),
+    end: () => void (stray.current = false),
   };
 }
 
-/** The props of a View around a field, which then gives up a focus that a stray touch gave it. */
+/** The props of a View around a field. It takes a stray touch, and undoes a focus that comes anyway. */
 export function useDeliberateFocus() {
-  const { watch, isStray, end } = useStrayTouch();
+  const touch = useStrayTouch();
   return {
-    ...watch,
+    onStartShouldSetResponderCapture() {
+      touch.begin();
+      return touch.isStray();
+    },
     onFocus({ target }) {
-      if (isStray()) target.blur();
-      end();
+      if (touch.isStray()) target.blur();
+      touch.end();
     },
   };
 }

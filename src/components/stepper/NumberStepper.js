@@ -65,7 +65,7 @@ export default function NumberStepper({ label, invalid, onSettle, ...number }) {
             accessible={false}
             tabIndex={-1}
             style={[styles.field, shielded && styles.shield]}
-            onPress={() => input.current.focus()}
+            onPress={() => shielded && input.current.focus()}
           >
             <TextInput
               ref={input}

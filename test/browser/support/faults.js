@@ -77,7 +77,7 @@ export const fireTimers = (page) =>
 /** Keeps each notice until a test has read it, however slow the machine. The shortest lasts 2.5 s. */
 export const holdNotices = (page) => holdTimers(page, 2500);
 
-/** Holds work on a sheet's pixels at its next pause, as a huge sheet would. Returns what frees it. */
+/** Holds the Editor's reading of the art at its first pause, as if on a huge sheet. Returns what frees it. */
 export async function holdWork(page) {
   await page.evaluate(() => {
     const [{ now }, { requestIdleCallback }] = [Date, window];
@@ -85,7 +85,10 @@ export async function holdWork(page) {
     // Work pauses by the clock, which has to race for even a small sheet to pause.
     let ahead = 0;
     Date.now = () => now() + (ahead += 100);
-    window.requestIdleCallback = (task) => held.push(task);
+    window.requestIdleCallback = (task, options) =>
+      document.querySelector('[role=toolbar]')
+        ? held.push(task)
+        : requestIdleCallback(task, options);
     window.freeWork = () => {
       Date.now = () => now() + ahead;
       window.requestIdleCallback = requestIdleCallback;
