@@ -1,8 +1,14 @@
 import { createFileService } from '../src/services/device/fileService.js';
 import { folderAt, uriOfChild, uriOfPicked } from './folderUris.js';
 
-const blobAt = async (uri) => (await fetch(uri)).blob();
-const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+const bytesOf = async (content) => new Uint8Array(await content.arrayBuffer());
+
+// A response is never made a Blob, since the browser would keep that copy until it is collected.
+async function sizeAt(uri) {
+  const { headers, body } = await fetch(uri);
+  await body.cancel();
+  return Number(headers.get('Content-Length'));
+}
 
 /** A rejection handler that turns these kinds of DOMException into null. */
 const nullOn =
@@ -87,7 +93,6 @@ function storeIn(folderName) {
       .then((root) => root.getDirectoryHandle(folderName, { create: true })));
   const handleAt = async (name, options) => (await home()).getFileHandle(name, options);
   const fileAt = async (name) => (await handleAt(name)).getFile();
-  const write = async (name, content) => fill(await handleAt(name, { create: true }), content);
 
   // An object URL stands for one version of a file.
   function forgetUrl(name) {
@@ -96,12 +101,13 @@ function storeIn(folderName) {
   }
 
   return {
-    write,
+    write: async (name, bytes) => fill(await handleAt(name, { create: true }), bytes),
     read: async (name) => bytesOf(await fileAt(name)),
     list: async () => (await childrenOf(await home())).map(({ name }) => name),
 
     async moveIn(uri, name) {
-      await write(name, await blobAt(uri));
+      const { body } = await fetch(uri);
+      await body.pipeTo(await (await handleAt(name, { create: true })).createWritable());
       URL.revokeObjectURL(uri);
     },
 
@@ -129,8 +135,8 @@ function storeIn(folderName) {
 export const createBrowserFiles = () =>
   createFileService({
     temporary: {
-      sizeOf: async (uri) => (await blobAt(uri)).size,
-      read: async (uri) => bytesOf(await blobAt(uri)),
+      sizeOf: sizeAt,
+      read: async (uri) => bytesOf(await fetch(uri)),
       remove: async (uri) => URL.revokeObjectURL(uri),
     },
     images: storeIn('sheets'),
