@@ -16,7 +16,11 @@ async function linksTo({ source, sheet }, projects, store) {
 /** Restored projects may be waiting for an image that came in for another. That job stands anyway. */
 export async function shareImage(image, repository, store) {
   try {
-    await repository.patchProjects(await linksTo(image, await repository.listProjects(), store));
+    const waiting = (await repository.listProjects()).filter(
+      ({ sourceUri, thumbnailUri }) => !store.has(sourceUri) || !store.has(thumbnailUri),
+    );
+    const links = await linksTo(image, waiting, store);
+    if (links.length > 0) await repository.patchProjects(links);
   } catch (error) {
     recordError(error, 'relinking projects');
   }
