@@ -9,6 +9,9 @@ const TIMERS_TURN_MS = process.env.EXPO_OS === 'ios' ? 200 : Infinity;
 let resumedAt = 0;
 let timersRanAt = 0;
 
+// A phone's clock can be set back, and work must not then run unbroken until it has caught up.
+const distanceTo = (time) => Math.abs(Date.now() - time);
+
 const nextTimer = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 // A phone's setTimeout waits for the next display frame, and its idle callback only for the work
@@ -31,7 +34,7 @@ export function throwIfAborted(signal) {
  */
 export function createPacer(signal, sliceMs = SLICE_MS) {
   const startedAt = Date.now();
-  const since = (time) => Date.now() - Math.max(time, startedAt);
+  const since = (time) => Math.min(distanceTo(time), distanceTo(startedAt));
   return async function pace() {
     if (since(resumedAt) >= sliceMs) {
       const isTimersTurn = since(timersRanAt) >= TIMERS_TURN_MS;

@@ -37,6 +37,14 @@ test('on iOS, timers get a turn every 200 ms', async () => {
   expect(pauses).toEqual(['idle', 'timer', 'idle', 'timer']);
 });
 
+test('work goes on pausing after the clock is set back', async () => {
+  const pace = createPacer(null, 20);
+  await work(40, [pace]);
+  now -= 60 * 60 * 1000;
+  await work(100, [pace]);
+  expect(pauses).toHaveLength(2 + 5);
+});
+
 test('on Android, work never waits for a timer, which would not fire in the background', () => {
   const script = `
     import { createPacer } from './src/utils/pacer.js';
