@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { createStore } from 'zustand';
 import { isCancellation } from './pacer.js';
 import { Refusal } from './Refusal.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { BLANK_RECORD } from '../../slicing/exportConflicts.js';
 import { recordError } from '../../utils/recordError.js';
 
@@ -12,7 +12,7 @@ const range = z.object({ prefix: z.string(), digits: z.int(), from: z.int(), to:
 const storedRecords = z.array(
   z.object({
     uri: z.string(),
-    projectId: z.string().nullable(),
+    projectId: z.nullable(z.string()),
     owners: z.array(z.tuple([z.string(), z.string()])),
     unfinished: z.array(range),
   }),

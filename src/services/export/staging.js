@@ -1,4 +1,5 @@
 import { MEGABYTE } from '../../constants/limits.js';
+import { concat } from '../../png/index.js';
 import { recordError } from '../../utils/recordError.js';
 import { refuse } from '../../utils/Refusal.js';
 
@@ -24,9 +25,9 @@ export async function stageFrames(staging, cut, count, { pace, onStep }) {
   let largest = 0;
 
   async function store() {
-    const bytes = new Uint8Array(bundle.size);
-    bundle.untaken = bundle.parts.length;
-    for (const [start, part] of bundle.parts.splice(0)) bytes.set(part, start);
+    const parts = bundle.parts.splice(0);
+    bundle.untaken = parts.length;
+    const bytes = concat(() => parts);
     await staging.write(bundle.name, bytes).catch(refuse('stagingFailed'));
     bundle = newBundle();
   }
@@ -34,7 +35,7 @@ export async function stageFrames(staging, cut, count, { pace, onStep }) {
   for await (const { index, bytes } of cut) {
     await pace();
     slots.set(index, { bundle, start: bundle.size, end: bundle.size + bytes.length });
-    bundle.parts.push([bundle.size, bytes]);
+    bundle.parts.push(bytes);
     bundle.size += bytes.length;
     largest = Math.max(largest, bytes.length);
     if (bundle.size >= BUNDLE_BYTES || slots.size === count) await store();
