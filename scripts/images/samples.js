@@ -13,7 +13,7 @@ import { isSound, splitChunks } from '../../test/support/imagesPng.js';
 import { codecs } from './codecs.js';
 import { loadImaging } from './skia.js';
 
-const { cropper } = await loadImaging();
+const { cropper, openSheet } = await loadImaging();
 const COLOR_CHUNKS = /PLTE|tRNS|iCCP|sRGB|gAMA|cHRM|cICP|sBIT/;
 
 /** Overlapping cells that begin and end at every bit of a byte, and the whole image. */
@@ -45,7 +45,11 @@ export async function checkSamples({ file, grid }) {
 
   const isPng = header.type === 'png';
   const expected = isPng ? decodePng(bytes) : codecs.decode(bytes);
-  const cuttings = { Skia: cropper.cut(file, cells), ...(isPng && { pako: cutPng(bytes, cells) }) };
+  const sheet = await openSheet(file);
+  const cuttings = {
+    Skia: cropper.cut(file, cells, { sheet }),
+    ...(isPng && { pako: cutPng(bytes, cells) }),
+  };
 
   let compared = 0;
   for (const [name, cutting] of Object.entries(cuttings)) {
@@ -56,5 +60,6 @@ export async function checkSamples({ file, grid }) {
     if (isPng) assert.deepEqual(colorOf(frames.at(-1)), colorOf(bytes));
     compared += frames.length;
   }
+  sheet.dispose();
   return compared;
 }

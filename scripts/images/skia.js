@@ -22,6 +22,5 @@ export async function loadImaging() {
     compress: createSkiaCompressor(skia),
     decode: createSkiaDecoder(skia),
   };
-  const opener = createOpener(parts);
-  return { ...opener, cropper: createCropper({ ...parts, ...opener }) };
+  return { ...createOpener(parts), cropper: createCropper(parts) };
 }

@@ -68,7 +68,8 @@ export function parsePng(bytes) {
       if (hasData && !(fits && isIntact(bytes, chunk))) throw new Error('The PNG has a bad frame');
       if (hasData) Object.assign(png, { width, height, dataType: 'fdAT' });
     } else if (!hasData && COLOR_CHUNKS.has(type) && !found[type] && isIntact(bytes, chunk)) {
-      found[type] = bytes.subarray(start, end);
+      // A copy, since an open sheet keeps these and must not keep the file with them.
+      found[type] = bytes.slice(start, end);
     }
     if (hasData && !awaitsFrame) break;
   }

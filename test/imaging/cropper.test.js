@@ -30,7 +30,7 @@ import {
   splitChunks,
 } from '../support/imagesPng.js';
 import { codecs, skiaModule, system } from './phoneLike.js';
-import { cut, draw, imaging, inspect, store } from './setUp.js';
+import { cut, draw, imaging, inspect, store, withSheet } from './setUp.js';
 
 const cellsOf = (sheet, rows, cols) => gridCells(sheet, { ...wholeSheetGrid(sheet), rows, cols });
 
@@ -177,23 +177,33 @@ describe('through the manipulator', () => {
     expect(system.decode).not.toHaveBeenCalled();
   });
 
-  test('a reader that stops early leaves nothing behind', async () => {
-    const cutting = imaging.cropper.cut(store(photo), cells);
-    await cutting.next();
-    expect(system.unfreed.size).toBeGreaterThan(0);
-    await cutting.return();
-  });
+  test('a reader that stops early leaves nothing behind', () =>
+    withSheet(photo, async (sheet) => {
+      const cutting = imaging.cropper.cut(store(photo), cells, { sheet });
+      await cutting.next();
+      expect(system.unfreed.size).toBeGreaterThan(1);
+      await cutting.return();
+    }));
 
-  test('Cancel does not wait for the decoding', async () => {
-    const controller = new AbortController();
-    let finishDecoding;
-    system.decode.mockImplementation(() => {
-      controller.abort();
-      return new Promise((resolve) => (finishDecoding = resolve));
-    });
-    const cutting = imaging.cropper.cut(store(photo), cells, controller);
-    await expect(cutting.next()).rejects.toMatchObject({ name: 'AbortError' });
-    finishDecoding(codecs.decode(photo));
+  test('Cancel does not wait for the decoding', () =>
+    withSheet(photo, async (sheet) => {
+      const controller = new AbortController();
+      let finishDecoding;
+      system.decode.mockImplementation(() => {
+        controller.abort();
+        return new Promise((resolve) => (finishDecoding = resolve));
+      });
+      const cutting = imaging.cropper.cut(store(photo), cells, {
+        sheet,
+        signal: controller.signal,
+      });
+      await expect(cutting.next()).rejects.toMatchObject({ name: 'AbortError' });
+      finishDecoding(codecs.decode(photo));
+    }));
+
+  test('a file that the canvas shows is cut even if the system refuses it', async () => {
+    system.decode.mockRejectedValue(new Error('Loading bitmap failed'));
+    expect(changedCells(codecs.decode(photo), cells, await cut(photo, cells))).toEqual([]);
   });
 
   test('4,096 cells of the largest sheet take 16 crops', () => {

@@ -40,14 +40,15 @@ export function store(file) {
   return SHEET;
 }
 
-export const cut = (file, cells) => collectFrames(imaging.cropper.cut(store(file), cells));
-
 export async function withSheet(file, work) {
   const sheet = await imaging.openSheet(store(file));
   const result = await work(sheet);
   sheet.dispose();
   return result;
 }
+
+export const cut = (file, cells) =>
+  withSheet(file, (sheet) => collectFrames(imaging.cropper.cut(SHEET, cells, { sheet })));
 
 /** The picture that the canvas would show. */
 export const draw = (file) =>

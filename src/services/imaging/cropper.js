@@ -1,8 +1,9 @@
 import { cutPng, cutSheet, drawablePng, hasEnd, parsePng, plainPng } from '../../png/index.js';
 import { createPacer, unlessAborted } from '../../utils/pacer.js';
+import { recordError } from '../../utils/recordError.js';
 import { planBands } from './bands.js';
 import { identify, isComplete } from './fileTypes.js';
-import { unmultipliedWebp } from './webp/container.js';
+import { onCanvas, unmultipliedWebp } from './webp/container.js';
 
 const MAX_SYSTEM_PIXELS = 4096 * 4096;
 const SCAN_PIXELS = 128 * 1024;
@@ -39,46 +40,31 @@ async function* cutFromPng(bytes, cells, options) {
   }
 }
 
-/** The first frame of an animation may cover only a part of its canvas, which is clear elsewhere. */
-function onCanvas(frame, place, canvas) {
-  if (frame.width === canvas.width && frame.height === canvas.height) return frame;
-
-  function readPixels(x, y, width, height) {
-    const pixels = new Uint8Array(width * height * 4);
-    const [left, top] = [Math.max(x, place.left), Math.max(y, place.top)];
-    const across = Math.min(x + width, place.left + frame.width) - left;
-    const down = Math.min(y + height, place.top + frame.height) - top;
-    if (across <= 0 || down <= 0) return pixels;
-    const part = frame.readPixels(left - place.left, top - place.top, across, down);
-    for (let row = 0, at = 0; row < down; row++, at += across * 4) {
-      pixels.set(part.subarray(at, at + across * 4), ((top - y + row) * width + left - x) * 4);
-    }
-    return pixels;
-  }
-  return { width: canvas.width, height: canvas.height, readPixels };
-}
-
-async function* disposingAfter(sheet, cutFrom) {
-  try {
-    yield* cutFrom(sheet);
-  } finally {
-    sheet.dispose();
-  }
-}
-
 /**
  * PNG and lossless WebP are cut from their own samples, because decoders premultiply alpha. Where
  * there is none to multiply by, the open sheet holds those very samples, and is much faster to read.
  * The manipulator crops the other formats.
  */
-export function createCropper({ files, manipulator, compress, decode, openSheet }) {
+export function createCropper({ files, manipulator, compress, decode }) {
+  /** Decodes a file for as long as `cutFrom(sheet)` yields. */
+  async function* withDecoded(bytes, cutFrom) {
+    const sheet = decode(bytes);
+    if (!sheet) throw new Error('Skia could not decode the pixels to cut');
+    try {
+      yield* cutFrom(sheet);
+    } finally {
+      sheet.dispose();
+    }
+  }
+
   function cutBand(bytes, cells, options) {
     // On a full disk, saving a crop likely stops short without an error.
     if (!hasEnd(bytes)) throw new Error('The system did not write all of a crop');
     const png = parsePng(bytes);
     if (cells.length === 1) return [{ index: 0, bytes: plainPng(png) }];
-    const band = decode(drawablePng(png));
-    return disposingAfter(band, (sheet) => cutFromPng(bytes, cells, { ...options, sheet }));
+    return withDecoded(drawablePng(png), (sheet) =>
+      cutFromPng(bytes, cells, { ...options, sheet }),
+    );
   }
 
   async function* cutBySystem(uri, cells, options) {
@@ -87,8 +73,9 @@ export function createCropper({ files, manipulator, compress, decode, openSheet 
     const source = manipulator.open(uri);
     const crop = (band) => band && source.crop(band.bounds);
     try {
-      const { width, height } = await unlessAborted(source.size(), signal);
-      // The frames must be what the canvas showed, however the system lays the file out.
+      const sizing = source.size().catch((error) => recordError(error, 'decoding by the system'));
+      const { width, height } = (await unlessAborted(sizing, signal)) ?? {};
+      // The frames must be what the canvas showed, whatever the system makes of the file.
       if (width !== sheet.width || height !== sheet.height) return yield* cutShown(cells, options);
 
       let cropping = crop(bands[0]);
@@ -108,14 +95,14 @@ export function createCropper({ files, manipulator, compress, decode, openSheet 
   async function* cutFromWebp(lossless, cells, options) {
     const { sheet, cutout, signal } = options;
     if (await isOpaque(sheet, signal)) return yield* cutShown(cells, options);
-    const frame = decode(unmultipliedWebp(lossless.stream));
-    if (!frame) throw new Error('The WebP could not be decoded again');
     const exactly = { ...options, colors: sheet.colorSpace, key: cutout?.key };
-    yield* disposingAfter(frame, () => cutSheet(onCanvas(frame, lossless, sheet), cells, exactly));
+    yield* withDecoded(unmultipliedWebp(lossless.stream), (frame) =>
+      cutSheet(onCanvas(frame, lossless, sheet), cells, exactly),
+    );
   }
 
-  async function* cutOpen(sourceUri, cells, options) {
-    const { sheet, cutout } = options;
+  async function* cut(sourceUri, cells, { sheet, cutout, signal }) {
+    const options = { sheet, cutout, signal, compress };
     // A soft cutout has pixels of its own, but an exact key is cleared in the file's samples.
     if (cutout && !cutout.key) return yield* cutShown(cells, options);
 
@@ -130,11 +117,6 @@ export function createCropper({ files, manipulator, compress, decode, openSheet 
     } else {
       yield* cutShown(cells, { ...options, asRgb: !cutout && header.type === 'jpg' });
     }
-  }
-
-  async function* cut(sourceUri, cells, { sheet, cutout, signal } = {}) {
-    const cutFrom = (open) => cutOpen(sourceUri, cells, { sheet: open, cutout, signal, compress });
-    yield* sheet ? cutFrom(sheet) : disposingAfter(await openSheet(sourceUri), cutFrom);
   }
 
   return { cut };

@@ -95,7 +95,7 @@ function missingEnding(bytes, type) {
 }
 
 /** The file with the few bytes that Skia reads past the last pixel, and that a writer may leave out. */
-export function withEnding(bytes, type) {
+export function withLastBytes(bytes, type) {
   const ending = missingEnding(bytes, type);
   return ending.length > 0 ? concat(() => [bytes, ending]) : bytes;
 }

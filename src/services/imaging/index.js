@@ -16,7 +16,7 @@ import { thumbnail, withOverview } from './pictures.js';
  *   thumbnail(sheet, bounds, { cutout })
  *     PNG bytes
  *   cropper.cut(sourceUri, cells, { sheet, cutout, signal })
- *     an async iterable of { index, bytes }, in any order. `sheet` is the source's, if it is open.
+ *     an async iterable of { index, bytes }, in any order. `sheet` is the source, opened.
  */
 export function createImaging({ files }) {
   const manipulator = createManipulator({ files });
@@ -26,6 +26,5 @@ export function createImaging({ files }) {
     return sheet && withOverview(sheet);
   }
   const parts = { files, manipulator, decode, compress: createSkiaCompressor(skia) };
-  const { inspect, openSheet } = createOpener(parts);
-  return { inspect, openSheet, thumbnail, cropper: createCropper({ ...parts, openSheet }) };
+  return { ...createOpener(parts), thumbnail, cropper: createCropper(parts) };
 }

@@ -2,7 +2,7 @@ import { MAX_SHEET_SIDE } from '../../constants/limits.js';
 import { colorSpaceOf, drawablePng, parsePng, profileChunks, rewritePng } from '../../png/index.js';
 import { createPacer, isCancellation, unlessAborted } from '../../utils/pacer.js';
 import { Refusal } from '../../utils/Refusal.js';
-import { claimedType, identify, isComplete, withEnding } from './fileTypes.js';
+import { claimedType, identify, isComplete, withLastBytes } from './fileTypes.js';
 import { drawableJpeg } from './jpeg.js';
 import { drawableWebp } from './webp/container.js';
 import { checkGroups } from './webp/groups.js';
@@ -36,7 +36,7 @@ async function refusingFailure(bytes, work) {
 function drawableOf(bytes, { type, webp }, colorSpace) {
   if (webp) return drawableWebp(bytes, webp);
   // A profile that frames cannot have stays: Skia needs that of a CMYK file to make RGB of it.
-  return withEnding(colorSpace.iCCP ? drawableJpeg(bytes) : bytes, type);
+  return withLastBytes(colorSpace.iCCP ? drawableJpeg(bytes) : bytes, type);
 }
 
 /**

@@ -35,7 +35,7 @@ function drawn({ width, height }, draw) {
 }
 
 /** A new image of the given size, showing a region of `image`. The caller disposes it. */
-export const resample = (image, region, size, filter = FilterMode.Nearest) =>
+const resample = (image, region, size, filter = FilterMode.Nearest) =>
   drawn(size, (canvas) =>
     canvas.drawImageRectOptions(image, rectOf(region), rectOf(size), filter, MipmapMode.None),
   );

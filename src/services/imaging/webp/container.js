@@ -68,3 +68,22 @@ export function unmultipliedWebp(stream) {
   file[head.length + ALPHA_HINT.byte] &= ~ALPHA_HINT.bit;
   return file;
 }
+
+/** The first frame of an animation may cover only a part of its canvas, which is clear elsewhere. */
+export function onCanvas(frame, place, canvas) {
+  if (frame.width === canvas.width && frame.height === canvas.height) return frame;
+
+  function readPixels(x, y, width, height) {
+    const pixels = new Uint8Array(width * height * 4);
+    const [left, top] = [Math.max(x, place.left), Math.max(y, place.top)];
+    const across = Math.min(x + width, place.left + frame.width) - left;
+    const down = Math.min(y + height, place.top + frame.height) - top;
+    if (across <= 0 || down <= 0) return pixels;
+    const part = frame.readPixels(left - place.left, top - place.top, across, down);
+    for (let row = 0, at = 0; row < down; row++, at += across * 4) {
+      pixels.set(part.subarray(at, at + across * 4), ((top - y + row) * width + left - x) * 4);
+    }
+    return pixels;
+  }
+  return { width: canvas.width, height: canvas.height, readPixels };
+}
