@@ -31,7 +31,10 @@ export default function BlankSlate({ icon, tone, title, message, children }) {
       contentContainerStyle={[styles.centre, sideways && styles.sideways]}
     >
       {icon ? <IconTile icon={icon} tone={tone} size={88} /> : <KerfMark />}
-      <View {...useAnnouncement([title, message].join('\n'))} style={styles.words}>
+      <View
+        {...useAnnouncement([title, message].join('\n'))}
+        style={[styles.words, sideways && styles.wideWords]}
+      >
         <AppText role="heading" aria-level={2} kind="headline" style={styles.text}>
           {title}
         </AppText>
@@ -63,8 +66,9 @@ const styles = StyleSheet.create({
     padding: 24,
     paddingBottom: 40,
   },
-  sideways: { flexDirection: 'row', gap: 48, paddingBottom: 16 },
+  sideways: { flexDirection: 'row', gap: 40, paddingTop: 0, paddingBottom: 16 },
   words: { width: '100%', maxWidth: 320, gap: 8 },
+  wideWords: { flexShrink: 1, maxWidth: 440 },
   text: { textAlign: 'center' },
   message: { marginBottom: 16 },
   mark: { width: 2 * TILE + TILE_GAP + 1, flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },

@@ -47,16 +47,16 @@ export default function DialogCard({ title, actions = [], dismissLabel, onDismis
             {title}
           </Dialog.Title>
           {children}
-          <Dialog.Actions style={[styles.buttons, styles.flush]}>
-            {buttons.map((button) => (
-              <WideButton
-                key={button.label}
-                {...button}
-                style={[styles.button, stacked && styles.ownRow]}
-              />
-            ))}
-          </Dialog.Actions>
         </FormScroller>
+        <Dialog.Actions style={styles.buttons}>
+          {buttons.map((button) => (
+            <WideButton
+              key={button.label}
+              {...button}
+              style={[styles.button, stacked && styles.ownRow]}
+            />
+          ))}
+        </Dialog.Actions>
       </View>
     </Overlay>
   );
@@ -103,10 +103,17 @@ export function QuestionDialog() {
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1 },
-  content: { gap: 12, paddingBottom: EDGE },
+  content: { gap: 12, paddingBottom: 4 },
   title: { ...TYPE_SCALE.header, marginTop: 20, marginBottom: 0, marginHorizontal: 0 },
-  buttons: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: 8, marginTop: 4 },
-  flush: { paddingHorizontal: 0, paddingBottom: 0 },
+  buttons: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    flexGrow: 0,
+    gap: 8,
+    paddingTop: 12,
+    paddingHorizontal: EDGE,
+    paddingBottom: EDGE,
+  },
   ownRow: { width: '100%' },
   button: { flexGrow: 1, flexShrink: 1, marginRight: 0 },
 });

@@ -13,7 +13,7 @@ export const describeMoment = (t, time) =>
 export function describeAge(t, time, now) {
   const minutes = Math.floor((now - time) / MINUTE_MS);
   const days = Math.round((startOfDay(now) - startOfDay(time)) / DAY_MS);
-  // `now` may lag by a minute. Beyond that, some phone's clock was wrong.
+  // `now` may lag a little. Beyond a minute, some phone's clock was wrong.
   if (minutes < -1) return describeDay(t, time);
   if (minutes < 1) return t('time.justNow');
   if (minutes < 60) return t('time.minutesAgo', { count: minutes });

@@ -1,4 +1,4 @@
-import { ClipOp } from '@shopify/react-native-skia';
+import { ClipOp, PaintStyle, Skia } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import { PixelRatio } from 'react-native';
 import { RADIUS } from '../../constants/designTokens.js';
@@ -20,7 +20,7 @@ const INSET = 3;
 export default function FrameTiles({ frames, box, size, gap, columns = frames.length }) {
   const { image } = useOpenProject().sheet;
   const { cutout } = useCutout();
-  const { checker } = usePalette();
+  const { checker, line } = usePalette();
   const images = useMemo(() => cutout && createFrameImages(cutout), [cutout]);
   useEffect(() => images?.clear, [images]);
 
@@ -35,18 +35,23 @@ export default function FrameTiles({ frames, box, size, gap, columns = frames.le
       if (cut && !cut.isKept) cut.image.dispose();
     }
 
-    return recordPicture((canvas) => {
+    return recordPicture((canvas, edge) => {
+      edge.setStyle(PaintStyle.Stroke);
+      edge.setStrokeWidth(2);
+      edge.setColor(Skia.Color(line));
       frames.forEach((frame, slot) => {
         const [x, y] = [slot % columns, Math.floor(slot / columns)].map((at) => at * (size + gap));
         const rect = { x, y, width: size, height: size };
+        const tile = { rect, rx: RADIUS.field, ry: RADIUS.field };
         canvas.save();
-        canvas.clipRRect({ rect, rx: RADIUS.field, ry: RADIUS.field }, ClipOp.Intersect, true);
+        canvas.clipRRect(tile, ClipOp.Intersect, true);
         drawChecker(canvas, rect, checker);
+        canvas.drawRRect(tile, edge);
         if (frame && images !== undefined) drawFrame(canvas, frame, box[slot] ?? box, rect);
         canvas.restore();
       });
     });
-  }, [frames, box, size, gap, columns, image, images, checker]);
+  }, [frames, box, size, gap, columns, image, images, checker, line]);
 
   return <PictureCanvas picture={picture} />;
 }

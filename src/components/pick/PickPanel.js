@@ -167,7 +167,7 @@ export default function PickPanel({ onShow, ...panelProps }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   tools: { flexDirection: 'row', gap: 4 },
-  tool: { flex: 1, minHeight: 62, padding: 4 },
+  tool: { flex: 1, minHeight: 62, justifyContent: 'flex-start', padding: 4, paddingTop: 7 },
   oneWord: { flexGrow: 0, minWidth: '23%', paddingHorizontal: 3 },
   section: { alignSelf: 'center' },
 });

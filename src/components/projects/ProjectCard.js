@@ -39,7 +39,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
   const { name, favorite, imageMissing, includedCount: included, frameCount: count } = project;
 
   return (
-    <Card role="group" aria-label={name}>
+    <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.row}>
         <Tappable style={styles.opener} onPress={() => onAction('open', project)}>
           {imageMissing ? (
@@ -52,8 +52,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
             <AppText kind="detail" tone="secondInk">
               {t('projects.facts', { ...project, included, count })}
             </AppText>
-            {/* It changes by the minute, and a second line would move the cards below. */}
-            <AppText kind="detail" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText kind="detail" tone="muted">
               {t('projects.edited', { when: describeAge(t, project.updatedAt, now) })}
             </AppText>
           </View>
@@ -97,6 +96,7 @@ export default memo(function ProjectCard({ project, now, onAction }) {
 });
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   opener: {
     flex: 1,

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { AppState, FlatList, StyleSheet, View } from 'react-native';
 import { EDGE } from '../../constants/designTokens.js';
 import ProjectCard from './ProjectCard.js';
 
@@ -8,15 +8,17 @@ const GAP = 10;
 const ROOM_FOR_ADD_BUTTON = 96;
 const SCROLL_RETRY_MS = 50;
 
-/** The time, renewed each minute while the list is in view, and with each change to `projects`. */
-function useMinuteClock(inView, projects) {
+/**
+ * The time at which the list last changed or came into view. It does not tick, since an age that
+ * took a second line would move the cards below.
+ */
+function useTimeShown(inView, projects) {
   const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    if (!inView) return;
+  useLayoutEffect(() => {
     const renew = () => setNow(Date.now());
-    const timer = setInterval(renew, 60_000);
-    renew();
-    return () => clearInterval(timer);
+    const subscription = AppState.addEventListener('change', renew);
+    if (inView) renew();
+    return () => subscription.remove();
   }, [inView, projects]);
   return now;
 }
@@ -53,7 +55,7 @@ function useScrollTo(row, inView, onArrived) {
 /** `wanted` is the place of a card to bring into view, or -1. */
 export default function ProjectCards({ projects, columns, header, wanted, onShown, onAction }) {
   const inView = useIsFocused();
-  const now = useMinuteClock(inView, projects);
+  const now = useTimeShown(inView, projects);
   const scrolling = useScrollTo(Math.floor(wanted / columns), inView, onShown);
   const cell = [styles.cell, { width: `${100 / columns}%` }];
 

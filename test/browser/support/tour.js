@@ -29,6 +29,8 @@ function guideFor(kerf, language, visit) {
   const tap = (...keys) => kerf.tapEach(...keys.map(say));
   async function stop(name, key) {
     await kerf.sees(say(key));
+    // The answers of a question that interrupts a job are disabled at first.
+    await kerf.page.locator('[role=dialog] :disabled').first().waitFor({ state: 'detached' });
     await visit(name, kerf.page);
   }
   return { kerf, say, tap, stop, visit };
