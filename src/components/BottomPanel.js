@@ -34,7 +34,7 @@ export default function BottomPanel(props) {
   const head = (
     <GestureDetector gesture={swipe}>
       <View collapsable={false} style={!cramped && styles.inset}>
-        <View style={[styles.handle, beside && styles.noHandle]} />
+        {!beside && <View style={styles.handle} />}
         <View style={styles.head}>
           <RoundButton icon="close" fill="well" label={t('common.close')} onPress={onClose} />
           <View style={styles.heading}>
@@ -86,7 +86,7 @@ const stylesFor = (palette) =>
       backgroundColor: palette.card,
       boxShadow: palette.floatingShadow,
     },
-    beside: { flex: 1, borderTopRightRadius: 0 },
+    beside: { flex: 1, paddingTop: 4, borderTopRightRadius: 0 },
     inset: { paddingHorizontal: EDGE },
     handle: {
       alignSelf: 'center',
@@ -96,7 +96,6 @@ const stylesFor = (palette) =>
       borderRadius: RADIUS.pill,
       backgroundColor: palette.line,
     },
-    noHandle: { opacity: 0 },
     head: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
     heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
     titles: { flexGrow: 1, maxWidth: '100%' },

@@ -62,7 +62,10 @@ test('sprites on no grid are found, or fitted to typed rows and columns, in one 
   await kerf.sees('Found 8 sprites in 2 rows');
   await kerf.tap('Apply');
   await kerf.sees('300×130 · 8/10 frames');
-  await kerf.tap('Undo');
+  await kerf.tap('Grid');
+  await kerf.sees('No art is cut');
+  await kerf.sees('8 frames');
+  await kerf.tapEach('Close', 'Undo');
   await kerf.sees('300×130 · 1/1 frame');
 
   await kerf.draftGrid({ Rows: 2, Columns: 5 });

@@ -11,7 +11,7 @@ import { selectedFrame } from '../../stores/editorStore.js';
 import { toScreen } from '../../utils/viewport.js';
 import { drawCells, lineWeights, makeCellMarks } from './cells.js';
 import { drawChecker, drawPaths, drawPixels, pathOf, recordPicture } from './drawing.js';
-import { createEditedTracer, drawEditedFrames } from './editedFrames.js';
+import { createEditedTracer, drawEditedFrames, followsArt } from './editedFrames.js';
 import PictureCanvas from './PictureCanvas.js';
 import {
   animationLabels,
@@ -56,16 +56,21 @@ function canvasInks(palette, draft) {
 /** What is drawn of a layout, as a few Skia objects: a worklet copies whatever else it captures. */
 function useOverlay(layout, picked) {
   const [traceEdited] = useState(createEditedTracer);
-  const tags = useMemo(
-    () => layout && { packed: packFrames(layout), labels: animationLabels(layout) },
+  const ofLayout = useMemo(
+    () =>
+      layout && {
+        packed: packFrames(layout),
+        labels: animationLabels(layout),
+        offGrid: followsArt(layout),
+      },
     [layout],
   );
   return useMemo(() => {
     if (!layout) return null;
     const { grid, excluded } = layout;
     const marks = makeCellMarks(grid, excluded, picked, editedFrames(layout).runs);
-    return { grid, marks, paths: traceEdited(layout, picked), ...tags };
-  }, [layout, picked, tags, traceEdited]);
+    return { grid, marks, paths: traceEdited(layout, picked), ...ofLayout };
+  }, [layout, picked, ofLayout, traceEdited]);
 }
 
 /**

@@ -16,6 +16,7 @@ import { clipToPath, colorUniform, fillWithShader } from './drawing.js';
 
 export const HAIRLINE = PixelRatio.roundToNearestPixel(0.7);
 
+const CLEAR = 'rgba(0, 0, 0, 0)';
 const NOWHERE = { left: -1, top: -1, right: -1, bottom: -1 };
 
 /** Shader code for the look of an excluded frame, at a point of the screen. */
@@ -100,14 +101,16 @@ export function makeCellMarks({ cols, rows }, excluded, picked, edited) {
 }
 
 /** Draws a grid over the `whole` sheet. Cells that the `marquee` touches already look picked. */
-export function drawCells(canvas, view, whole, { grid, marks, paths }, marquee, inks) {
+export function drawCells(canvas, view, whole, { grid, marks, paths, offGrid }, marquee, inks) {
   'worklet';
   const { zoom } = view;
   const { strength, boldWidth } = lineWeights(grid, zoom);
   const { left, top, right, bottom } = marquee ?? NOWHERE;
+  // Margins and leftovers say nothing of frames that have left the grid.
+  const washes = offGrid ? [CLEAR, CLEAR] : [inks.outside, inks.leftover];
   const uniforms = [
     [inks.veil, inks.hatch, inks.line, inks.halo].map(colorUniform),
-    [inks.outside, inks.leftover, inks.pickedWash, inks.pickedLine].map(colorUniform),
+    [...washes, inks.pickedWash, inks.pickedLine].map(colorUniform),
     [left * zoom, top * zoom, right * zoom, bottom * zoom],
     [view.x, view.y],
     [grid.marginL * zoom, grid.marginT * zoom],

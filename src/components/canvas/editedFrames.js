@@ -1,5 +1,13 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
-import { cellBounds, cellCount, editedFrames, runFlags } from '../../slicing/index.js';
+import {
+  cellBounds,
+  cellCount,
+  editedFrames,
+  includedCount,
+  runFlags,
+  runsSize,
+  runsWithout,
+} from '../../slicing/index.js';
 import { HAIRLINE, HATCHING, lineWeights } from './cells.js';
 import { clipToPath, colorUniform, drawPaths, pathOf } from './drawing.js';
 
@@ -15,6 +23,12 @@ const HATCH = Skia.RuntimeEffect.Make(`
     return half4(hatching(point * zoom));
   }
 `);
+
+/** Whether the frames have left their grid, as after Fit to art: each included one has its own bounds. */
+export function followsArt(layout) {
+  const own = runsSize(runsWithout(editedFrames(layout).runs, layout.excluded));
+  return own > 1 && own === includedCount(layout);
+}
 
 /** Turns a list of bounds into a few paths, and makes again only those whose bounds have changed. */
 function createBatcher() {

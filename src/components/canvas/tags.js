@@ -86,8 +86,8 @@ export function drawIndexes(canvas, paint, font, view, area, grid, packed, inks)
       const index = row * grid.cols + col;
       const edited = unpack(packed.edges, index);
       const rect = toScreen(view, edited ?? cellBounds(grid, index));
-      const numbered = hasRoom(rect) && !packed.excluded[index];
-      if (numbered) drawTag(canvas, paint, font, String(index), rect, colors);
+      if (!hasRoom(rect)) continue;
+      if (!packed.excluded[index]) drawTag(canvas, paint, font, String(index), rect, colors);
       if (edited) drawDot(canvas, paint, rect, colors);
     }
   }

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useAppSettings, useJob } from '../../hooks/useJob.js';
 import { useAsk, useOpenProject, useTranslator } from '../../hooks/useKerf.js';
 import { cellCount, hasGaps, lossesOf } from '../../slicing/index.js';
+import { followsArt } from '../canvas/editedFrames.js';
 import { useGridReview } from './useGridReview.js';
 import { useOffer } from './useOffer.js';
 
@@ -60,7 +61,10 @@ export function useGridFlow({ paused }) {
     offer,
     // An uncut sheet is sure to get a card, so the Editor makes way for it beforehand.
     offering: uncut || Boolean(offer),
-    open: () => change(editor.getState().layout.grid),
+    open() {
+      const { layout } = editor.getState();
+      change(layout.grid, { fitting: followsArt(layout) });
+    },
     adjust: () => change(offer.layout.grid, { fitting }),
     change,
     choose: (draft) => change(draft, { fitting: false }),

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useOpenProject } from '../../hooks/useKerf.js';
 import { useResolved } from '../../hooks/useResolved.js';
-import { measureGrid, plainLayout, resolveGrid } from '../../slicing/index.js';
+import { cutsSameCells, measureGrid, plainLayout, resolveGrid } from '../../slicing/index.js';
 import { fitToArt } from '../../slicing/sprites/index.js';
 import { reviewGrid, reviewLayout } from '../../slicing/verdict/index.js';
 import { recordError } from '../../utils/recordError.js';
@@ -21,13 +21,14 @@ function measure(sheet, spec) {
 
 async function judge({ sheet, art }, spec, fitting, signal) {
   // The sheet is read under its own signal, so that a keystroke does not start that again.
-  const { layout: suggested } = (await art.suggestedLayout()) ?? {};
+  const { layout: suggested, sprites } = (await art.suggestedLayout()) ?? {};
   if (!fitting) return reviewGrid(sheet, spec, { signal });
 
+  const grid = resolveGrid(sheet, spec);
   const fitted =
-    spec === suggested?.grid
+    sprites && cutsSameCells(grid, suggested.grid)
       ? suggested
-      : await fitToArt(await art.map(), resolveGrid(sheet, spec), { signal });
+      : await fitToArt(await art.map(), grid, { signal });
   if (!fitted) return UNFITTED;
   const layout = { ...plainLayout(fitted.grid), ...fitted };
   return { ...(await reviewLayout(sheet, layout, { signal })), layout, fitted: true };

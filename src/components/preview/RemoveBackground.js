@@ -24,7 +24,12 @@ function Swatch({ colors }) {
   const [first, second = first] = colors;
   const label = t('cutout.swatch', { colors: colors.join(', ').toUpperCase() });
   return (
-    <View accessible role="img" aria-label={label} style={styles.swatch}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.swatch, { backgroundColor: first }]}
+    >
       {[first, second, second, first].map((backgroundColor, place) => (
         <View key={place} style={[styles.square, { backgroundColor }]} />
       ))}

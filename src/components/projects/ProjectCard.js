@@ -16,12 +16,12 @@ import Tappable from '../Tappable.js';
 const COVER_SIZE = 72;
 
 function CoverPicture({ fileName }) {
-  const { checker } = usePalette();
+  const { checker, line } = usePalette();
   const { files } = useKerf();
   const uri = useResolved(useCallback(() => fileName && files.uriOf(fileName), [files, fileName]));
 
   return (
-    <View aria-hidden style={[styles.cover, { backgroundColor: checker[0] }]}>
+    <View aria-hidden style={[styles.cover, { backgroundColor: checker[0], borderColor: line }]}>
       <Image
         source={checkerSquares}
         tintColor={checker[1]}
@@ -109,7 +109,8 @@ const styles = StyleSheet.create({
   cover: {
     width: COVER_SIZE,
     height: COVER_SIZE,
-    padding: 4,
+    padding: 3,
+    borderWidth: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.field,
   },
