@@ -38,3 +38,16 @@ export function LiveText(props) {
     </View>
   );
 }
+
+/** Makes a row as tall as so many `lines` at the system's text size. `gap` is the row's own. */
+export function Strut({ kind, lines, gap }) {
+  return (
+    <AppText
+      aria-hidden
+      kind={kind}
+      style={{ width: 8, marginLeft: -8 - gap, marginVertical: 7.5 }}
+    >
+      {Array(lines).fill('\u00a0').join('\n')}
+    </AppText>
+  );
+}

@@ -1,10 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '../constants/designTokens.js';
 import { usePalette } from '../hooks/useStyles.js';
-import AppText, { useAnnouncement } from './AppText.js';
+import AppText, { Strut, useAnnouncement } from './AppText.js';
 import Icon from './Icon.js';
 import WideButton from './WideButton.js';
 
+const GAP = 8;
 const NARROW_SCREEN = 380;
 
 const MOODS = {
@@ -34,11 +35,7 @@ export default function Callout({ text, mood = 'neutral', action, steady, style 
       {...useAnnouncement(text)}
       style={[styles.callout, { backgroundColor: palette[fill] }, style]}
     >
-      {steady && (
-        <AppText aria-hidden kind="detail" style={styles.strut}>
-          {Array(lines).fill(' ').join('\n')}
-        </AppText>
-      )}
+      {steady && <Strut kind="detail" lines={lines} gap={GAP} />}
       <Icon name={icon} tone={tone} />
       <AppText kind="detail" {...wording} numberOfLines={lines} style={styles.text}>
         {text}
@@ -53,11 +50,10 @@ const styles = StyleSheet.create({
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: GAP,
     paddingHorizontal: 10,
     borderRadius: RADIUS.field,
   },
-  strut: { width: 8, marginLeft: -16, marginVertical: 7 },
   text: { flex: 1, marginVertical: 6 },
   action: { maxWidth: 144, marginVertical: 3, marginRight: -5, borderRadius: RADIUS.field - 3 },
 });

@@ -5,13 +5,14 @@ import { EDGE } from '../constants/designTokens.js';
 import { useGoBack, useScreenShape } from '../hooks/useScreen.js';
 import { useJob } from '../hooks/useJob.js';
 import { useKerf, useSaveStatus, useTranslator } from '../hooks/useKerf.js';
-import { useNoticeRoom } from '../hooks/useNotices.js';
-import AppText from './AppText.js';
+import { NOTICE_LINES, useNoticeRoom } from '../hooks/useNotices.js';
+import AppText, { Strut } from './AppText.js';
 import Callout from './Callout.js';
 import RoundButton from './RoundButton.js';
 
 const BACK = { icon: 'chevron-back', fill: 'well', family: 'back' };
 
+const GAP = 12;
 // How far a notice reaches beyond the titles, on each side.
 const NOTICE_REACH = 8;
 
@@ -46,20 +47,19 @@ export default function TopBar({ title, subtitle, status, large, children }) {
 
   function offerRoom() {
     if (!inView) return;
-    titles.current?.measureInWindow((left, _top, width) =>
-      useNoticeRoom.setState({ left: left - NOTICE_REACH, width: width + 2 * NOTICE_REACH }),
-    );
+    titles.current?.measureInWindow((x, _y, width, height) => {
+      const room = { left: x - NOTICE_REACH, width: width + 2 * NOTICE_REACH, height };
+      // A screen that has just been covered may have no size.
+      if (width > 0) useNoticeRoom.setState(room);
+    });
   }
   useEffect(offerRoom, [inView, screen.width]);
 
   return (
     <View style={styles.bar}>
+      <Strut kind="notice" lines={NOTICE_LINES} gap={GAP} />
       {!large && <RoundButton {...BACK} label={t('common.back')} onPress={goBack} />}
-      <View
-        ref={titles}
-        style={[styles.titles, { minHeight: screen.headerHeight }]}
-        onLayout={offerRoom}
-      >
+      <View ref={titles} style={styles.titles} onLayout={offerRoom}>
         <View style={styles.titleRow}>
           <AppText
             role="heading"
@@ -90,10 +90,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 12,
+    columnGap: GAP,
     paddingHorizontal: EDGE,
   },
-  titles: { flex: 1, justifyContent: 'center', paddingVertical: 4 },
+  titles: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
   bannerBeside: { flex: 1.4, maxWidth: 390 },

@@ -72,6 +72,7 @@ export const TYPE_SCALE = {
   control: { fontFamily: TYPEFACES.semibold, fontSize: 13, lineHeight: 18 },
   smallControl: { fontFamily: TYPEFACES.semibold, fontSize: 12, lineHeight: 15 },
   detail: { fontFamily: TYPEFACES.medium, fontSize: 12, lineHeight: 17 },
+  notice: { fontFamily: TYPEFACES.medium, fontSize: 12, lineHeight: 15 },
   caption: { fontFamily: TYPEFACES.semibold, fontSize: 11, lineHeight: 14 },
   section: {
     fontFamily: TYPEFACES.bold,

@@ -9,8 +9,10 @@ import { useAsk, useTranslator } from './useKerf.js';
 const BASE_MS = { success: 2500, info: 2500, error: 6000 };
 const MS_PER_CHARACTER = 50;
 
+export const NOTICE_LINES = 3;
+
 /** Where the header has room for a notice. */
-export const useNoticeRoom = create(() => ({ left: EDGE, width: undefined }));
+export const useNoticeRoom = create(() => ({ left: EDGE, width: undefined, height: 60 }));
 
 export const hideNotice = () => Toast.hide();
 

@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_TEXT_SCALE } from '../constants/designTokens.js';
-import { clamp } from '../utils/clamp.js';
-
-const HEADER_HEIGHT = 60;
 
 /** Leaves the screen once, however often it is called. */
 export function useGoBack() {
@@ -14,12 +10,7 @@ export function useGoBack() {
 
 /** Sizes that are known at the first render. What waits to be measured moves the controls near it. */
 export function useScreenShape() {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  return {
-    width: width - left - right,
-    height,
-    sideways: width > height * 1.2,
-    headerHeight: HEADER_HEIGHT * clamp(fontScale, 1, MAX_TEXT_SCALE),
-  };
+  return { width: width - left - right, height, sideways: width > height * 1.2 };
 }

@@ -97,6 +97,7 @@ test('the save banner moves no control as the save lands, nor in landscape as it
   await expect(kerf.text('Your changes are saved.')).toHaveCount(0);
 
   await page.setViewportSize({ width: 844, height: 390 });
+  await atRest(page);
   await holdTimers(page, 500);
   await breakDatabase(page, true);
   await kerf.tap('Undo');

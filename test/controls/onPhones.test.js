@@ -9,7 +9,9 @@ import DialogCard from '../../src/components/DialogCard.js';
 import MenuPanel from '../../src/components/MenuPanel.js';
 import NumberStepper from '../../src/components/stepper/NumberStepper.js';
 import ValueSlider from '../../src/components/ValueSlider.js';
+import TextWell from '../../src/components/TextWell.js';
 import WideButton from '../../src/components/WideButton.js';
+import { noteTouch } from '../../src/hooks/useDeliberatePress.js';
 import { useJob } from '../../src/hooks/useJob.js';
 import { useResolved } from '../../src/hooks/useResolved.js';
 import ScreenStack from '../../src/screens/ScreenStack.js';
@@ -49,6 +51,16 @@ async function show(content) {
   }
   await change(content, render);
   return change;
+}
+
+let touchedAt = 0;
+
+/** A finger lands on `node`, on the spot of the last one and `after` so many milliseconds. */
+function land(node, after) {
+  const event = { nativeEvent: { pageX: 90, pageY: 90, timestamp: (touchedAt += after) } };
+  noteTouch(event);
+  viewsAround(node).forEach(({ props }) => props.onStartShouldSetResponderCapture?.(event));
+  return event;
 }
 
 function FailingJob() {
@@ -124,6 +136,34 @@ describe.each(['ios', 'android'])('on %s', (system) => {
       accessibilityLabel: 'Speed',
       accessibilityValue: { min: 1, max: 60, now: 12, text: '12 fps' },
     });
+  });
+
+  test.each([
+    ['the rest of a double tap', 150, 0],
+    ['a tap of its own', 600, 1],
+  ])('a slider and a field that the system has given %s', async (_name, after, taken) => {
+    const onChange = jest.fn();
+    await show(
+      <>
+        <WideButton label="Open" onPress={() => {}} />
+        <ValueSlider label="Speed" value={12} min={1} max={60} onChange={onChange} />
+        <TextWell label="Name" />
+      </>,
+    );
+    const [button, slider] = [screen.getByText('Open'), screen.getByLabelText('Speed')];
+    fireEvent.press(button, land(button, 1000));
+
+    land(slider, after);
+    for (const event of ['onRNCSliderValueChange', 'onRNCSliderSlidingComplete']) {
+      act(() => slider.props[event]({ nativeEvent: { value: 40 } }));
+    }
+    expect(onChange).toHaveBeenCalledTimes(taken);
+    expect(screen.getByLabelText('Speed') === slider).toBe(taken === 1);
+
+    const [field, target] = [screen.getByLabelText('Name'), { blur: jest.fn() }];
+    land(field, 10);
+    viewsAround(field).forEach(({ props }) => props.onFocus?.({ target }));
+    expect(target.blur).toHaveBeenCalledTimes(1 - taken);
   });
 
   test.each([

@@ -17,11 +17,7 @@ export default function UnopenedProject({ id, name, status, error, onReopen }) {
     projects.find((listed) => listed.id === id),
   );
 
-  const replace = {
-    icon: 'image-outline',
-    label: t('projects.replace'),
-    onPress: () => imageJobs.replace(project),
-  };
+  const replace = { label: t('projects.replace'), onPress: () => imageJobs.replace(project) };
   const retry = { label: t('common.retry'), onPress: onReopen };
   const failure = { icon: 'alert-circle-outline', tone: 'bad', title: t('editor.openFailed') };
 
@@ -45,7 +41,7 @@ export default function UnopenedProject({ id, name, status, error, onReopen }) {
       )}
       {status === 'unreadable' && (
         <BlankSlate {...failure} message={t('replace.unreadable')}>
-          <WideButton {...replace} />
+          <WideButton {...replace} icon="image-outline" />
           <WideButton {...retry} variant="quiet" />
           <ErrorDetails error={error} />
         </BlankSlate>

@@ -99,12 +99,12 @@ export default function ExportForm({ exporting }) {
           <PageSection title={t('export.fileNames')}>
             <FileNameCard plan={plan} locked={busy} />
           </PageSection>
+          <DescriptorPreview descriptor={plan.descriptor} />
           {place && (
             <PageSection title={t('export.folder')}>
               <FolderCard path={path} exporting={exporting} />
             </PageSection>
           )}
-          <DescriptorPreview descriptor={plan.descriptor} />
           {!hasExported && Platform.OS !== 'ios' && (
             <AppText kind="detail" tone="muted" style={styles.inset}>
               {t('export.folderHint')}

@@ -48,7 +48,8 @@ const Controls = memo(function Controls({ picking, busy, hasPick, byNumber, onBy
   const hasAnimations = useEditor((state) => state.layout.animations.length > 0);
   const hasLine = useEditor((state) => state.selected !== null) || hasPick;
   const disabled = { row: !hasLine, column: !hasLine, none: !hasPick };
-  const tool = { disabled: busy || !hasPick, fill: 'well', style: styles.tool };
+  const tool = { disabled: busy || !hasPick, fill: 'well', style: [styles.tool, styles.twoLines] };
+  const oneWord = [styles.tool, styles.oneWord];
   const inclusion = (action) => ({
     ...tool,
     label: t(`pick.${action}`),
@@ -74,8 +75,8 @@ const Controls = memo(function Controls({ picking, busy, hasPick, byNumber, onBy
           icon="checkmark-circle-outline"
           fill={hasPick ? 'highlight' : 'well'}
         />
-        <ToolButton {...inclusion('include')} icon="add-circle-outline" style={styles.oneWord} />
-        <ToolButton {...inclusion('exclude')} icon="remove-circle-outline" style={styles.oneWord} />
+        <ToolButton {...inclusion('include')} icon="add-circle-outline" style={oneWord} />
+        <ToolButton {...inclusion('exclude')} icon="remove-circle-outline" style={oneWord} />
         <ToolButton
           {...tool}
           icon="film-outline"
@@ -167,7 +168,8 @@ export default function PickPanel({ onShow, ...panelProps }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   tools: { flexDirection: 'row', gap: 4 },
-  tool: { flex: 1, minHeight: 62, justifyContent: 'flex-start', padding: 4, paddingTop: 7 },
-  oneWord: { flexGrow: 0, minWidth: '23%', paddingHorizontal: 3 },
+  tool: { minHeight: 62, justifyContent: 'flex-start', padding: 3, paddingTop: 7 },
+  twoLines: { flex: 1 },
+  oneWord: { flexGrow: 0, minWidth: '23%' },
   section: { alignSelf: 'center' },
 });

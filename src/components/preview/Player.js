@@ -83,7 +83,7 @@ export default function Player({ reels, reel, onChoose }) {
   const playback = usePlayback({ order, fps, repeats: mode !== 'once' });
   useSelectionOnLeaving(playback, frames);
   const { height, sideways: beside } = useScreenShape();
-  const maxHeight = height < SHORT_SCREEN ? '49%' : '56%';
+  const maxHeight = height < SHORT_SCREEN ? '49%' : '58%';
 
   return (
     <View style={[styles.player, beside && styles.sideBySide]}>

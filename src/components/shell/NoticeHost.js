@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { MAX_TEXT_SCALE, TYPE_SCALE } from '../../constants/designTokens.js';
 import { useTranslator } from '../../hooks/useKerf.js';
-import { hideNotice, useNoticeRoom } from '../../hooks/useNotices.js';
-import { useScreenShape } from '../../hooks/useScreen.js';
+import { hideNotice, NOTICE_LINES, useNoticeRoom } from '../../hooks/useNotices.js';
 import AppText, { useAnnouncement } from '../AppText.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
@@ -26,25 +24,25 @@ const MARGIN = 2;
  */
 function Notice({ icon, tone, word, details, ask }) {
   const t = useTranslator();
-  const height = useScreenShape().headerHeight - 2 * MARGIN;
+  const room = useNoticeRoom();
+  const height = room.height - 2 * MARGIN;
   const message = word(t);
   const [overlong, setOverlong] = useState(null);
-  const line = { maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.line };
 
   const measure = ({ nativeEvent }) => nativeEvent.layout.height > height && setOverlong(message);
   const open = () =>
     ask({ title: t('common.details'), message, details, dismissLabel: t('common.close') });
 
   return (
-    <View style={[styles.frame, useNoticeRoom()]}>
+    <View style={[styles.frame, room]}>
       <Card role="alert" {...useAnnouncement(message)} style={styles.notice}>
         <Icon name={icon} size={18} tone={tone} />
         {details || overlong === message ? (
           <Tappable style={[styles.words, { height }]} onPress={open}>
-            <AppText {...line} kind="detail" numberOfLines={2}>
+            <AppText kind="notice" numberOfLines={NOTICE_LINES - 1}>
               {message}
             </AppText>
-            <AppText {...line} kind="smallControl" tone="onWash">
+            <AppText kind="smallControl" tone="onWash">
               {t('common.details')}
             </AppText>
           </Tappable>
@@ -52,9 +50,9 @@ function Notice({ icon, tone, word, details, ask }) {
           <View style={[styles.words, { height }]}>
             <AppText
               key={message}
-              {...line}
-              kind="detail"
-              style={[styles.line, styles.whole]}
+
+              kind="notice"
+              style={styles.whole}
               onLayout={measure}
             >
               {message}
@@ -83,7 +81,6 @@ const styles = StyleSheet.create({
   frame: { alignSelf: 'flex-start', maxWidth: 520, paddingVertical: MARGIN },
   notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10, borderWidth: 0 },
   words: { flex: 1, alignItems: 'stretch', justifyContent: 'center', marginLeft: 8 },
-  line: { lineHeight: TYPE_SCALE.smallControl.lineHeight },
   // Within the flow, a phone would measure the text no taller than its room.
   whole: { position: 'absolute', left: 0, right: 0 },
 });
