@@ -2,7 +2,6 @@ import { breakDatabase } from './support/faults.js';
 import { expect, test } from './support/fixtures.js';
 import { listPrivateFiles } from './support/folder.js';
 import { KNIGHT, spriteSheet } from './support/sheets.js';
-import { atRest } from './support/waits.js';
 
 const KEEP_FIRST_ROW = ['Pick', 'Pick by number', 'Row', 'Keep only these', 'Close'];
 
@@ -176,8 +175,7 @@ test('a database that cannot open shows Retry, which works once it can @slow', a
   const retry = second.getByRole('button', { name: 'Retry' });
   const card = second.getByRole('group', { name: 'knight' });
   while (!(await card.isVisible())) {
-    await retry.tap();
-    await atRest(second);
+    await Promise.all([second.waitForEvent('load'), retry.tap()]);
     await expect(card.or(retry)).toBeVisible();
   }
 });

@@ -1,7 +1,6 @@
 import { expect as hastyExpect } from '@playwright/test';
-import { PNG } from 'pngjs';
 import { answerFolderPicker, readFolder } from './folder.js';
-import { findPixels } from './pixels.js';
+import { findPixels, pixelsIn } from './pixels.js';
 import { KNIGHT, KNIGHT_GRID } from './sheets.js';
 import { atRest, databaseIdle, doubleTapOver, noteActivity, tapHandled } from './waits.js';
 
@@ -174,8 +173,8 @@ export class KerfDriver {
 
   /** Looks for a colour on the canvas, or in `clip` of the screen. */
   async look(matches, clip) {
-    const shot = await this.page.screenshot({ clip: clip ?? (await this.canvas().boundingBox()) });
-    return findPixels(PNG.sync.read(shot), matches);
+    const box = clip ?? (await this.canvas().boundingBox());
+    return findPixels(await pixelsIn(this.page, box), matches);
   }
 
   /** An expectation of `look` that waits for the canvas to be drawn. */

@@ -1,3 +1,18 @@
+import { PNG } from 'pngjs';
+import { clamp } from '../../../src/utils/clamp.js';
+
+/** The pixels in a box of the screen. Chromium's own clipping may resample them. */
+export async function pixelsIn(page, { x, y, width, height }) {
+  const screen = PNG.sync.read(await page.screenshot());
+  const scale = screen.width / page.viewportSize().width;
+  const within = (limit) => (at) => clamp(Math.floor(at * scale), 0, limit);
+  const [left, right] = [x, x + width].map(within(screen.width));
+  const [top, bottom] = [y, y + height].map(within(screen.height));
+  const part = new PNG({ width: right - left, height: bottom - top });
+  PNG.bitblt(screen, part, left, top, part.width, part.height);
+  return part;
+}
+
 /** How many pixels of a screenshot satisfy `matches(red, green, blue)`, and their bounding box. */
 export function findPixels({ width, height, data }, matches) {
   const found = { count: 0, left: width, top: height, right: 0, bottom: 0 };
