@@ -10,23 +10,27 @@ const LOW_SCREEN = 480;
 const OFFER_SHARE = 0.42;
 const DOCK_WIDTH = 440;
 
+/** The toolbar's room. Where an offer may come beside it, that is kept free, so it never moves. */
+export function useDock() {
+  const { width, height, sideways } = useScreenShape();
+  const offerBeside = sideways && height < LOW_SCREEN;
+  const room = offerBeside ? Math.floor(width * (1 - OFFER_SHARE)) : width;
+  return { offerBeside, width: Math.min(DOCK_WIDTH, room) };
+}
+
 /**
  * Shares the stage between the visible `area`, and either `panel({ beside, cramped })` or the
  * `offer` and `toolbar`. The `canvas` lies under them all, so its surface is never resized.
  */
 export default function StageLayout({ canvas, area, panel, offer, toolbar }) {
   const styles = useStyles(stylesFor);
-  const { sideways: beside, ...screen } = useScreenShape();
+  const beside = useScreenShape().sideways;
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);
   const cramped = beside ? height < ROOMY_PANEL.beside : height * PANEL_SHARE < ROOMY_PANEL.below;
-  const offerBeside = beside && screen.height < LOW_SCREEN;
+  const { offerBeside, width } = useDock();
   const dock = [styles.dock, { paddingBottom: Math.max(bottom, 12) }];
-  // An offer comes unasked, so its room is kept free: the toolbar must not move under a finger.
-  const besideOffer = offerBeside && {
-    alignSelf: 'flex-start',
-    maxWidth: Math.min(DOCK_WIDTH, Math.floor(screen.width * (1 - OFFER_SHARE))),
-  };
+  const besideOffer = offerBeside && { alignSelf: 'flex-start', maxWidth: width };
 
   return (
     <View

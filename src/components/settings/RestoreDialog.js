@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../hooks/useKerf.js';
+import { useScreenShape } from '../../hooks/useScreen.js';
 import { describeMoment } from '../../i18n/time.js';
 import AppText from '../AppText.js';
 import Callout from '../Callout.js';
@@ -32,6 +33,7 @@ function describeEffect(t, mode, { projects, merges, replaces }) {
 
 export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
   const t = useTranslator();
+  const { sideways } = useScreenShape();
   const [mode, setMode] = useState('merge');
   const { mood, variant } = MODES[mode];
 
@@ -53,27 +55,34 @@ export default function RestoreDialog({ summary, busy, onRestore, onClose }) {
       actions={[{ ...confirm, onPress: () => onRestore(mode) }]}
       onDismiss={busy ? undefined : onClose}
     >
-      <View style={styles.facts}>
-        {Object.entries(facts).map(([name, value]) => (
-          <View key={name} style={[styles.fact, name in summary.merges && styles.part]}>
-            <AppText tone="secondInk">{t(`restore.facts.${name}`)}</AppText>
-            <AppText kind="control">{value}</AppText>
-          </View>
-        ))}
+      <View style={[styles.spaced, sideways && styles.sideBySide]}>
+        <View style={[styles.facts, sideways && styles.half]}>
+          {Object.entries(facts).map(([name, value]) => (
+            <View key={name} style={[styles.fact, name in summary.merges && styles.part]}>
+              <AppText tone="secondInk">{t(`restore.facts.${name}`)}</AppText>
+              <AppText kind="control">{value}</AppText>
+            </View>
+          ))}
+        </View>
+        <View style={[styles.spaced, sideways && styles.half]}>
+          <PillToggle
+            label={t('restore.mode')}
+            options={Object.keys(MODES)}
+            labelOf={(option) => t(`restore.modes.${option}`)}
+            value={mode}
+            onChange={setMode}
+          />
+          {busy ? <Spinner /> : <Callout mood={mood} text={describeEffect(t, mode, summary)} />}
+        </View>
       </View>
-      <PillToggle
-        label={t('restore.mode')}
-        options={Object.keys(MODES)}
-        labelOf={(option) => t(`restore.modes.${option}`)}
-        value={mode}
-        onChange={setMode}
-      />
-      {busy ? <Spinner /> : <Callout mood={mood} text={describeEffect(t, mode, summary)} />}
     </DialogCard>
   );
 }
 
 const styles = StyleSheet.create({
+  spaced: { gap: 12 },
+  sideBySide: { flexDirection: 'row', gap: 20 },
+  half: { flex: 1 },
   facts: { gap: 2 },
   part: { paddingLeft: 16 },
   fact: {
