@@ -48,7 +48,6 @@ export async function lift(page, touch) {
 /** Puts fingers down, slides them and lifts them. `beforeLift` runs with the fingers down. */
 export const stroke = (page, strokes, { steps, beforeLift } = {}) =>
   withFingers(page, async (touch) => {
-    await doubleTapOver(page, () => strokes[0][0]);
     await touch(strokes.map(([from]) => from));
     await slide(touch, strokes, steps);
     await beforeLift?.();
@@ -57,6 +56,7 @@ export const stroke = (page, strokes, { steps, beforeLift } = {}) =>
 
 export async function drag(locator, dx, dy, options) {
   const from = await centreOf(locator);
+  await doubleTapOver(locator.page(), () => from);
   await stroke(locator.page(), [[from, moved(from, dx, dy)]], options);
 }
 
