@@ -29,15 +29,12 @@ export function useJob() {
   return { run, busy };
 }
 
-/** A job that is handed the library, and after which the list of projects is read again. */
+/** `run` for a job that is handed the library. The list is then read again, which holds up no job. */
 export function useLibraryJob() {
   const { library, projectListStore } = useKerf();
-  const { run, busy } = useJob();
-  const runOnLibrary = useCallback(
-    (job, key) => run(() => job(library).finally(projectListStore.getState().refresh), key),
-    [run, library, projectListStore],
-  );
-  return { run: runOnLibrary, busy };
+  const { run } = useJob();
+  const refresh = () => void projectListStore.getState().refresh();
+  return (job, key) => run(() => job(library).finally(refresh), key);
 }
 
 /** The settings, and the job that changes them. */

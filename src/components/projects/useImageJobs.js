@@ -14,7 +14,7 @@ export function useImageJobs({ onReady, onRelinked }) {
   const ask = useAsk();
   const notices = useNotices();
   const { reveal } = useKerf().projectListStore.getState();
-  const { run } = useLibraryJob();
+  const run = useLibraryJob();
   const [progress, setProgress] = useState(null);
 
   const start = (titleKey, job, onDone) =>

@@ -29,7 +29,7 @@ export function useProjectActions({ onOpen, imageJobs }) {
   const ask = useAsk();
   const notices = useNotices();
   const { reveal } = useKerf().projectListStore.getState();
-  const { run } = useLibraryJob();
+  const run = useLibraryJob();
   const [inMenu, setInMenu] = useState(null);
   const [renaming, setRenaming] = useState(null);
 
