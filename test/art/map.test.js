@@ -94,6 +94,23 @@ describe('the background', () => {
     expect(errorsAgainst(map, sprites())).toBe(0);
   });
 
+  test.each([0x303030, 0xb0b0b0])(
+    'is no checkerboard for evenly spaced sprites of grey %i',
+    async (grey) => {
+      const art = paint(256, 128, (x, y) => ((x + 7) & (y + 7) & 16 ? opaque(grey) : 0));
+      const map = await mapArt(flatten(art, WHITE));
+      expect(map.background).toMatchObject({ kind: 'key', colors: ['#ffffff'] });
+      expect(errorsAgainst(map, art)).toBe(0);
+    },
+  );
+
+  test('is not exact where a JPEG has only washed it out beside the art', async () => {
+    const washed = [8, 72, 128].map((left) => [block(42, 92, opaque(0xd91ad9)), left - 1, 14]);
+    const art = [8, 72, 128].map((left) => [block(40, 90, BLACK), left, 15]);
+    const map = await mapArt(flatten(collage(180, 120, [...washed, ...art]), MAGENTA));
+    expect(map.background).toMatchObject({ kind: 'noisy', colors: ['#ff00ff'] });
+  });
+
   test('leaves dark art on noisy black alone', async () => {
     const armour = [10, 70, 130].map((left) => [block(40, 90, opaque(0x282828)), left, 15]);
     const art = collage(180, 120, armour);

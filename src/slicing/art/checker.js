@@ -1,12 +1,13 @@
-import { middleColor } from './pixels.js';
+import { distanceFrom, middleColor, spreadIndexes } from './pixels.js';
 import { median } from './statistics.js';
 
 const GREY_SPREAD = 24;
-const LEAST_CHECKER_CONTRAST = 6;
+const CONTRAST = { least: 6, most: 128 };
 const FEWEST_SQUARES = 6;
 const SMALLEST_SQUARE = 3;
 // An image generator paints its squares unevenly.
 const EVEN_SHARE = 0.7;
+const PLAIN = { samples: 48, ofLine: 0.9, ofLines: 0.2 };
 
 const isAbout = (length, side) => Math.abs(length - side) <= Math.max(1, side / 4);
 
@@ -15,7 +16,7 @@ function alternatingGreys(line, fewestSquares) {
   const levels = line.map((word) => (word >> 8) & 255);
   const sorted = levels.slice().sort();
   const [dark, light] = [0.25, 0.75].map((share) => sorted[Math.floor(share * line.length)]);
-  if (light - dark < LEAST_CHECKER_CONTRAST) return null;
+  if (light - dark < CONTRAST.least) return null;
 
   const squares = [];
   const middles = [[], []];
@@ -35,6 +36,15 @@ function alternatingGreys(line, fewestSquares) {
   return greys.every(isGrey) ? { greys, side } : null;
 }
 
+/** Whether a grey runs on unbroken, as it does between grey sprites that are evenly spaced. */
+function fillsGutters(grey, slack, lines) {
+  const distanceOf = distanceFrom([grey]);
+  const places = spreadIndexes(lines[0].length, PLAIN.samples);
+  const isPlain = (line) =>
+    places.filter((at) => distanceOf(line[at]) <= slack).length >= PLAIN.ofLine * places.length;
+  return lines.filter(isPlain).length >= PLAIN.ofLines * lines.length;
+}
+
 /** The greys of a painted checkerboard, if one runs across the sheet both ways. */
 export async function checkerColors(stretches, pace) {
   const longest = Math.max(...stretches.map(([line]) => line.length));
@@ -49,7 +59,10 @@ export async function checkerColors(stretches, pace) {
   }
   const [across, down] = ways.map((found) => median(found.map(({ side }) => side)));
   if (!isAbout(across, down)) return null;
-  return [0, 1].map((shade) =>
+  const colors = [0, 1].map((shade) =>
     [0, 1, 2].map((channel) => median(ways.flat().map(({ greys }) => greys[shade][channel]))),
   );
+  const contrast = colors[1][1] - colors[0][1];
+  const isGround = (grey) => stretches.some((lines) => fillsGutters(grey, contrast / 3, lines));
+  return contrast > CONTRAST.most || colors.some(isGround) ? null : colors;
 }

@@ -12,6 +12,11 @@ const USUAL_BUMPS = 0.9;
 const HEADROOM = 2.5;
 const MOST_HAZE = 32;
 const MOST_NOISE = 56;
+const WASHED = { luma: 2, distance: 20, share: 0.5, fewest: 16 };
+const JPEG_BLOCK = 8;
+
+export const lumaOf = (word) =>
+  (77 * (word & 255) + 150 * ((word >> 8) & 255) + 29 * ((word >> 16) & 255)) >> 8;
 
 /** The distance from a background of these colours past which a pixel is art on any sheet. */
 export const ceilingFor = (colors) => (colors.length === 0 ? MOST_HAZE : MOST_NOISE);
@@ -41,6 +46,30 @@ function tally(line, distanceOf, ceiling, levels, bumps) {
 }
 
 /**
+ * Whether the background pales beside the art and keeps its brightness. That is all the trace that a
+ * JPEG leaves where the art fills its blocks.
+ */
+async function isWashed(lines, distanceOf, pace) {
+  let [edges, washed] = [0, 0];
+  function count(open, beside, art) {
+    if (distanceOf(open) > 0) return;
+    const distance = distanceOf(beside);
+    const isAsBright = Math.abs(lumaOf(beside) - lumaOf(open)) <= WASHED.luma;
+    edges++;
+    if (isAsBright && distance > WASHED.distance && distanceOf(art) > 2 * distance) washed++;
+  }
+  for (const line of lines) {
+    for (let seam = JPEG_BLOCK; seam + 1 < line.length; seam += JPEG_BLOCK) {
+      if (line[seam - 1] === line[seam]) continue;
+      count(line[seam - 2], line[seam - 1], line[seam]);
+      count(line[seam + 1], line[seam], line[seam - 1]);
+    }
+    await pace();
+  }
+  return washed > Math.max(WASHED.fewest, WASHED.share * edges);
+}
+
+/**
  * How far the background strays where it is calm (`floor`) and at most (`tolerance`), which is 0 on
  * a clean sheet. A soft edge or a glow climbs steadily into art, while noise, haze and ringing rise
  * a little and fall back.
@@ -58,7 +87,10 @@ export async function measureNoise(lines, colors, pace) {
   const floor = percentile(levels, 0.25);
   const small = sum(bumps.subarray(0, floor + SMALL_BUMP + 1));
   const perEdge = colors.length === 0 ? HAZE_PER_EDGE : RINGING_PER_EDGE;
-  if (small < Math.max(FEWEST_BUMPS, perEdge * edges)) return { floor, tolerance: floor };
+  if (small < Math.max(FEWEST_BUMPS, perEdge * edges)) {
+    const isLossy = colors.length === 1 && floor === 0 && (await isWashed(lines, distanceOf, pace));
+    return { floor, tolerance: isLossy ? SMALL_BUMP : floor };
+  }
 
   // Widened only while it meets more noise, since art of nearly the same colour has bumps too.
   const enoughFor = (reach) =>
