@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { paint } from '../../scripts/grids/picture.js';
+import { mapArt } from '../../src/slicing/art/index.js';
 import { cutoutFor } from '../../src/slicing/cutout/index.js';
 import { FIGURE, GROUNDS, laidOn, partAt } from './figures.js';
 
@@ -47,6 +48,24 @@ test('an exact key loses its alpha, and no other sample changes at any tolerance
   const cutout = await cutoutFor(sheet, { ...ON, backgroundTolerance: 100 });
   expect(cutout.key).toEqual([0, 128, 128]);
   expect(cutout.readPixels(0, 0, sheet.width, sheet.height)).toEqual(expected);
+});
+
+test('an exact key is found from the map, with no further read of the sheet', async () => {
+  const sheet = knights(GROUNDS.magenta, 0);
+  await mapArt(sheet);
+  const reads = jest.spyOn(sheet, 'readPixels');
+  expect((await cutoutFor(sheet, ON)).key).toEqual([255, 0, 255]);
+  expect(reads).not.toHaveBeenCalled();
+});
+
+test.each([0, 3])('drawn grid lines stay on magenta with a noise of %i', async (noise) => {
+  const isLine = (x, y) => x % FIGURE === 0 || y % FIGURE === 0;
+  const artAt = (x, y) =>
+    isLine(x, y) ? { color: [20, 20, 20] } : partAt(x, y % FIGURE, { outlined: true });
+  const sheet = sheetOf(3 * FIGURE, 3 * FIGURE, laidOn(GROUNDS.magenta, artAt, noise));
+  expect((await mapArt(sheet)).lines.flat()).not.toEqual([]);
+  const pixels = await removed(sheet);
+  expect(pixels.filter(({ x, y, alpha }) => alpha !== (artAt(x, y).color ? 255 : 0))).toEqual([]);
 });
 
 describe.each(Object.keys(GROUNDS))('on noisy %s', (name) => {
@@ -106,8 +125,32 @@ test("paint of the key's own hue stays solid inside a soft outline", async () =>
   expect(pixels.filter(({ x, y, alpha }) => reach(x, y) < 36 && alpha < 255)).toHaveLength(0);
 });
 
+test('a flat shadow turns translucent, while violet paint with no outline stays', async () => {
+  const artAt = (x, y) => {
+    const isUnder = Math.abs((x % FIGURE) - 26) < 14 && y >= 41 && y < 50;
+    if (!isUnder) return partAt(x, y, { outlined: true });
+    return x < FIGURE ? { color: [150, 40, 220] } : { color: [0, 0, 0], alpha: 0.5 };
+  };
+  const pixels = await removed(sheetOf(3 * FIGURE, 56, laidOn(GROUNDS.magenta, artAt)));
+  const inRow = (from, to) => pixels.filter(({ x, y }) => y === 45 && x >= from && x < to);
+  expect(inRow(18, 34).filter(({ color, alpha }) => alpha < 255 || color[2] < 200)).toEqual([]);
+  const isShadow = ({ color, alpha }) => Math.abs(alpha - 128) < 20 && Math.max(...color) < 20;
+  expect(inRow(61, 88).filter((pixel) => !isShadow(pixel))).toEqual([]);
+});
+
+test.each([255, 204])('a disc of grey %i keeps its shape on a checkerboard of it', async (grey) => {
+  const artAt = discs([grey, grey, grey], 0.01);
+  const pixels = await removed(sheetOf(192, 96, laidOn(GROUNDS.checkerboard, artAt)));
+  const wrong = pixels.filter(({ x, y, alpha }) => alpha !== 255 * artAt(x, y).alpha);
+  const strays = wrong.map(({ x, y }) => Math.abs(Math.hypot((x % 96) - 48, y - 48) - 40));
+  expect(Math.max(0, ...strays)).toBeLessThan(2);
+});
+
+const wireAt = (x, y) =>
+  x % FIGURE < 9 && x % 4 === 2 && y > 8 && y < 36 ? { color: [30, 30, 30] } : {};
+
 test("a JPEG's smeared colour leaves neither a rim of the ground nor a tint on the art", async () => {
-  const artAt = (x, y) => partAt(x, y, { outlined: true });
+  const artAt = (x, y) => ({ ...partAt(x, y, { outlined: true }), ...wireAt(x, y) });
   const flat = (x, y) => artAt(x, y).color ?? GROUNDS.magenta();
   const luma = ([red, green, blue]) => 0.299 * red + 0.587 * green + 0.114 * blue;
   function smeared(x, y) {
@@ -121,6 +164,8 @@ test("a JPEG's smeared colour leaves neither a rim of the ground nor a tint on t
   expect(wrong.length / pixels.length).toBeLessThan(0.005);
   const tinted = pixels.filter(({ color: [r, g, b], alpha }) => alpha && Math.min(r, b) - g > 40);
   expect(tinted).toEqual([]);
+  const green = pixels.filter(({ color: [r, g, b], alpha }) => alpha && g - Math.max(r, b) > 20);
+  expect(green).toEqual([]);
 });
 
 test('a pixel is the same in whatever region it is read', async () => {

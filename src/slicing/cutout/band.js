@@ -9,7 +9,7 @@ export const OUTSIDE = 2;
 export const CLEARED = 3;
 export const HAZE = 4;
 
-const VISITS_PER_PACE = 1024;
+export const VISITS_PER_PACE = 1024;
 
 /**
  * Rows of the sheet, opened for work on single pixels. They are padded all round with OUTSIDE, so
@@ -22,8 +22,17 @@ export async function openBand(sheet, { top, bottom }, cleared, pace) {
   const results = new Int32Array(words.length);
   const states = new Uint8Array(words.length).fill(OUTSIDE);
   const changed = new Uint8Array(words.length);
+  const tints = new Int16Array(words.length);
+  // Each pixel's distance from the ground, once it has been needed.
+  const distances = new Uint8ClampedArray(words.length);
   const sides = [-1, 1, -pitch, pitch];
   const placeOf = (x, y) => (y - top + 1) * pitch + x + 1;
+  const columnOf = (at) => (at - 1) % pitch;
+  const rowOf = (at) => (((at - 1) / pitch) | 0) + top - 1;
+  const visitRuns = (bits, visit) =>
+    inStrips({ width, top, bottom }, pace, (strip) =>
+      forEachRun(bits, strip, (y, left, right) => visit(placeOf(left, y), placeOf(right, y))),
+    );
 
   await inStrips({ width, top, bottom }, pace, (strip) => {
     const read = readWords(sheet, strip);
@@ -43,14 +52,18 @@ export async function openBand(sheet, { top, bottom }, cleared, pace) {
     states[at - pitch] >= CLEARED ||
     states[at + pitch] >= CLEARED;
 
+  function enqueue(at, queue) {
+    if (states[at] !== UNSEEN) return;
+    states[at] = QUEUED;
+    queue.push(at);
+  }
+
   /** Adds a pixel's unseen neighbours to `queue`. */
   function spread(at, queue) {
-    for (let side = 0; side < 4; side++) {
-      const next = at + sides[side];
-      if (states[next] !== UNSEEN) continue;
-      states[next] = QUEUED;
-      queue.push(next);
-    }
+    enqueue(at - 1, queue);
+    enqueue(at + 1, queue);
+    enqueue(at - pitch, queue);
+    enqueue(at + pitch, queue);
   }
 
   /** Visits each place in a queue, which may grow meanwhile. */
@@ -70,14 +83,21 @@ export async function openBand(sheet, { top, bottom }, cleared, pace) {
   return {
     words,
     states,
+    tints,
+    distances,
+    pitch,
+    columnOf,
+    rowOf,
     sides,
     around: [...sides, -pitch - 1, -pitch + 1, pitch - 1, pitch + 1],
     isExposed,
+    enqueue,
     spread,
+    pace,
     drain,
     change,
 
-    isSetIn: (bits, at) => artAt(bits, (at - 1) % pitch, Math.floor((at - 1) / pitch) + top - 1),
+    isSetIn: (bits, at) => artAt(bits, columnOf(at), rowOf(at)),
 
     /** Clears a pixel, and queues those behind it. */
     clear(at, queue) {
@@ -89,15 +109,20 @@ export async function openBand(sheet, { top, bottom }, cleared, pace) {
     /** Queues the places of a mask's pixels. */
     async queueOf(bits) {
       const queue = [];
-      await inStrips({ width, top, bottom }, pace, (strip) =>
-        forEachRun(bits, strip, (y, left, right) => {
-          for (let at = placeOf(left, y), end = at + right - left; at < end; at++) {
-            states[at] = QUEUED;
-            queue.push(at);
-          }
-        }),
-      );
+      await visitRuns(bits, (start, end) => {
+        for (let at = start; at < end; at++) enqueue(at, queue);
+      });
       return queue;
+    },
+
+    /** Fills in the `tints` of a mask's pixels, and returns the places of those from `least` up. */
+    async measureTints(bits, tintOf, least) {
+      const places = [];
+      await visitRuns(bits, (start, end) => {
+        for (let at = start; at < end; at++)
+          if ((tints[at] = tintOf(words[at])) >= least) places.push(at);
+      });
+      return places;
     },
 
     /** A new queue, of those in an old one that are solid and exposed. */

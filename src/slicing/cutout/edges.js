@@ -1,34 +1,32 @@
-import { blankTable, maskByTable } from '../art/mask.js';
 import { spreadIndexes } from '../art/pixels.js';
-import { CLEARED, openBand } from './band.js';
-import { either, grown, inverse, without } from './bits.js';
+import { HAZE, openBand } from './band.js';
+import { both, grown } from './bits.js';
+import { FAINT_TINT, thinGlows, thinShadows } from './haze.js';
 import { FAINTEST, mixedShare, shadeUnder, unmixed } from './mixing.js';
 import { clearRinging } from './ringing.js';
-import { clearWashed, spiltShare, STRONG_TINT, thinHaze } from './spill.js';
+import { bordersWashed, clearWashed, spiltShare, undoBleeding } from './spill.js';
+import { bridgeSquares } from './squares.js';
 
 const BAND_PIXELS = 4 * 1024 * 1024;
 // Rows that a band shares with the next, so that a glow runs on unbroken.
 const OVERLAP = 48;
-// A small hole may show a vivid ground no better than this.
-const SUSPECT_DISTANCE = 136;
 const SAMPLES = 600;
 
 const DEEPEST = 3;
 // Shares of art in a pixel. A ramp has those at which it is given no alpha, and all of it.
 const UNMIXED = 242;
-const TINGED = 235;
 const WELL_MIXED = 176;
 const HALF = 128;
 const SOFT_RAMP = { clear: FAINTEST, solid: 216 };
-const CRISP_RAMP = { clear: 50, solid: 96 };
+const BLED_RAMP = { clear: 50, solid: 96 };
+const BLED_SHADOW = 190;
 
 // How much of a sheet's rim must show a thing, for all of it to be treated so.
 const SOFT_ON_PLAIN = 0.25;
-const SOFT_ON_VIVID = 0.15;
-const SPILT = 0.25;
-const WASHED_TINT = 215;
-// What a rim that is washed all round lowers: the share that counts as solid, and the art's own tint.
-const BLEED = { solid: 400, tint: 60 };
+const SOFT_ON_VIVID = 0.1;
+const BLED = { least: 0.15, perSoft: 2 };
+// A small hole may show a vivid ground no better than this.
+const HOLE_TINT = 150;
 
 const someOf = (places, count) => spreadIndexes(places.length, count).map((index) => places[index]);
 
@@ -56,58 +54,52 @@ async function unmixRim(band, ground, rim, { shareAt, clear, solid, seeThrough }
 async function softenOnPlain(band, ground, queue) {
   await clearRinging(band, ground, queue);
   const rim = await band.rimAmong(queue);
+  if (ground.lightSquares) await bridgeSquares(band, ground, rim);
   const shareAt = (at) => mixedShare(band, ground, ground.words[shadeUnder(band, ground, at)], at);
   // Crisp pixel art has greys beside blacks too, and they are its own.
   if (partThat(rim, (at) => shareAt(at) < WELL_MIXED) < SOFT_ON_PLAIN) return;
   await unmixRim(band, ground, rim, { ...SOFT_RAMP, shareAt, seeThrough: HALF });
 }
 
-async function softenOnVivid(band, ground, queue) {
-  const { words, states } = band;
-  const { tintOf } = ground.vivid;
-  const sampleRim = () =>
-    someOf(queue, 4 * SAMPLES).filter((at) => states[at] !== CLEARED && band.isExposed(at));
-  const firstRim = sampleRim();
-  await clearWashed(band, ground, queue);
-  const bleed = partThat(
-    firstRim,
-    (at) => states[at] === CLEARED && tintOf(words[at]) < WASHED_TINT,
+async function softenOnVivid(band, ground, queue, art) {
+  const { states, sides } = band;
+  const tinted = await band.measureTints(art, ground.vivid.tintOf, FAINT_TINT);
+  await thinGlows(band, ground, queue);
+
+  async function rimAfterWashing(starts, leastTint) {
+    await band.drain(tinted, (at) => band.tints[at] >= leastTint && band.enqueue(at, starts));
+    await clearWashed(band, ground, starts);
+    return band.rimAmong(starts);
+  }
+
+  let rim = await rimAfterWashing(queue, HOLE_TINT);
+  // A soft edge tints the art alone, while a JPEG also washes out the ground beside it.
+  const washed = partThat(rim, (at) => bordersWashed(band, ground, at));
+  const soft = partThat(
+    rim,
+    (at) => !bordersWashed(band, ground, at) && spiltShare(band, at) < WELL_MIXED,
   );
-  const bledTint = bleed * BLEED.tint;
-  const spiltAt = (at) => spiltShare(band, tintOf, at, bledTint);
-
-  const rimSample = sampleRim();
-  const isSoft = partThat(rimSample, (at) => tintOf(words[at]) > STRONG_TINT) > SOFT_ON_VIVID;
-  const isSpilt = partThat(rimSample, (at) => spiltAt(at) < TINGED) > SPILT;
-  await thinHaze(band, ground, queue, { isSoft, bledTint });
-
-  const rim = await band.rimAmong(queue);
-  if (isSoft) {
-    await unmixRim(band, ground, rim, {
-      shareAt: (at, under) => Math.min(mixedShare(band, ground, under, at), spiltAt(at)),
-      clear: SOFT_RAMP.clear,
-      solid: Math.max(CRISP_RAMP.solid, SOFT_RAMP.solid - bleed * BLEED.solid),
-      seeThrough: UNMIXED,
-    });
-  } else if (isSpilt) {
-    await unmixRim(band, ground, rim, { ...CRISP_RAMP, shareAt: spiltAt, seeThrough: UNMIXED });
+  const isBled = washed > BLED.least + BLED.perSoft * soft;
+  if (isBled) {
+    rim = await rimAfterWashing(rim, FAINT_TINT);
+    await undoBleeding(band, ground, rim);
   }
-}
+  await thinShadows(band, ground, tinted, isBled ? BLED_SHADOW : SOFT_RAMP.solid, rim);
 
-/** The pixels to start from: the art's rim and, on a vivid ground, all that is somewhat like it. */
-async function findSuspects(sheet, ground, cleared, pace) {
-  let near = await grown(cleared, pace);
-  if (ground.vivid) {
-    const table = blankTable({ colors: ground.colors, tolerance: SUSPECT_DISTANCE });
-    near = await either(near, await inverse(await maskByTable(sheet, table, pace), pace), pace);
+  function shareAt(at, under) {
+    if (isBled) return spiltShare(band, at);
+    // Crisp art keeps its rim, but a shadow's goes with the shadow.
+    if (soft < SOFT_ON_VIVID && !sides.some((step) => states[at + step] === HAZE)) return 255;
+    return Math.min(mixedShare(band, ground, under, at), spiltShare(band, at));
   }
-  return without(near, cleared, pace);
+  const ramp = isBled ? BLED_RAMP : SOFT_RAMP;
+  await unmixRim(band, ground, await band.rimAmong(rim), { ...ramp, shareAt, seeThrough: UNMIXED });
 }
 
 /** The `edges` of a matte: new colours and alphas for the pixels that are partly ground. */
-export async function softenEdges(sheet, ground, cleared, pace) {
+export async function softenEdges(sheet, ground, { art, cleared }, pace) {
   const { width, height } = sheet;
-  const suspects = await findSuspects(sheet, ground, cleared, pace);
+  const suspects = await both(await grown(cleared, pace), art, pace);
   const soften = ground.vivid ? softenOnVivid : softenOnPlain;
   const rows = Math.ceil(height / Math.ceil((width * height) / BAND_PIXELS));
   const edges = [];
@@ -115,7 +107,7 @@ export async function softenEdges(sheet, ground, cleared, pace) {
     const bottom = Math.min(height, top + rows);
     const reach = { top: Math.max(0, top - OVERLAP), bottom: Math.min(height, bottom + OVERLAP) };
     const band = await openBand(sheet, reach, cleared, pace);
-    await soften(band, ground, await band.queueOf(suspects));
+    await soften(band, ground, await band.queueOf(suspects), art);
     await band.collect({ top, bottom }, edges);
   }
   return edges;

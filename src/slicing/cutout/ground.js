@@ -1,4 +1,5 @@
 import { distanceFrom, fromHex, readWords, spreadIndexes } from '../art/pixels.js';
+import { BAND } from '../art/questions.js';
 import { findSquares } from './squares.js';
 
 // A colour whose channels lie this far apart, as magenta's do, was chosen to be unlike the art.
@@ -10,9 +11,6 @@ const FAINT = { perTolerance: 3, most: 48 };
 const LOOKALIKE_SHARE = 0.05;
 
 export const wordOf = ([red, green, blue]) => red | (green << 8) | (blue << 16);
-
-export const lumaOf = (word) =>
-  (77 * (word & 255) + 150 * ((word >> 8) & 255) + 29 * ((word >> 16) & 255)) >> 8;
 
 /**
  * A vivid colour has two gaps between a strong and a weak channel: magenta's are red over green and
@@ -33,21 +31,25 @@ function vividMeasures(color) {
       return (255 * Math.abs(value - own)) / Math.max(room, LEAST_ROOM);
     }),
   );
+  const gapBetween = (over, under, scale) => (word) =>
+    ((((word >> over) & 255) - ((word >> under) & 255)) * scale) >> 8;
+  const wideOf = gapBetween(highAt, lowAt, wideScale);
+  const narrowOf = gapBetween(strongAt, weakAt, narrowScale);
 
   return {
     /** The lesser gap: how much of the colour shows in a pixel. Below 0 for other hues. */
     tintOf(word) {
+      // Written out, since it runs on every pixel of the art.
       const wide = (((word >> highAt) & 255) - ((word >> lowAt) & 255)) * wideScale;
       const narrow = (((word >> strongAt) & 255) - ((word >> weakAt) & 255)) * narrowScale;
       return (wide < narrow ? wide : narrow) >> 8;
     },
 
     /** The greater gap, which equals the tint for the colour's own hue. */
-    leanOf(word) {
-      const wide = (((word >> highAt) & 255) - ((word >> lowAt) & 255)) * wideScale;
-      const narrow = (((word >> strongAt) & 255) - ((word >> weakAt) & 255)) * narrowScale;
-      return (wide > narrow ? wide : narrow) >> 8;
-    },
+    leanOf: (word) => Math.max(wideOf(word), narrowOf(word)),
+
+    /** One gap less the other: which way a hue lies from the colour's own. */
+    skewOf: (word) => wideOf(word) - narrowOf(word),
 
     /** The least alpha at which any paint over the colour gives this pixel. */
     thinnestOf: (word) =>
@@ -55,14 +57,18 @@ function vividMeasures(color) {
   };
 }
 
-async function sampleOf(sheet, pace) {
-  const { width, height } = sheet;
+async function sampleOf(map, isArt, pace) {
+  const { sheet, width, height, stride, bands } = map;
   const columns = spreadIndexes(width, SAMPLED_SIDE);
-  const sample = [];
+  const sample = { art: [], ground: [] };
   for (const top of spreadIndexes(height, SAMPLED_SIDE)) {
     await pace();
     const row = readWords(sheet, { left: 0, top, right: width, bottom: top + 1 });
-    for (const x of columns) sample.push(row[x]);
+    const first = Math.floor(top / BAND) * stride;
+    for (const x of columns) {
+      if (isArt(row[x])) sample.art.push(row[x]);
+      else if (bands[first + (x >> 5)] === 0) sample.ground.push(row[x]);
+    }
   }
   return sample;
 }
@@ -74,28 +80,28 @@ async function sampleOf(sheet, pace) {
  *   vivid           the measures for a colour such as magenta, or null for one that art has too
  *   faint           the distance up to which a pixel may be a ripple
  *   isLikeArt       whether much of the art has colours close to it
- *   sample          some of the sheet's pixels, as `art` and `ground`
+ *   sample          some pixels of the `art`, and of the `ground` away from any art
  * A checkerboard also has what findSquares gives.
  */
-export async function studyGround(sheet, background, pace) {
+export async function studyGround(map, background, pace) {
   const shades = background.colors.map(fromHex);
   const middle = shades[1] ? (shades[0][1] + shades[1][1]) / 2 : Infinity;
   const { tolerance } = background;
   const faint = Math.max(tolerance, Math.min(FAINT.most, FAINT.perTolerance * tolerance));
   const distanceOf = distanceFrom(shades);
-  const sample = await sampleOf(sheet, pace);
-  const art = sample.filter((word) => distanceOf(word) > tolerance);
-  const lookalikes = art.filter((word) => distanceOf(word) <= tolerance + 24);
+  const sample = await sampleOf(map, (word) => distanceOf(word) > tolerance, pace);
+  const lookalikes = sample.art.filter((word) => distanceOf(word) <= tolerance + 24);
   return {
     ...background,
+    ownTolerance: map.background.tolerance,
     faint,
-    isLikeArt: lookalikes.length > LOOKALIKE_SHARE * art.length,
+    isLikeArt: lookalikes.length > LOOKALIKE_SHARE * sample.art.length,
     shades,
     words: shades.map(wordOf),
     shadeOf: (word) => (((word >> 8) & 255) > middle ? 1 : 0),
     distanceOf,
     vivid: vividMeasures(shades[0]),
-    sample: { art, ground: sample.filter((word) => distanceOf(word) <= tolerance) },
-    ...(shades[1] && (await findSquares(sheet, shades, pace))),
+    sample,
+    ...(shades[1] && (await findSquares(map.sheet, shades, pace))),
   };
 }

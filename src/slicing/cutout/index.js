@@ -1,6 +1,6 @@
 import { createPacer, throwIfAborted, unlessAborted } from '../../utils/pacer.js';
 import { mapArt } from '../art/index.js';
-import { blankTable, maskByTable } from '../art/mask.js';
+import { readMask } from '../art/mask.js';
 import { fromHex } from '../art/pixels.js';
 import { inverse } from './bits.js';
 import { softenEdges } from './edges.js';
@@ -21,50 +21,56 @@ const latest = new WeakMap();
 export const paintedBackground = ({ background }) =>
   background?.colors.length > 0 ? background : null;
 
-const unlike = (sheet, background, pace) => maskByTable(sheet, blankTable(background), pace);
+/** The pixels that are unlike the background. The map has them, but for the lines that it erases. */
+function findUnlike(map, background, pace) {
+  const isMapped =
+    background.tolerance === map.background.tolerance && map.lines.flat().length === 0;
+  return isMapped ? map : readMask(map.sheet, background, pace);
+}
 
-async function exactMatte(sheet, background, pace) {
+async function exactMatte(map, background, pace) {
   const key = fromHex(background.colors[0]);
-  const cleared = await inverse(await unlike(sheet, background, pace), pace);
+  const cleared = await inverse(await findUnlike(map, background, pace), pace);
   return { key, cleared, clear: wordOf(key), edges: [] };
 }
 
-async function softMatte(sheet, background, pace) {
-  const ground = await studyGround(sheet, background, pace);
+async function softMatte(map, background, pace) {
+  const { sheet } = map;
+  const ground = await studyGround(map, background, pace);
+  const unlike = await findUnlike(map, background, pace);
   const art = ground.vivid
-    ? await unlike(sheet, background, pace)
-    : await fillWalls(sheet, ground, await findWalls(sheet, ground, pace), pace);
+    ? unlike
+    : await fillWalls(sheet, ground, await findWalls(sheet, ground, unlike, pace), pace);
   const cleared = await inverse(art, pace);
-  return { key: null, cleared, clear: 0, edges: await softenEdges(sheet, ground, cleared, pace) };
+  const edges = await softenEdges(sheet, ground, { art, cleared }, pace);
+  return { key: null, cleared, clear: 0, edges };
 }
 
-async function cutOut(sheet, background, pace) {
-  const { width, height } = sheet;
-  const matte = await (background.kind === 'key' ? exactMatte : softMatte)(sheet, background, pace);
+async function cutOut(map, background, pace) {
+  const { sheet, width, height } = map;
+  const matte = await (background.kind === 'key' ? exactMatte : softMatte)(map, background, pace);
   return { width, height, key: matte.key, readPixels: readThrough(sheet, matte) };
 }
 
 /** Starts on a sheet's cutout, and stops the work on the one before it. */
-function start(sheet, background, signal) {
-  latest.get(sheet)?.controller.abort();
+function start(map, background, signal) {
+  latest.get(map)?.controller.abort();
   const controller = new AbortController();
   const pause = createPacer(controller.signal);
   const pace = () => pause().then(() => throwIfAborted(signal));
-  const cutout = cutOut(sheet, background, pace).catch((error) => {
-    if (latest.get(sheet)?.cutout === cutout) latest.delete(sheet);
+  const cutout = cutOut(map, background, pace).catch((error) => {
+    if (latest.get(map)?.cutout === cutout) latest.delete(map);
     throw error;
   });
-  latest.set(sheet, { tolerance: background.tolerance, controller, cutout });
+  latest.set(map, { tolerance: background.tolerance, controller, cutout });
 }
 
 /** The cutout that a project asks for, or null. Each sheet's latest is remembered. */
 export async function cutoutFor(sheet, { removeBackground, backgroundTolerance }, { signal } = {}) {
-  const background = removeBackground && paintedBackground(await mapArt(sheet, { signal }));
+  const map = removeBackground && (await mapArt(sheet, { signal }));
+  const background = map && paintedBackground(map);
   if (!background) return null;
-  const ownTolerance = background.tolerance;
-  const tolerance = background.kind === 'key' ? 0 : (backgroundTolerance ?? ownTolerance);
-  if (latest.get(sheet)?.tolerance !== tolerance) {
-    start(sheet, { ...background, tolerance, ownTolerance }, signal);
-  }
-  return unlessAborted(latest.get(sheet).cutout, signal);
+  const tolerance = background.kind === 'key' ? 0 : (backgroundTolerance ?? background.tolerance);
+  if (latest.get(map)?.tolerance !== tolerance) start(map, { ...background, tolerance }, signal);
+  return unlessAborted(latest.get(map).cutout, signal);
 }

@@ -9,7 +9,7 @@ const STRAY = 0.12;
 
 const CLIMB = 8;
 
-const channelOf = (value) => (value < 0 ? 0 : value > 255 ? 255 : value);
+export const channelOf = (value) => (value < 0 ? 0 : value > 255 ? 255 : value);
 
 /** The art's own colour in a pixel, with the given alpha. */
 export function unmixed(word, under, share, alpha) {
@@ -42,18 +42,21 @@ function shareOf(word, over, under, noise) {
 }
 
 /** The nearby colour that is least like the ground: that of the art which this pixel borders. */
-export function innerColor({ words, states, around }, distanceOf, at) {
+export function innerColor({ words, states, distances, around }, { distanceOf }, at) {
   let step = 0;
-  let furthest = distanceOf(words[at]);
+  let furthest = (distances[at] ||= distanceOf(words[at]));
   for (let way = 0; way < 8; way++) {
-    if (states[at + around[way]] >= OUTSIDE) continue;
-    const distance = distanceOf(words[at + around[way]]);
+    const near = at + around[way];
+    if (states[near] >= OUTSIDE) continue;
+    const distance = (distances[near] ||= distanceOf(words[near]));
     if (distance <= furthest) continue;
     furthest = distance;
-    step = around[way];
+    step = near - at;
   }
   const beyond = at + 2 * step;
-  const climbs = states[beyond] < OUTSIDE && distanceOf(words[beyond]) > furthest + CLIMB;
+  const climbs =
+    states[beyond] < OUTSIDE &&
+    (distances[beyond] ||= distanceOf(words[beyond])) > furthest + CLIMB;
   return words[climbs ? beyond : at + step];
 }
 
@@ -66,5 +69,5 @@ export function shadeUnder(band, { shades, lightSquares, shadeOf }, at) {
 }
 
 /** The art's share in a pixel that lies between the art beside it and the colour `under` it. */
-export const mixedShare = (band, { distanceOf, tolerance }, under, at) =>
-  shareOf(band.words[at], innerColor(band, distanceOf, at), under, tolerance / 2);
+export const mixedShare = (band, ground, under, at) =>
+  shareOf(band.words[at], innerColor(band, ground, at), under, ground.tolerance / 2);

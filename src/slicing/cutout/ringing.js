@@ -1,6 +1,6 @@
+import { lumaOf } from '../art/noise.js';
 import { distanceFrom } from '../art/pixels.js';
 import { OUTSIDE, UNSEEN } from './band.js';
-import { lumaOf } from './ground.js';
 import { innerColor, shadeUnder } from './mixing.js';
 
 const DEEPEST = 3;
@@ -27,7 +27,7 @@ export async function clearRinging(band, ground, queue) {
     const distance = distanceOf(words[at]);
     if (distance > faint && Math.abs(lumaOf(words[at]) - lumas[shade]) > LUMA_SLACK) return false;
     if (distance <= surely) return true;
-    const inner = distanceOf(innerColor(band, distanceOf, at));
+    const inner = distanceOf(innerColor(band, ground, at));
     if (inner >= faint && inner >= CONTRAST * distance) return true;
     return (
       distance <= faint &&

@@ -1,143 +1,134 @@
-import { CLEARED, HAZE, OUTSIDE, UNSEEN } from './band.js';
-import { lumaOf } from './ground.js';
-import { FAINTEST, unmixed } from './mixing.js';
+import { lumaOf } from '../art/noise.js';
+import { CLEARED, OUTSIDE, UNSEEN } from './band.js';
+import { channelOf } from './mixing.js';
 
-// What a vivid ground does to pixels beyond its tolerance. Tints and shares run to 255.
+// A JPEG keeps brightness for each pixel but colour for each four, so a vivid ground and the art
+// beside it each take on some of the other's colour. Tints and shares run to 255.
 
-export const STRONG_TINT = 150;
-const HOLE_TINT = 112;
-const FAINT_TINT = 50;
-const LEAST_TINT = -25;
-const PINHOLE_REACH = 5;
-const HUE_STRAY = 1.35;
-const EVEN = 0.6;
+const PURE_TINT = -25;
+const LUMA_SLACK = { least: 7, perTolerance: 0.22 };
+const GROUND_TINT = 170;
+const WASHED_TINT = 228;
 // How far a washed pixel's tint is at least, on the way from the art's to the ground's.
-// Where the art is as bright as the ground, the tint has to decide alone.
-const WASHED = { byBrightness: 0.3, alone: 0.5 };
-const LUMA_SLACK = { least: 3, perTolerance: 0.26 };
-const GLOW = { start: 64, thick: 160, end: 250, noise: 10, steepest: 48 };
+const WASHED = { least: 0.22, perCoverage: 0.2, alone: 0.5, perSlack: 0.15 };
+// How much of the tint of the art nearby is taken for spill too.
+const SPILT = { onRim: 130, inside: 20 };
+// Taking out all that has bled would also magnify the noise.
+const BLED = { perCoverage: 0.9, most: 0.6 };
 
-/** The least tinted colour of the solid art within two pixels. */
-function purestNear({ words, states, around }, tintOf, at) {
-  let purest = words[at];
-  for (let way = 0, least = tintOf(purest); way < 8 && least > LEAST_TINT; way++) {
+/** The art's own tint: the least within two pixels, less what has likely been spilt there too. */
+function ownTintNear({ tints, states, around, isExposed }, at) {
+  let purest = at;
+  for (let way = 0; way < 8 && tints[purest] > PURE_TINT; way++) {
     const near = at + around[way];
     if (states[near] >= OUTSIDE) continue;
-    const far = near + around[way];
-    const word = words[states[far] < OUTSIDE ? far : near];
-    const tint = tintOf(word);
-    if (tint >= least) continue;
-    least = tint;
-    purest = word;
+    const far = states[near + around[way]] < OUTSIDE ? near + around[way] : near;
+    if (tints[far] < tints[purest]) purest = far;
   }
-  return purest;
+  const tint = tints[purest];
+  return tint <= 0 ? tint : Math.max(0, tint - (isExposed(purest) ? SPILT.onRim : SPILT.inside));
 }
 
-/** Whether a pixel's tint goes on round it, as it does not on an edge. */
-const isEven = (band, tintOf, at) =>
-  tintOf(purestNear(band, tintOf, at)) > EVEN * tintOf(band.words[at]);
-
-/** Whether untinted art lies close by on all sides. A wider patch of the ground's hue is paint. */
-const isPinhole = ({ words, states, around }, tintOf, at) =>
-  around.every((step) => {
-    for (let far = 1; far <= PINHOLE_REACH && states[at + far * step] !== OUTSIDE; far++) {
-      if (tintOf(words[at + far * step]) < FAINT_TINT) return true;
-    }
-    return false;
-  });
+/** The least tint that holds on two opposite sides of a pixel: low in a gap, high at paint's edge. */
+function tintAstride({ tints, pitch }, at) {
+  const astride = (step) => Math.max(tints[at - step] ?? 0, tints[at + step] ?? 0);
+  return Math.min(astride(2), astride(2 * pitch));
+}
 
 /** The art's share in a pixel, going by how much more tinted it is than the art nearby. */
-export function spiltShare(band, tintOf, at, bledTint) {
-  const tint = tintOf(band.words[at]);
+export function spiltShare(band, at) {
+  const tint = band.tints[at];
   if (tint <= 0) return 255;
-  const own = Math.max(0, tintOf(purestNear(band, tintOf, at)) - bledTint);
-  return tint > own ? (255 * Math.max(1, 256 - tint)) / Math.max(1, 256 - own) : 255;
+  return (255 * Math.max(1, 256 - tint)) / (256 - Math.max(0, ownTintNear(band, at)));
 }
 
-/**
- * A JPEG keeps brightness for each pixel but colour for each four, so the ground beside the art has
- * its own brightness and a paler colour.
- */
-export async function clearWashed(band, { words: [key], tolerance, vivid: { tintOf } }, queue) {
-  const { words, states } = band;
+const clearedOfFour = (states, at, down) =>
+  (states[at] === CLEARED) +
+  (states[at + 1] === CLEARED) +
+  (states[at + down] === CLEARED) +
+  (states[at + down + 1] === CLEARED);
+
+/** How much of a pixel's colour, from 0 to 1, a JPEG decoder has taken from cleared pixels. */
+function coverage({ states, pitch, columnOf, rowOf }, at) {
+  const isRight = columnOf(at) & 1;
+  const isLower = rowOf(at) & 1;
+  const own = at - isRight - isLower * pitch;
+  const beside = isRight ? 2 : -2;
+  const below = isLower ? 2 * pitch : -2 * pitch;
+  return (
+    (9 * clearedOfFour(states, own, pitch) +
+      3 * clearedOfFour(states, own + beside, pitch) +
+      3 * clearedOfFour(states, own + below, pitch) +
+      clearedOfFour(states, own + beside + below, pitch)) /
+    64
+  );
+}
+
+/** Clears what is as bright as the ground, and more tinted than the ground round it accounts for. */
+export async function clearWashed(band, { words: [key], tolerance }, queue) {
+  const { words, tints, states, sides } = band;
   const slack = LUMA_SLACK.least + LUMA_SLACK.perTolerance * tolerance;
   const luma = lumaOf(key);
-  const isAsBright = (word) => Math.abs(lumaOf(word) - luma) <= slack;
-
-  function isWashed(at, tint) {
-    const art = purestNear(band, tintOf, at);
-    const own = Math.max(LEAST_TINT, tintOf(art));
-    return tint - own >= (isAsBright(art) ? WASHED.alone : WASHED.byBrightness) * (255 - own);
-  }
-
-  const isWashedHole = (at, tint) => tint >= STRONG_TINT && !isEven(band, tintOf, at);
+  const strayAt = (at) => Math.abs(lumaOf(words[at]) - luma) / slack;
+  const isAsBright = (at) => states[at] < OUTSIDE && strayAt(at) <= 2;
+  // Beside art that is about as bright as the ground, the tint has to decide alone.
+  const doubtAt = (at) =>
+    coverage(band, at) *
+    (sides.some((step) => isAsBright(at + step)) ? WASHED.alone : WASHED.perCoverage);
 
   await band.drain(queue, (at) => {
-    if (!isAsBright(words[at])) return;
-    const tint = tintOf(words[at]);
+    const stray = strayAt(at);
+    if (stray > 1 || states[at] >= OUTSIDE) return;
+    if (tints[at] >= GROUND_TINT) return band.clear(at, queue);
     const isExposed = band.isExposed(at);
-    if (isExposed ? tint >= STRONG_TINT || isWashed(at, tint) : isWashedHole(at, tint)) {
-      band.clear(at, queue);
-    } else if (!isExposed) {
-      states[at] = UNSEEN;
-    }
+    const own = isExposed ? ownTintNear(band, at) : tintAstride(band, at);
+    const least = WASHED.least + WASHED.perSlack * stray + (isExposed ? doubtAt(at) : 0);
+    if (tints[at] >= own + least * (255 - own)) band.clear(at, queue);
+    else if (!isExposed) states[at] = UNSEEN;
   });
 }
 
-/**
- * Makes translucent what the ground shows through: shadows, blurs and glows, however wide. Crisp art
- * loses only what is mostly ground.
- */
-export async function thinHaze(band, { words: [key], vivid }, queue, { isSoft, bledTint }) {
-  const { words, states, sides } = band;
-  const { tintOf, leanOf, thinnestOf } = vivid;
-  const shareAt = (at) => Math.max(thinnestOf(words[at]), 255 - leanOf(words[at]));
-  // For each pixel of a glow, the least share that may follow it. Other pixels have 0.
-  const floors = new Uint8ClampedArray(words.length);
+export function bordersWashed({ words, states, sides }, { vivid }, at) {
+  for (let side = 0; side < 4; side++) {
+    const next = at + sides[side];
+    if (states[next] === CLEARED && vivid.tintOf(words[next]) < WASHED_TINT) return true;
+  }
+  return false;
+}
 
-  /** A glow rises gently from the ground. Where a thick one stops rising, solid art has begun. */
-  function glowFloor(at, share) {
-    for (let side = 0; side < 4; side++) {
-      const from = at + sides[side];
-      if (states[from] === CLEARED && share <= GLOW.start) return 1;
-      if (floors[from] === 0 || share < floors[from]) continue;
-      return share < GLOW.thick ? 1 : Math.max(floors[from] + 1, share - GLOW.noise);
-    }
-    return 0;
+/** Takes the ground's colour back out of the two pixels that it reaches. Their brightness stays. */
+export async function undoBleeding(band, ground, rim) {
+  const [key] = ground.words;
+  const { tintOf, leanOf } = ground.vivid;
+  const { words, tints, states } = band;
+  const [red, green, blue] = [0, 8, 16].map((shift) => ((key >> shift) & 255) - lumaOf(key));
+
+  function mend(at) {
+    const word = words[at];
+    // Past grey lies the opposite hue, which would be a fringe of its own.
+    const most = Math.min(BLED.most, leanOf(word) / 255);
+    if (most <= 0) return;
+    const bled = Math.min(most, BLED.perCoverage * coverage(band, at));
+    if (bled === 0) return;
+    const luma = lumaOf(word);
+    words[at] =
+      channelOf(((word & 255) - bled * (luma + red)) / (1 - bled)) |
+      (channelOf((((word >> 8) & 255) - bled * (luma + green)) / (1 - bled)) << 8) |
+      (channelOf((((word >> 16) & 255) - bled * (luma + blue)) / (1 - bled)) << 16) |
+      (255 << 24);
+    tints[at] = tintOf(words[at]);
+    band.change(at, words[at]);
   }
 
-  const levelBeside = (at, step) =>
-    thinnestOf(words[states[at + step] === OUTSIDE ? at : at + step]);
-  const riseAcross = (at, step) => Math.abs(levelBeside(at, step) - levelBeside(at, -step));
-  const isGentle = (at) => riseAcross(at, 1) + riseAcross(at, sides[3]) <= GLOW.steepest;
-
-  function showsGround(at) {
-    const tint = tintOf(words[at]);
-    const isOwnHue = tint >= FAINT_TINT && leanOf(words[at]) <= HUE_STRAY * tint;
-    if (!isSoft) return isOwnHue && tint >= STRONG_TINT + bledTint && band.isExposed(at);
-    if (!band.isExposed(at)) return isOwnHue && tint >= HOLE_TINT && isPinhole(band, tintOf, at);
-    return tint >= STRONG_TINT || (isOwnHue && isEven(band, tintOf, at));
-  }
-
-  function isGlow(at) {
-    const share = shareAt(at);
-    const floor = share < GLOW.end ? glowFloor(at, share) : 0;
-    if (floor > 0 && isGentle(at)) floors[at] = floor;
-    return floors[at] > 0;
-  }
-
-  for (const isHaze of isSoft ? [isGlow, showsGround] : [showsGround]) {
-    await band.drain(queue, (at) => {
-      if (states[at] >= OUTSIDE) return;
-      // Haze may yet come to it from another side.
-      states[at] = isHaze(at) ? HAZE : UNSEEN;
-      if (states[at] === UNSEEN) return;
-      const share = shareAt(at);
-      band.change(
-        at,
-        unmixed(words[at], key, share, (255 * (share - FAINTEST)) / (255 - FAINTEST)),
-      );
-      band.spread(at, queue);
-    });
-  }
+  const behind = [];
+  await band.drain(rim, (at) => {
+    // Colour bleeds both ways or not at all.
+    if (!bordersWashed(band, ground, at)) return;
+    mend(at);
+    band.spread(at, behind);
+  });
+  await band.drain(behind, (at) => {
+    mend(at);
+    states[at] = UNSEEN;
+  });
 }

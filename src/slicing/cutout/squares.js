@@ -1,5 +1,6 @@
 import { distanceFrom, readWords, spreadIndexes } from '../art/pixels.js';
 import { median } from '../art/statistics.js';
+import { CLEARED } from './band.js';
 
 const SAMPLED_LINES = 48;
 const MOST_SEAMS = 1024;
@@ -9,7 +10,8 @@ const FEWEST_SEAMS = 16;
 // As a share of the contrast between the two greys.
 export const GREY_SLACK = 0.2;
 const SHARP_SHARE = 0.75;
-const ON_LATTICE_SHARE = 0.85;
+// White or grey art adds seams of its own.
+const ON_LATTICE_SHARE = 0.65;
 const AGREEING_SHARE = 0.98;
 
 /** Adds the places where a line goes from one grey to the other, at once or through a blur. */
@@ -34,7 +36,7 @@ async function sampleSeams(sheet, breadth, boundsAt, shadeOf, pace) {
   return seams;
 }
 
-/** The widest even spacing that nearly all seams keep, as a function to 0 or 1 for each stripe. */
+/** The widest even spacing that most seams keep, as a function to 0 or 1 for each stripe. */
 function stripesOf(seams) {
   const sample = spreadIndexes(seams.length, MOST_SEAMS).map((place) => seams[place]);
   const places = sample.filter(({ isSharp }) => isSharp).map(({ at }) => at);
@@ -86,4 +88,29 @@ export async function findSquares(sheet, [dark, light], pace) {
     squareSide: median(gaps) ?? 0,
     lightSquares: down && lightSquaresOf(sheet, seams, across, down),
   };
+}
+
+/**
+ * Art of one of the two greys shows only on the squares of the other. This restores what lies
+ * between two sides of a square that such art runs up to.
+ */
+export async function bridgeSquares(band, { shades, lightSquares, squareSide }, rim) {
+  const { words, states, sides } = band;
+  const measures = shades.map((shade) => distanceFrom([shade]));
+  const slack = GREY_SLACK * (shades[1][1] - shades[0][1]);
+  const shadeAt = (at) => Number(band.isSetIn(lightSquares, at));
+  // In half pixels, summed over the sides. One side alone never makes a whole square's worth.
+  const nearness = new Uint16Array(words.length);
+
+  await band.drain(rim, (from) => {
+    const other = 1 - shadeAt(from);
+    if (measures[other](words[from]) > slack) return;
+    for (const step of sides) {
+      let at = from + step;
+      for (let far = 1; states[at] === CLEARED && shadeAt(at) === other; at += step, far += 2) {
+        nearness[at] += 2 * squareSide - far;
+        if (nearness[at] >= 2 * squareSide) band.change(at, words[at]);
+      }
+    }
+  });
 }
