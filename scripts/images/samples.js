@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { cutPng } from '../../src/png/index.js';
+import { cutPng, cutRgba } from '../../src/png/index.js';
 import { identify } from '../../src/services/imaging/fileTypes.js';
+import { decodeLossless } from '../../src/services/imaging/webp/index.js';
 import { gridCells } from '../../src/slicing/grid.js';
 import {
   cellAt,
@@ -48,7 +49,7 @@ export async function checkSamples({ file, grid }) {
   const sheet = await openSheet(file);
   const cuttings = {
     Skia: cropper.cut(file, cells, { sheet }),
-    ...(isPng && { pako: cutPng(bytes, cells) }),
+    pako: isPng ? cutPng(bytes, cells) : cutRgba(await decodeLossless(header), cells),
   };
 
   let compared = 0;

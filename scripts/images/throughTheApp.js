@@ -34,10 +34,10 @@ async function checkFrames(kerf, file, { rows, cols }, picture, compare) {
   return frames.length;
 }
 
-/** A JPEG's frames show `uprightFile`, opaque, to a reader that heeds the profiles of both. */
+/** A JPEG's frames show `uprightFile`, opaque. */
 export const checkPhoto = (kerf, { file, uprightFile = file, grid }) =>
   checkFrames(kerf, file, grid, codecs.decode(readFileSync(uprightFile)), (png, expected, name) => {
-    const frame = codecs.decode(png);
+    const frame = decodePng(png);
     const difference = meanDifference(frame.data, expected);
     assert(isOpaque(frame), `${name} is not opaque`);
     assert(difference <= MAX_MEAN_DIFFERENCE, `${name} differs by ${difference.toFixed(1)}`);

@@ -1,4 +1,4 @@
-// What frames can be cut from: a PNG, or a decoded sheet.
+// What frames can be cut from: a PNG, pixels in memory, or a decoded sheet.
 import { createPacer } from '../utils/pacer.js';
 import { HAS_ALPHA, RGB } from './colors.js';
 import { cutRows } from './cut.js';
@@ -39,10 +39,13 @@ export async function* cutPng(bytes, cells, options = {}) {
   yield* cutKeyed(png, openRows, cells, options);
 }
 
-/**
- * As cutPng, for anything with `readPixels`. Frames get the colour chunks in `colors`, and with
- * `asRgb` no alpha channel.
- */
+/** As cutPng, for unpremultiplied RGBA. Frames get the colour chunks in `colors`. */
+export function cutRgba({ width, height, pixels }, cells, { colors, ...options } = {}) {
+  const image = { ...RGBA_FORMAT, width, height, colors };
+  return cutKeyed(image, () => heldRows(pixels, image), cells, options);
+}
+
+/** As cutRgba, for anything with `readPixels`. With `asRgb`, frames get no alpha channel. */
 export function cutSheet(sheet, cells, { colors, asRgb, ...options } = {}) {
   const { width, height } = sheet;
   const image = { ...(asRgb ? PADDED_RGB_FORMAT : RGBA_FORMAT), width, height, colors };

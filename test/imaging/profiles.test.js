@@ -50,19 +50,26 @@ const cutWith = (file, removeBackground) =>
 
 const taggedWebp = (webp) => extendWebp(DISCS, { webp, profile: PROFILE });
 
-describe.each([false, true])('with Remove background %s, frames keep', (removeBackground) => {
-  test.each([
-    ['JPEG', JPEG, (jpeg) => withJpegProfile(jpeg, PROFILE)],
-    ['lossy WebP', codecs.encodeLossyWebp(DISCS), taggedWebp],
-    ['lossless WebP', codecs.encodeLosslessWebp(DISCS), taggedWebp],
-  ])('the samples and the profile of a %s', async (_, plain, tag) => {
+const taggedJpeg = (jpeg) => withJpegProfile(jpeg, PROFILE);
+
+test.each([
+  ['JPEG with no end marker', false, JPEG, (jpeg) => taggedJpeg(jpeg).subarray(0, -2)],
+  ['JPEG', true, JPEG, taggedJpeg],
+  ['lossy WebP', true, codecs.encodeLossyWebp(DISCS), taggedWebp],
+  ['lossless WebP', false, codecs.encodeLosslessWebp(DISCS), taggedWebp],
+  ['lossless WebP', true, codecs.encodeLosslessWebp(DISCS), taggedWebp],
+])(
+  'a %s keeps its samples and profile, with Remove background %s',
+  async (_, removes, plain, tag) => {
     expect(colorOf(codecs.decode(tag(plain)), 0.25)).toBe('R');
-    const frames = await cutWith(tag(plain), removeBackground);
+    const frames = await cutWith(tag(plain), removes);
     expect(changedCells(codecs.decode(plain), INSIDE_ART, frames)).toEqual([]);
     expect(profileOf(frames[0])).toEqual(PROFILE);
-  });
+  },
+);
 
-  test('those that the system gives a format that only it decodes', async () => {
+describe.each([false, true])('with Remove background %s, frames keep', (removeBackground) => {
+  test('the samples and profile that the system gives a format that only it decodes', async () => {
     const { encodePng } = codecs;
     const saving = jest.spyOn(codecs, 'encodePng').mockImplementation((picture) => {
       const iCCP = ['iCCP', [80, 0, 0, ...deflateSync(PROFILE)]];

@@ -1,17 +1,24 @@
-import { cutPng, cutSheet, drawablePng, hasEnd, parsePng, plainPng } from '../../png/index.js';
+import {
+  cutPng,
+  cutRgba,
+  cutSheet,
+  drawablePng,
+  hasEnd,
+  parsePng,
+  plainPng,
+} from '../../png/index.js';
 import { createPacer, unlessAborted } from '../../utils/pacer.js';
 import { recordError } from '../../utils/recordError.js';
 import { planBands } from './bands.js';
 import { identify, isComplete } from './fileTypes.js';
-import { onCanvas, unmultipliedWebp } from './webp/container.js';
+import { decodeLossless } from './webp/index.js';
 
 const MAX_SYSTEM_PIXELS = 4096 * 4096;
 const SCAN_PIXELS = 128 * 1024;
 
-// The system holds a second copy of the sheet, may convert colours by their profile, and what it
-// makes of a file with no end is not known.
-const suitsSystem = (bytes, { profile }, { width, height }) =>
-  width * height <= MAX_SYSTEM_PIXELS && !profile && isComplete(bytes);
+// The system holds a second copy of the sheet, and what it makes of a file with no end is not known.
+const suitsSystem = (bytes, { width, height }) =>
+  width * height <= MAX_SYSTEM_PIXELS && isComplete(bytes);
 
 async function isOpaque({ width, height, readPixels }, signal) {
   const pace = createPacer(signal);
@@ -38,6 +45,13 @@ async function* cutFromPng(bytes, cells, options) {
   } else {
     yield* cutPng(bytes, cells, { ...options, key: cutout?.key });
   }
+}
+
+async function* cutFromWebp(header, cells, options) {
+  const { sheet, cutout, signal } = options;
+  if (await isOpaque(sheet, signal)) return yield* cutShown(cells, options);
+  const exactly = { ...options, colors: sheet.colorSpace, key: cutout?.key };
+  yield* cutRgba(await decodeLossless(header, options), cells, exactly);
 }
 
 /**
@@ -92,15 +106,6 @@ export function createCropper({ files, manipulator, compress, decode }) {
     }
   }
 
-  async function* cutFromWebp(lossless, cells, options) {
-    const { sheet, cutout, signal } = options;
-    if (await isOpaque(sheet, signal)) return yield* cutShown(cells, options);
-    const exactly = { ...options, colors: sheet.colorSpace, key: cutout?.key };
-    yield* withDecoded(unmultipliedWebp(lossless.stream), (frame) =>
-      cutSheet(onCanvas(frame, lossless, sheet), cells, exactly),
-    );
-  }
-
   async function* cut(sourceUri, cells, { sheet, cutout, signal }) {
     const options = { sheet, cutout, signal, compress };
     // A soft cutout has pixels of its own, but an exact key is cleared in the file's samples.
@@ -111,8 +116,8 @@ export function createCropper({ files, manipulator, compress, decode }) {
     if (header.type === 'png') {
       yield* cutFromPng(bytes, cells, options);
     } else if (header.webp?.lossless) {
-      yield* cutFromWebp(header.webp.lossless, cells, options);
-    } else if (!cutout && suitsSystem(bytes, header, sheet)) {
+      yield* cutFromWebp(header, cells, options);
+    } else if (!cutout && suitsSystem(bytes, sheet)) {
       yield* cutBySystem(await files.uriOf(sourceUri), cells, options);
     } else {
       yield* cutShown(cells, { ...options, asRgb: !cutout && header.type === 'jpg' });

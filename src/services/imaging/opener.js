@@ -5,7 +5,7 @@ import { Refusal } from '../../utils/Refusal.js';
 import { claimedType, identify, isComplete, withLastBytes } from './fileTypes.js';
 import { drawableJpeg } from './jpeg.js';
 import { drawableWebp } from './webp/container.js';
-import { checkGroups } from './webp/groups.js';
+import { checkLossless } from './webp/index.js';
 
 const SKIA_TYPES = ['png', 'jpg', 'webp', 'gif', 'bmp'];
 
@@ -72,7 +72,7 @@ export function createOpener({ files, manipulator, compress, decode }) {
     const isTurnedWebp = webp?.hasExif && !webp.lossless && isComplete(bytes);
     if (!SKIA_TYPES.includes(type) || isTurnedWebp) return bySystem(bytes, { uri, signal });
 
-    if (webp?.lossless) await checkGroups(webp.lossless.stream, header, createPacer(signal));
+    if (webp?.lossless) await checkLossless(header, { signal });
     const colorSpace = profileChunks(header.profile);
     const sheet = decode(drawableOf(bytes, header, colorSpace), colorSpace);
     // A project may rest on a damaged file that only the system reads, and must still open.

@@ -1,6 +1,6 @@
 import { buildPrefixTable } from '../../../png/index.js';
+import { ROOT_BITS } from './bits.js';
 
-const ROOT_BITS = 8;
 const LENGTH_ORDER = [17, 18, 0, 1, 2, 3, 4, 5, 16, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15];
 const REPEAT_LAST = 16;
 const REPEATS = {
@@ -11,43 +11,8 @@ const REPEATS = {
 
 const broken = () => new Error('The WebP has a broken prefix code');
 
-/** Reads a lossless WebP's bits, lowest first. Past the end it gives zeros, until `checkEnd`. */
-export function createBitReader(stream) {
-  const bytes = new Uint8Array(stream.length + 4);
-  bytes.set(stream);
-  let at = 0;
-  let used = 0;
-
-  return {
-    /** Up to 24 bits. */
-    read(count) {
-      const word = bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16) | (bytes[at + 3] << 24);
-      const value = (word >> used) & ((1 << count) - 1);
-      const position = used + count;
-      at += position >> 3;
-      used = position & 7;
-      return value;
-    },
-
-    /** The next symbol of a table from readPrefixCode. */
-    symbol(table) {
-      const ahead = (bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16)) >> used;
-      let entry = table[ahead & 255];
-      if (entry < 0) entry = table[(~entry >> 8) + ((ahead >> 8) & ~entry & 255)];
-      const position = used + (entry & 15);
-      at += position >> 3;
-      used = position & 7;
-      return entry >> 4;
-    },
-
-    checkEnd() {
-      if (at + Math.sign(used) > stream.length) throw new Error('The WebP is cut short');
-    },
-  };
-}
-
 // A code of one symbol takes no bits.
-const tableOf = (entries) =>
+export const tableOf = (entries) =>
   entries.length === 1
     ? new Int32Array(1 << ROOT_BITS).fill(entries[0] & ~15)
     : buildPrefixTable(entries, ROOT_BITS);
@@ -84,10 +49,10 @@ function readCodedLengths(bits, alphabetSize) {
   return entries;
 }
 
-/** The look-up table of the next prefix code. */
+/** A code's symbols, each as `symbol << 4 | length`. */
 export function readPrefixCode(bits, alphabetSize) {
   const readEntries = bits.read(1) ? readListedSymbols : readCodedLengths;
   const entries = readEntries(bits, alphabetSize);
   bits.checkEnd();
-  return tableOf(entries);
+  return entries;
 }
