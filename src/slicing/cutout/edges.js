@@ -36,7 +36,7 @@ function partThat(places, holds) {
 }
 
 /** Takes the ground's colour out of the rim, and out of what lies behind a pixel below `seeThrough`. */
-async function unmixRim(band, ground, rim, { shareAt, clear, solid, seeThrough }) {
+async function unmixRim(band, ground, rim, { shareAt, clear, solid, seeThrough = UNMIXED }) {
   const { words, change, spread } = band;
   for (let depth = 0, layer = rim; depth < DEEPEST; depth++) {
     const next = [];
@@ -55,7 +55,8 @@ async function softenOnPlain(band, ground, queue) {
   await clearRinging(band, ground, queue);
   const rim = await band.rimAmong(queue);
   if (ground.lightSquares) await bridgeSquares(band, ground, rim);
-  const shareAt = (at) => mixedShare(band, ground, ground.words[shadeUnder(band, ground, at)], at);
+  const shareAt = (at, under = ground.words[shadeUnder(band, ground, at)]) =>
+    mixedShare(band, ground, under, at);
   // Crisp pixel art has greys beside blacks too, and they are its own.
   if (partThat(rim, (at) => shareAt(at) < WELL_MIXED) < SOFT_ON_PLAIN) return;
   await unmixRim(band, ground, rim, { ...SOFT_RAMP, shareAt, seeThrough: HALF });
@@ -84,16 +85,19 @@ async function softenOnVivid(band, ground, queue, art) {
     rim = await rimAfterWashing(rim, FAINT_TINT);
     await undoBleeding(band, ground, rim);
   }
-  await thinShadows(band, ground, tinted, isBled ? BLED_SHADOW : SOFT_RAMP.solid, rim);
+  const solid = isBled ? BLED_SHADOW : SOFT_RAMP.solid;
+  await thinShadows(band, ground, tinted, solid, rim);
 
-  function shareAt(at, under) {
-    if (isBled) return spiltShare(band, at);
-    // Crisp art keeps its rim, but a shadow's goes with the shadow.
-    if (soft < SOFT_ON_VIVID && !sides.some((step) => states[at + step] === HAZE)) return 255;
-    return Math.min(mixedShare(band, ground, under, at), spiltShare(band, at));
-  }
-  const ramp = isBled ? BLED_RAMP : SOFT_RAMP;
-  await unmixRim(band, ground, await band.rimAmong(rim), { ...ramp, shareAt, seeThrough: UNMIXED });
+  // Beside a glow or a shadow any rim is soft. A crisp one is left as it is, unless it has bled.
+  const isSoft = !isBled && soft >= SOFT_ON_VIVID;
+  const [softRim, crispRim] = [[], []];
+  await band.drain(await band.rimAmong(rim), (at) =>
+    (isSoft || sides.some((step) => states[at + step] === HAZE) ? softRim : crispRim).push(at),
+  );
+  const spiltAt = (at) => spiltShare(band, at);
+  const mixedAt = (at, under) => Math.min(mixedShare(band, ground, under, at), spiltAt(at));
+  await unmixRim(band, ground, softRim, { ...SOFT_RAMP, solid, shareAt: mixedAt });
+  if (isBled) await unmixRim(band, ground, crispRim, { ...BLED_RAMP, shareAt: spiltAt });
 }
 
 /** The `edges` of a matte: new colours and alphas for the pixels that are partly ground. */

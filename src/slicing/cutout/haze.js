@@ -11,7 +11,7 @@ export const FAINT_TINT = 48;
 const GLOW = { start: 64, thick: 160, end: 250, noise: 10, steepest: 48, climb: 16 };
 const LEAST_FADE = { massPerEdge: 0.75, perCliff: 0.5 };
 const GAP_TINT = 60;
-const SHADOW = { tint: 94, perGrey: 0.5, perDepth: 5, deepest: 12, allOpen: 60 };
+const SHADOW = { tint: 82, perGrey: 0.8, perDepth: 5, deepest: 12, allOpen: 60 };
 
 const shareIn = (word, { thinnestOf, leanOf }) => Math.max(thinnestOf(word), 255 - leanOf(word));
 
@@ -106,7 +106,7 @@ export async function thinShadows(band, ground, tinted, solid, queue) {
       SHADOW.perDepth * Math.min(mass / edge, SHADOW.deepest) -
       SHADOW.allOpen * Math.sqrt(open / edge);
     tint = skew = thinnest = 0;
-    return trueTint > (mass < edge ? GAP_TINT : SHADOW.tint + likePaint);
+    return trueTint > SHADOW.tint + likePaint || (mass < edge && trueTint > GAP_TINT);
   }
 
   const shadows = await findPatches(band, tinted, { joins, isOpen: isTinted, isWanted });

@@ -3,7 +3,7 @@ import { findIslands, rootOf } from '../art/islands.js';
 import { erase } from '../art/mask.js';
 import { readWords } from '../art/pixels.js';
 import { artAt } from '../art/questions.js';
-import { forEachRun, inStrips, inverse } from './bits.js';
+import { inStrips, inverse } from './bits.js';
 
 const PROBE_DEPTH = 3;
 const FADE = 2;
@@ -12,8 +12,13 @@ const FADE = 2;
 export async function findRegions(sheet, { distanceOf }, walls, pace) {
   const { width, height } = sheet;
   const open = await inverse(walls, pace);
-  const owners = [];
-  const onRun = (region) => owners.push(region);
+  const [owners, rows, lefts, rights] = [[], [], [], []];
+  function onRun(region, y, left, right) {
+    owners.push(region);
+    rows.push(y);
+    lefts.push(left);
+    rights.push(right);
+  }
   const list = await findIslands(open, wholeOf(sheet), pace, { corners: false, onRun });
 
   /** Calls `visit(region, y, left, right)` for each run, after `begin(strip)` for its strip. */
@@ -21,7 +26,10 @@ export async function findRegions(sheet, { distanceOf }, walls, pace) {
     let run = 0;
     return inStrips(sheet, pace, (strip) => {
       begin?.(strip);
-      forEachRun(open, strip, (y, left, right) => visit(rootOf(owners[run++]), y, left, right));
+      for (; rows[run] < strip.bottom; run++) {
+        if (owners[run].into) owners[run] = rootOf(owners[run]);
+        visit(owners[run], rows[run], lefts[run], rights[run]);
+      }
     });
   }
 

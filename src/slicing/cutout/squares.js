@@ -74,7 +74,9 @@ export async function findSquares(sheet, [dark, light], pace) {
   const { width, height } = sheet;
   const [fromDark, fromLight] = [distanceFrom([dark]), distanceFrom([light])];
   const slack = GREY_SLACK * (light[1] - dark[1]);
-  const shadeOf = (word) => (fromLight(word) <= slack ? 1 : fromDark(word) <= slack ? -1 : 0);
+  const isLight = (word) => 2 * ((word >> 8) & 255) > dark[1] + light[1];
+  const shadeOf = (word) =>
+    isLight(word) ? +(fromLight(word) <= slack) : -(fromDark(word) <= slack);
   const row = (top) => ({ left: 0, top, right: width, bottom: top + 1 });
   const column = (left) => ({ left, top: 0, right: left + 1, bottom: height });
 

@@ -7,7 +7,7 @@ import { wordOf } from './ground.js';
 
 // How far a patch of ground may stray. Pale art and ringing raise a sheet's tolerance, so that alone
 // would be too lax.
-const LEVEL = { least: 7, perNoise: 0.35, perStray: 5 };
+const LEVEL = { least: 8, perNoise: 0.35, perStray: 5 };
 const HUE = { least: 3, perNoise: 0.25, most: 9, perStray: 2.5 };
 const PATCH_PIXELS = 6;
 const RED_IN_LUMA = 0.3;
