@@ -48,13 +48,7 @@ function Notice({ icon, tone, word, details, ask }) {
           </Tappable>
         ) : (
           <View style={[styles.words, { height }]}>
-            <AppText
-              key={message}
-
-              kind="notice"
-              style={styles.whole}
-              onLayout={measure}
-            >
+            <AppText key={message} kind="notice" style={styles.whole} onLayout={measure}>
               {message}
             </AppText>
           </View>
