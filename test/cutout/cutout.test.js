@@ -138,6 +138,20 @@ test('a flat shadow turns translucent, while violet paint with no outline stays'
   expect(inRow(61, 88).filter((pixel) => !isShadow(pixel))).toEqual([]);
 });
 
+test('a small spark beside crisp art fades out, and the art stays solid', async () => {
+  const sparkAt = (x, y) => 1 - Math.hypot((x % FIGURE) - 6, y - 12) / 5;
+  const artAt = (x, y) =>
+    sparkAt(x, y) > 0
+      ? { color: [255, 255, 80], alpha: sparkAt(x, y) }
+      : partAt(x, y, { outlined: true });
+  const pixels = await removed(sheetOf(3 * FIGURE, FIGURE, laidOn(GROUNDS.magenta, artAt)));
+  const outer = pixels.filter(({ x, y }) => sparkAt(x, y) > 0.25 && sparkAt(x, y) < 0.5);
+  expect(outer.filter(({ x, y, alpha }) => Math.abs(alpha - 255 * sparkAt(x, y)) > 64)).toEqual([]);
+  expect(pixels.filter(({ x, y, alpha }) => artAt(x, y).name === 'outline' && alpha < 255)).toEqual(
+    [],
+  );
+});
+
 test.each([255, 204])('a disc of grey %i keeps its shape on a checkerboard of it', async (grey) => {
   const artAt = discs([grey, grey, grey], 0.01);
   const pixels = await removed(sheetOf(192, 96, laidOn(GROUNDS.checkerboard, artAt)));

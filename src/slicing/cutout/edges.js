@@ -24,7 +24,7 @@ const BLED_SHADOW = 190;
 // How much of a sheet's rim must show a thing, for all of it to be treated so.
 const SOFT_ON_PLAIN = 0.25;
 const SOFT_ON_VIVID = 0.1;
-const BLED = { least: 0.15, perSoft: 2 };
+const BLED = { least: 0.3, perSoft: 2 };
 // A small hole may show a vivid ground no better than this.
 const HOLE_TINT = 150;
 
@@ -76,10 +76,9 @@ async function softenOnVivid(band, ground, queue, art) {
   let rim = await rimAfterWashing(queue, HOLE_TINT);
   // A soft edge tints the art alone, while a JPEG also washes out the ground beside it.
   const washed = partThat(rim, (at) => bordersWashed(band, ground, at));
-  const soft = partThat(
-    rim,
-    (at) => !bordersWashed(band, ground, at) && spiltShare(band, at) < WELL_MIXED,
-  );
+  const isSpilt = (at) => spiltShare(band, at) < WELL_MIXED;
+  const spilt = partThat(rim, isSpilt);
+  const soft = partThat(rim, (at) => isSpilt(at) && !bordersWashed(band, ground, at));
   const isBled = washed > BLED.least + BLED.perSoft * soft;
   if (isBled) {
     rim = await rimAfterWashing(rim, FAINT_TINT);
@@ -89,7 +88,7 @@ async function softenOnVivid(band, ground, queue, art) {
   await thinShadows(band, ground, tinted, solid, rim);
 
   // Beside a glow or a shadow any rim is soft. A crisp one is left as it is, unless it has bled.
-  const isSoft = !isBled && soft >= SOFT_ON_VIVID;
+  const isSoft = !isBled && spilt >= SOFT_ON_VIVID;
   const [softRim, crispRim] = [[], []];
   await band.drain(await band.rimAmong(rim), (at) =>
     (isSoft || sides.some((step) => states[at + step] === HAZE) ? softRim : crispRim).push(at),
