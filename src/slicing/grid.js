@@ -87,6 +87,9 @@ export function resolveGrid(sheet, spec) {
 
 export const cellCount = (grid) => grid.rows * grid.cols;
 
+/** From the start of one cell to the start of the next. */
+export const pitchOf = (grid, axis) => grid[axis.size] + grid[axis.spacing];
+
 /** The bounds of one cell of a resolved grid. */
 export function cellBounds(grid, index) {
   'worklet';

@@ -2,24 +2,26 @@ import { clamp } from '../utils/clamp.js';
 import { animatedRuns } from './animations.js';
 import { holdsArt } from './art/index.js';
 import { AXES } from './axes.js';
-import { cellCount } from './grid.js';
+import { cellCount, pitchOf } from './grid.js';
 import { boundsAt, editedFrames } from './layout.js';
 import { joinRuns, runIndexes, runsHold, runsOf, runsWithout } from './runs.js';
 
 // Ways to choose frames. Several frames are always runs of their indexes.
 
 /** The first and last cell of one axis that `region` reaches. With none, first is past last. */
-function cellsReached(grid, region, { start, end, before, size, spacing, count }) {
-  const pitch = grid[size] + grid[spacing];
+function cellsReached(grid, region, axis) {
+  const { start, end, before, spacing, count } = axis;
+  const pitch = pitchOf(grid, axis);
   const first = Math.floor((region[start] - grid[before] + grid[spacing]) / pitch);
   const last = Math.floor((region[end] - grid[before]) / pitch);
   return [clamp(first, 0, grid[count]), clamp(last, -1, grid[count] - 1)];
 }
 
 /** Likewise, the cells whose middle lies in `region`. */
-function cellsCovered(grid, region, { start, end, before, size, spacing, count }) {
+function cellsCovered(grid, region, axis) {
+  const { start, end, before, size, count } = axis;
   const past = (edge) =>
-    Math.ceil((region[edge] - grid[before] - grid[size] / 2) / (grid[size] + grid[spacing]));
+    Math.ceil((region[edge] - grid[before] - grid[size] / 2) / pitchOf(grid, axis));
   return [Math.max(past(start), 0), Math.min(past(end), grid[count]) - 1];
 }
 

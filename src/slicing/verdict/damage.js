@@ -2,10 +2,8 @@ import { artBounds } from '../art/index.js';
 import { erase } from '../art/mask.js';
 import { sum } from '../art/statistics.js';
 import { AXES, otherAxis, X_AXIS } from '../axes.js';
-import { cellCount } from '../grid.js';
+import { cellCount, pitchOf } from '../grid.js';
 import { artAlong, crossingsAt } from './crossings.js';
-
-const pitchOf = (grid, axis) => grid[axis.size] + grid[axis.spacing];
 
 /** Where each column, or each row, starts and ends. */
 const spansOf = (grid, axis) =>

@@ -2,7 +2,7 @@ import { createPacer, SHORT_SLICE_MS } from '../../utils/pacer.js';
 import { mapArt } from '../art/index.js';
 import { sum } from '../art/statistics.js';
 import { AXES } from '../axes.js';
-import { cellCount, cutsSameCells, measureGrid, resolveGrid } from '../grid.js';
+import { cellCount, cutsSameCells, measureGrid, pitchOf, resolveGrid } from '../grid.js';
 import { includedFrames } from '../layout.js';
 import { rankGrids } from '../suggest/index.js';
 import { framesDamage, gridDamage, groupAlike, sparesArt } from './damage.js';
@@ -26,9 +26,7 @@ const FILLED = 0.8;
 const isFilled = (map) => sum(map.rows) > FILLED * map.width * map.height;
 
 const divides = (fine, coarse) =>
-  AXES.every(
-    ({ size, spacing }) => (coarse[size] + coarse[spacing]) % (fine[size] + fine[spacing]) === 0,
-  );
+  AXES.every((axis) => pitchOf(coarse, axis) % pitchOf(fine, axis) === 0);
 
 const calm = (tone, finding, fix = null) => ({ tone, finding, cutFrames: 0, cuts: [], fix });
 
