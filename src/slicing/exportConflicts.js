@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { MAX_FRAMES } from '../constants/limits.js';
 import { DESCRIPTOR_NAME, DESCRIPTOR_VERSION } from './exportPlan.js';
 import { animationPrefixes, foldedName, frameName, namesOf, parseFrameName } from './fileNames.js';
@@ -14,12 +14,9 @@ export const BLANK_RECORD = { projectId: null, owners: [], unfinished: [] };
 
 const descriptorSchema = z.object({
   version: z.literal(DESCRIPTOR_VERSION),
-  image: z.looseObject({}).catch({}),
+  image: z.catch(z.looseObject({}), {}),
   frames: z.array(z.object({ file: z.string() })),
-  animations: z
-    .array(z.object({ name: z.string() }))
-    .max(MAX_FRAMES)
-    .catch([]),
+  animations: z.catch(z.array(z.object({ name: z.string() })).check(z.maxLength(MAX_FRAMES)), []),
 });
 
 /** The frames among `names`, as ranges of consecutive numbers: `{ prefix, digits, from, to }`. */
