@@ -3,8 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { listSheets } from './corpus.js';
-import { listRough } from './rough.js';
+import { listRough, listSheets } from './corpus.js';
 import { isCollected, STORE, storedFile } from './store.js';
 
 const listed = [...listSheets(), ...listRough()];

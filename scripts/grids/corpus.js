@@ -6,7 +6,7 @@ import { isCollected, readPicture, storedFile } from './store.js';
 const GRID_COLUMNS = AXES.flatMap((axis) => [axis.size, axis.before, axis.after, axis.spacing]);
 
 /** The sets that the weights are fitted to. They share no repository with the others. */
-export const FITTED_SETS = ['reference', 'training'];
+export const FITTED_SETS = ['reference', 'training', 'rough training'];
 
 export const divisionsOf = (grid) =>
   AXES.map((axis) => ({
@@ -43,3 +43,19 @@ export const listCollected = (sets) =>
 
 /** The collected sheets of some sets, decoded. */
 export const readSheets = (sets = ['reference', 'declared']) => listCollected(sets).map(openSheet);
+
+const toBounds = ([left, top, right, bottom]) => ({ left, top, right, bottom });
+
+/** Each line of rough.jsonl: a sheet with no exact grid, and its truth as roughScore.js reads it. */
+export const listRough = () =>
+  readFileSync(new URL('rough.jsonl', import.meta.url), 'utf8')
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line))
+    .map((entry) => ({
+      ...entry,
+      sprites: entry.sprites.map((row) => row.map(toBounds)),
+      other: entry.other.map(toBounds),
+    }));
+
+export const openRough = (entry) => ({ ...entry, picture: readPicture(storedFile(entry.blob)) });

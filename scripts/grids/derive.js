@@ -7,7 +7,7 @@ import { asSaved, hasArt, MAX_PIXELS, onBackdrop, restyle, trim } from './restyl
 import { throughJpeg } from './skia.js';
 
 /** Part of the sheet with its frames in place, or a run of its frames wrapped at a new width. */
-function chooseFrames({ picture, cells, grid, kind }, random) {
+export function chooseFrames({ picture, cells, grid, kind }, random) {
   const [x, y] = divisionsOf(grid);
   const span = (count, least) => {
     const length = random.between(Math.min(least, count), count);
@@ -35,7 +35,7 @@ function chooseFrames({ picture, cells, grid, kind }, random) {
 const onCards = (frames, random) =>
   frames.map((frame) => flatten(frame, opaque(random.between(0, 0xffffff))));
 
-function makeRagged(frames, cols, random) {
+export function makeRagged(frames, cols, random) {
   const lengths = range(0, frames.length / cols).map(() => random.between(1, cols));
   lengths[random.between(0, Math.floor(frames.length / cols) - 1)] = cols;
   return frames.map((frame, at) => (at % cols < lengths[Math.floor(at / cols)] ? frame : null));

@@ -3,6 +3,7 @@ import { mapArt } from '../../src/slicing/art/index.js';
 import { findCandidates } from '../../src/slicing/suggest/ranking.js';
 import { divisionsOf } from './corpus.js';
 import { deriveFilm, deriveSheet, deriveTiny } from './derive.js';
+import { derivedFrom } from './fitting.js';
 import { deriveLoose, derivePicture, deriveSingle } from './gridless.js';
 import { createRandom } from './random.js';
 
@@ -57,10 +58,5 @@ export function* imagesFrom(sheet) {
   if (!visible) return;
   yield { picture, truth: grid && divisionsOf(grid), repeats: REAL_REPEATS };
   const random = createRandom(parseInt(blob.slice(0, 8), 16));
-  for (const [derive, times] of DERIVATIONS[kind]) {
-    for (let left = times; random.chance(left); left--) {
-      const derived = derive(sheet, random);
-      if (derived) yield derived;
-    }
-  }
+  yield* derivedFrom(sheet, DERIVATIONS[kind], random);
 }

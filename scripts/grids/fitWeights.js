@@ -2,7 +2,7 @@ import { divisionKey, isWhole } from '../../src/slicing/suggest/divisions.js';
 import { pairSignals } from '../../src/slicing/suggest/habitSignals.js';
 import { pairAxes } from '../../src/slicing/suggest/ranking.js';
 import { candidatesOf, unpaced } from './examples.js';
-import { trainScorer } from './trainScorer.js';
+import { placesOf, trainScorer } from './trainScorer.js';
 
 const AXIS_TRAINING = { views: 1, units: 12, epochs: 8, decay: 0.15, dropout: 0.1 };
 const GRID_TRAINING = { views: 2, units: 28, epochs: 12, decay: 0.2, dropout: 0.15 };
@@ -10,13 +10,11 @@ const GRID_TRAINING = { views: 2, units: 28, epochs: 12, decay: 0.2, dropout: 0.
 const isTrue = (division, truth) =>
   truth ? divisionKey(division) === divisionKey(truth) : isWhole(division);
 
-const hasAnswer = ({ answer }) => answer >= 0;
-
 const axisContests = ({ axes, truth, repeats }) =>
   axes.map(({ divisions, values }, axis) => ({
     tables: [values],
     rivals: Uint16Array.from(divisions.keys()),
-    answer: divisions.findIndex((division) => isTrue(division, truth[axis])),
+    answers: placesOf(divisions, (division) => isTrue(division, truth[axis])),
     repeats,
   }));
 
@@ -32,7 +30,7 @@ async function gridContest({ axes, truth, repeats }, axisWeights) {
   return {
     tables: [own, own, new Float32Array([].concat(...together))],
     rivals: new Uint16Array([].concat(...views)),
-    answer: pairs.findIndex((pair) =>
+    answers: placesOf(pairs, (pair) =>
       pair.every(({ division }, axis) => isTrue(division, truth?.[axis])),
     ),
     repeats,
@@ -43,16 +41,12 @@ async function gridContest({ axes, truth, repeats }, axisWeights) {
 export async function fitWeights(examples) {
   const [{ names, divisions }] = examples[0].axes;
   const withGrids = examples.filter(({ truth }) => truth);
-  const axis = trainScorer(
-    withGrids.flatMap(axisContests).filter(hasAnswer),
-    { own: names },
-    AXIS_TRAINING,
-  );
+  const axis = trainScorer(withGrids.flatMap(axisContests), { own: names }, AXIS_TRAINING);
 
   const contests = [];
   for (const example of examples) contests.push(await gridContest(example, axis));
   const own = [...names, 'axisOdds'];
   const pair = Object.keys(pairSignals(divisions[0], divisions[0]));
-  const grid = trainScorer(contests.filter(hasAnswer), { own, other: own, pair }, GRID_TRAINING);
+  const grid = trainScorer(contests, { own, other: own, pair }, GRID_TRAINING);
   return { axis, grid };
 }

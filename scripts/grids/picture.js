@@ -35,10 +35,26 @@ export const opaque = (word) => word | (0xff << 24);
 export const crop = (picture, { left, top, right, bottom }) =>
   paint(right - left, bottom - top, (x, y) => pixelAt(picture, left + x, top + y));
 
-export const enlarge = (picture, factor) =>
-  paint(picture.width * factor, picture.height * factor, (x, y) =>
-    pixelAt(picture, Math.floor(x / factor), Math.floor(y / factor)),
+/** Draws the visible pixels of `part`, which must lie within the picture. */
+export function paste(picture, { width, words }, { left, top }) {
+  words.forEach((word, at) => {
+    const y = top + Math.floor(at / width);
+    if (isVisible(word)) picture.words[y * picture.width + left + (at % width)] = word;
+  });
+}
+
+/** By the nearest pixel. */
+export const stretch = (picture, width, height) =>
+  paint(width, height, (x, y) =>
+    pixelAt(
+      picture,
+      Math.floor(((x + 0.5) * picture.width) / width),
+      Math.floor(((y + 0.5) * picture.height) / height),
+    ),
   );
+
+export const enlarge = (picture, factor) =>
+  stretch(picture, picture.width * factor, picture.height * factor);
 
 function blend(from, to, amount) {
   if (from === to) return from;

@@ -64,7 +64,7 @@ function rescale(frames, random) {
   return frames.map((frame) => resample(frame, wide, tall));
 }
 
-const mirror = (frame) =>
+export const mirror = (frame) =>
   paint(frame.width, frame.height, (x, y) => pixelAt(frame, frame.width - 1 - x, y));
 
 /** Each frame as a row or block of copies of itself, as spikes and fences are. */

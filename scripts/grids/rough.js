@@ -1,32 +1,18 @@
 // Sheets with no exact grid: real ones, listed with model-labelled truth in rough.jsonl, and the
 // declared animations after the things that people do to them.
-import { readFileSync } from 'node:fs';
 import { median } from '../../src/slicing/art/statistics.js';
 import { cutsSameCells } from '../../src/slicing/grid.js';
 import { suggestFrames, suggestLayout } from '../../src/slicing/sprites/index.js';
 import { suggestGrids } from '../../src/slicing/suggest/index.js';
-import { readSheets } from './corpus.js';
+import { listRough, openRough, readSheets } from './corpus.js';
 import { isVisible } from './picture.js';
 import { createRandom } from './random.js';
 import { packedByHand, resized, titled, trimmed, withSprites } from './roughen.js';
 import { isRegular, isRight, slide } from './roughScore.js';
-import { isCollected, readPicture, storedFile } from './store.js';
+import { isCollected } from './store.js';
 
 const STEADY = 0.03;
 const FEWEST_SPRITES = 3;
-
-const toBounds = ([left, top, right, bottom]) => ({ left, top, right, bottom });
-
-export const listRough = () =>
-  readFileSync(new URL('rough.jsonl', import.meta.url), 'utf8')
-    .trimEnd()
-    .split('\n')
-    .map((line) => JSON.parse(line))
-    .map((entry) => ({
-      ...entry,
-      sprites: entry.sprites.map((row) => row.map(toBounds)),
-      other: entry.other.map(toBounds),
-    }));
 
 /** Every transparent animation of three or more sprites whose pixels show its grid. */
 const animationsOf = (sheets) =>
@@ -56,7 +42,7 @@ const tally = (results, passes = ({ right }) => right) => ({
 const judgeListed = (set) =>
   judgeEach(
     listRough().filter((entry) => entry.set === set && isCollected(entry)),
-    (entry) => ({ ...entry, picture: readPicture(storedFile(entry.blob)) }),
+    openRough,
   );
 
 async function measureRoughened(sheets) {
@@ -90,24 +76,27 @@ async function measureUnspoiled(sheets) {
   ];
 }
 
-export async function measureRough() {
-  const rough = await judgeListed('rough');
-  const regular = rough.filter((result) => result.regular);
+async function measureListed(set) {
+  const results = await judgeListed(set);
+  const regular = results.filter((result) => result.regular);
   const usualSlide = (100 * median(regular.map(({ slid }) => slid))).toFixed(1);
-  const rows = [
-    { set: 'rough', measure: 'Frames right', target: '85%', ...tally(rough) },
+  return [
+    { set, measure: 'Frames right', target: '85%', ...tally(results) },
     {
-      set: 'rough',
+      set,
       measure: 'Regular sheets that slide at most 3%',
       target: `50% (the median slides ${usualSlide}%)`,
       ...tally(regular, ({ slid }) => slid <= STEADY),
     },
-    {
-      set: 'reported',
-      measure: 'Frames right',
-      target: '100%',
-      ...tally(await judgeListed('reported')),
-    },
+  ];
+}
+
+export async function measureRough() {
+  const reported = tally(await judgeListed('reported'));
+  const rows = [
+    ...(await measureListed('rough')),
+    ...(await measureListed('rough test')),
+    { set: 'reported', measure: 'Frames right', target: '100%', ...reported },
   ];
 
   for (const set of ['reference', 'declared', 'test']) {

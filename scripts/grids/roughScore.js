@@ -17,14 +17,20 @@ const holds = (frame, sprite, sprites) =>
 const holders = (frames, sprites) =>
   sprites.map((sprite) => frames.findIndex((frame) => holds(frame, sprite, sprites)));
 
-/** Whether every sprite is held, in order, and each further frame touches a caption or logo. */
-export function isRight(frames, { sprites, other, ordered }) {
+/** The sprites held, as a share of all sprites and of the further frames that touch no caption. */
+export function heldShare(frames, { sprites, other }) {
   const places = holders(frames, sprites.flat());
   const isExcused = (frame) => other.some((box) => sharedArea(frame, box) > 0);
+  const strays = frames.filter((frame, place) => !places.includes(place) && !isExcused(frame));
+  return places.filter((place) => place >= 0).length / (places.length + strays.length);
+}
+
+/** Whether every sprite is held, in order, and each further frame touches a caption or logo. */
+export function isRight(frames, truth) {
+  const isInOrder = (place, at, places) => at === 0 || place > places[at - 1];
   return (
-    !places.includes(-1) &&
-    frames.every((frame, place) => places.includes(place) || isExcused(frame)) &&
-    (!ordered || places.every((place, at) => at === 0 || place > places[at - 1]))
+    heldShare(frames, truth) === 1 &&
+    (!truth.ordered || holders(frames, truth.sprites.flat()).every(isInOrder))
   );
 }
 

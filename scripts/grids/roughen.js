@@ -1,5 +1,7 @@
 // What happens to a clean sheet on its way to a user. Each of these takes { picture, sprites } and
 // a seeded random, and gives a picture with its truth, as roughScore.js reads it.
+import { AXES } from '../../src/slicing/axes.js';
+import { pitchOf } from '../../src/slicing/grid.js';
 import { around, heightOf, moved, widthOf } from '../../src/utils/bounds.js';
 import {
   createPicture,
@@ -8,6 +10,7 @@ import {
   isVisible,
   opaque,
   paint,
+  paste,
   pixelAt,
   resample,
 } from './picture.js';
@@ -15,9 +18,9 @@ import {
 const BACKDROP = opaque(0x878a1c);
 const INK = ~0;
 
-const mapRows = (rows, change) => rows.map((row) => row.map(change));
+export const mapRows = (rows, change) => rows.map((row) => row.map(change));
 
-function visibleBounds({ width, words }, cell) {
+export function visibleBounds({ width, words }, cell) {
   let bounds = null;
   for (let y = cell.top; y < cell.bottom; y++) {
     const row = words.subarray(y * width + cell.left, y * width + cell.right);
@@ -33,26 +36,33 @@ function visibleBounds({ width, words }, cell) {
 export function withSprites({ picture, grid, cells }) {
   const bounds = cells.map((cell) => visibleBounds(picture, cell));
   const rows = Array.from({ length: grid.rows }, () => bounds.splice(0, grid.cols).filter(Boolean));
-  return { picture, sprites: rows.filter((row) => row.length > 0), other: [], ordered: true };
+  const sprites = rows.filter((row) => row.length > 0);
+  const pitches = AXES.map((axis) => pitchOf(grid, axis));
+  return { picture, sprites, other: [], ordered: true, pitches };
 }
 
-export function resized(sheet, random) {
-  const { picture, sprites } = sheet;
-  const factor = random.pick([0.83, 1.13, 1.37, 1.37, 1.71]);
+export function scaledBy(sheet, factor, scale = resample) {
+  const { picture, sprites, other } = sheet;
   const [width, height] = [picture.width, picture.height].map((side) => Math.round(side * factor));
   const across = (x) => Math.round((x * width) / picture.width);
   const down = (y) => Math.round((y * height) / picture.height);
+  const scaled = ({ left, top, right, bottom }) => ({
+    left: across(left),
+    top: down(top),
+    right: across(right),
+    bottom: down(bottom),
+  });
   return {
     ...sheet,
-    picture: resample(picture, width, height),
-    sprites: mapRows(sprites, ({ left, top, right, bottom }) => ({
-      left: across(left),
-      top: down(top),
-      right: across(right),
-      bottom: down(bottom),
-    })),
+    picture: scale(picture, width, height),
+    sprites: mapRows(sprites, scaled),
+    other: other.map(scaled),
+    pitches: sheet.pitches?.map((pitch) => pitch * factor),
   };
 }
+
+export const resized = (sheet, random) =>
+  scaledBy(sheet, random.pick([0.83, 1.13, 1.37, 1.37, 1.71]));
 
 export function trimmed(sheet) {
   const art = around(sheet.sprites.flat());
@@ -80,9 +90,9 @@ export function titled(sheet, random) {
 }
 
 /** Each row's sprites side by side at uneven gaps, as a person packs them. */
-export function packedByHand(sheet, random) {
+export function packedByHand(sheet, random, { gapShares = [0.1, 0.25, 0.5], touching } = {}) {
   const tallest = Math.max(...sheet.sprites.flat().map(heightOf));
-  const usualGap = Math.max(2, Math.round(tallest * random.pick([0.1, 0.25, 0.5])));
+  const usualGap = Math.max(2, Math.round(tallest * random.pick(gapShares)));
   const gap = () => random.between(usualGap, 2 * usualGap);
   let floor = 0;
   const sprites = sheet.sprites.map((row) => {
@@ -90,19 +100,15 @@ export function packedByHand(sheet, random) {
     floor += gap() + heightOf(band);
     let edge = 0;
     return row.map((sprite) => {
-      edge += gap() + widthOf(sprite);
+      edge += (touching && random.chance(touching) ? 0 : gap()) + widthOf(sprite);
       return moved(sprite, edge - sprite.right, floor - band.bottom);
     });
   });
 
   const places = sprites.flat();
   const picture = createPicture(around(places).right + gap(), floor + gap());
-  sheet.sprites.flat().forEach((sprite, index) => {
-    const { width, height, words } = crop(sheet.picture, sprite);
-    for (let y = 0; y < height; y++) {
-      const to = (places[index].top + y) * picture.width + places[index].left;
-      picture.words.set(words.subarray(y * width, (y + 1) * width), to);
-    }
-  });
-  return { ...sheet, picture, sprites };
+  sheet.sprites
+    .flat()
+    .forEach((sprite, at) => paste(picture, crop(sheet.picture, sprite), places[at]));
+  return { ...sheet, picture, sprites, pitches: null };
 }

@@ -1,7 +1,7 @@
-// Fits the weights that scorer.js reads, so that in each contest the right rival scores highest:
+// Fits the weights that scorer.js reads, so that in each contest a right rival scores highest:
 // softmax cross-entropy, minimised by Adam with weight decay.
 //
-// A contest is { tables, rivals, answer, repeats }. `tables` has a Float32Array for each table of
+// A contest is { tables, rivals, answers, repeats }. `tables` has a Float32Array for each table of
 // weights, with one list of signals after another. A rival's score is the sum over its views, and a
 // view names one list in each table: `rivals` holds those numbers, view after view.
 import { logChances } from '../../src/slicing/suggest/scorer.js';
@@ -98,8 +98,8 @@ function createNetwork(contests, names, { units, views }, random) {
   const tableCount = names.length;
   const stride = views * tableCount;
   const tables = names.map((own, table) => {
-    const lists = contests.flatMap(({ tables: all, rivals, answer }) =>
-      [answer, (rivals.length / stride) >> 1].map((rival) =>
+    const lists = contests.flatMap(({ tables: all, rivals, answers }) =>
+      [answers[0], (rivals.length / stride) >> 1].map((rival) =>
         all[table].subarray(rivals[rival * stride + table] * own.length),
       ),
     );
@@ -151,8 +151,12 @@ function createNetwork(contests, names, { units, views }, random) {
   /** Adds a contest between some of its rivals to the gradient, and returns their log chances. */
   function learn(contest, entrants) {
     const odds = logChances(entrants.map((rival) => score(contest, rival)));
+    // The right rivals share the whole chance, each by the chance that it has.
+    const wanted = logChances(
+      odds.map((own, place) => (contest.answers.includes(entrants[place]) ? own : -Infinity)),
+    );
     entrants.forEach((rival, place) => {
-      const error = Math.exp(odds[place]) - (rival === contest.answer);
+      const error = Math.exp(odds[place]) - Math.exp(wanted[place]);
       if (Math.abs(error) > NEGLIGIBLE) spreadError(contest, rival, error);
     });
     for (let slot = isPulled.indexOf(1); slot >= 0; slot = isPulled.indexOf(1, slot + 1)) {
@@ -184,8 +188,11 @@ function toWeights({ tables, bias, output }, namesByTable) {
   };
 }
 
+export const placesOf = (rivals, isRight) => [...rivals.keys()].filter((at) => isRight(rivals[at]));
+
 /** `names` has the signals' names for each table of weights. */
-export function trainScorer(contests, names, { epochs, decay, dropout, seed = 1, ...shape }) {
+export function trainScorer(all, names, { epochs, decay, dropout, seed = 1, ...shape }) {
+  const contests = all.filter(({ answers }) => answers.length > 0);
   const random = createRandom(seed);
   const network = createNetwork(contests, Object.values(names), shape, random);
   const { tables, bias, output, learn, stride } = network;
@@ -199,7 +206,9 @@ export function trainScorer(contests, names, { epochs, decay, dropout, seed = 1,
       if (isReview) {
         const everyone = [...Array(contest.rivals.length / stride).keys()];
         const odds = learn(contest, everyone);
-        lesson.close = everyone.filter((at) => at === contest.answer || odds[at] > FAR_BEHIND);
+        lesson.close = everyone.filter(
+          (at) => contest.answers.includes(at) || odds[at] > FAR_BEHIND,
+        );
       } else learn(contest, lesson.close);
       if (index % BATCH < BATCH - 1) return;
       const rate = LEARNING_RATE * (1 - (epoch + index / lessons.length) / epochs);

@@ -17,8 +17,9 @@ export const overlapOn = ({ start, end }, a, b) =>
   Math.min(a[end], b[end]) - Math.max(a[start], b[start]);
 
 export const sharedArea = (a, b) =>
-  Math.max(0, Math.min(a.right, b.right) - Math.max(a.left, b.left)) *
-  Math.max(0, Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top));
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom
+    ? areaOf(common(a, b))
+    : 0;
 
 export const contains = (outer, inner) =>
   outer.left <= inner.left &&
@@ -38,6 +39,14 @@ export const moved = ({ left, top, right, bottom }, x, y) => ({
   top: top + y,
   right: right + x,
   bottom: bottom + y,
+});
+
+/** Outwards to whole pixels. */
+export const scaled = ({ left, top, right, bottom }, factor) => ({
+  left: Math.floor(left * factor),
+  top: Math.floor(top * factor),
+  right: Math.ceil(right * factor),
+  bottom: Math.ceil(bottom * factor),
 });
 
 export function around(boxes) {

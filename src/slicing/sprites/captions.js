@@ -21,6 +21,9 @@ const SMALLEST_WATERMARK = 16;
 const WATERMARK_CORNER = 0.09;
 const LONG_LINE = 6;
 const OFF_INK = 24;
+// In pixels, or as a share of the sheet's size if that is more.
+const TALLEST_LINE = 24;
+const TALLEST_TITLE = 0.08;
 // As shares of a line's height.
 const WORD_GAP = 0.9;
 const LETTER_GAP = 0.45;
@@ -124,7 +127,10 @@ export async function findCaptions(map, pieces, pace) {
   const isLong = ({ members }) => members.length >= LONG_LINE;
   // Generated titles are shaded and JPEG smears colour, so there a long line needs no more proof.
   const isInked = (line) => (map.background.tolerance > 0 && isLong(line)) || isOneInk(map, line);
-  const lines = (await findChains(pieces, pace)).filter(readsAsText).filter(isInked);
+  const tallest = Math.max(TALLEST_LINE, TALLEST_TITLE * Math.sqrt(map.width * map.height));
+  const lines = (await findChains(pieces, pace)).filter(
+    (line) => heightOf(line) <= tallest && readsAsText(line) && isInked(line),
+  );
   const lettered = new Set(lines.flatMap(({ members }) => members));
   const others = pieces.filter((piece) => !lettered.has(piece));
 

@@ -11,14 +11,13 @@ import { X_AXIS, Y_AXIS } from '../axes.js';
 import { areaOf, around, grown, heightOf, widthOf } from '../../utils/bounds.js';
 import { findCaptions, findWatermark } from './captions.js';
 import { joinNested } from './join.js';
-import { closePairs, createGroups, sizeOf, typicalPiece } from './pieces.js';
+import { closePairs, createGroups, sizeOf, SPECK, typicalPiece } from './pieces.js';
 import { mapCrossings } from './profiles.js';
 
 const MOST_ISLANDS = 8000;
 const SMALLEST_BOX = 48;
 const SHORTEST_RULE = 256;
-// As shares of a typical piece's mass and size.
-const SPECK = 0.002;
+// As a share of a typical piece's size.
 const SPECK_REACH = 0.15;
 
 /** The lines of a box or table that is drawn round art, if the island is one. */

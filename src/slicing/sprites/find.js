@@ -3,7 +3,15 @@ import { summarise } from '../art/mask.js';
 import { readWords } from '../art/pixels.js';
 import { artBounds } from '../art/questions.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
-import { around, common, grown, heightOf, sharedArea, widthOf } from '../../utils/bounds.js';
+import {
+  around,
+  common,
+  grown,
+  heightOf,
+  scaled,
+  sharedArea,
+  widthOf,
+} from '../../utils/bounds.js';
 import { readField } from './field.js';
 
 const MOST_PIXELS = 2_500_000;
@@ -15,13 +23,6 @@ function halveBits(word) {
   bits = (bits | (bits >>> 4)) & 0x00ff00ff;
   return (bits | (bits >>> 8)) & 0xffff;
 }
-
-const scaled = ({ left, top, right, bottom }, factor) => ({
-  left: Math.floor(left * factor),
-  top: Math.floor(top * factor),
-  right: Math.ceil(right * factor),
-  bottom: Math.ceil(bottom * factor),
-});
 
 /** Reads every second pixel of a row or a column. */
 const halveSheet = (sheet) => ({
@@ -79,43 +80,22 @@ function reachInto(sprite, line) {
   return { ...sprite, [axis.start]: reached[axis.start], [axis.end]: reached[axis.end] };
 }
 
-/**
- * The `sprites` that `sort(field)` makes of an area's art, with the `obstacles` among them. Null
- * where there is no art, or no background to tell it from.
- */
-export async function findSprites(map, area, sort, pace) {
+/** The field of an area. Null where there is no art, or no background to tell it from. */
+export async function fieldOf(map, area, pace) {
   if (!map.background) return null;
-  if (map.width * map.height <= MOST_PIXELS) {
-    const field = await readField(map, area, pace);
-    if (!field) return null;
-    const { obstacles, lines } = field;
-    const found = await sort(field);
-    return {
-      ...found,
-      sprites: found.sprites.map((sprite) => lines.reduce(reachInto, sprite)),
-      area,
-      obstacles,
-    };
-  }
+  if (map.width * map.height <= MOST_PIXELS) return readField({ scale: 1, ...map }, area, pace);
+  return fieldOf(await halveMap(map, pace), scaled(area, 0.5), pace);
+}
 
-  const found = await findSprites(await halveMap(map, pace), scaled(area, 0.5), sort, pace);
-  if (!found) return null;
+/** A field's `sprites`, with the `obstacles` among them, as they lie in the sheet's own `area`. */
+export async function measureOnSheet(map, area, field, found, pace) {
+  const { scale } = field.map;
   const sprites = [];
-  for (const sprite of found.sprites) {
-    const bounds = common(scaled(sprite, 2), area);
-    const centre = sprite.centre.map((at) => 2 * at);
-    sprites.push({
-      ...sprite,
-      ...(artBounds(map, bounds) ?? bounds),
-      mass: 4 * sprite.mass,
-      centre,
-    });
+  for (const sprite of found.map((one) => field.lines.reduce(reachInto, one))) {
+    const bounds = common(scaled(sprite, scale), area);
+    const centre = sprite.centre.map((at) => scale * at);
+    sprites.push({ ...sprite, ...((scale > 1 && artBounds(map, bounds)) || bounds), centre });
     if (sprites.length % 16 === 0) await pace();
   }
-  return {
-    ...found,
-    sprites,
-    area,
-    obstacles: found.obstacles.map((box) => ({ ...box, ...scaled(box, 2) })),
-  };
+  return { sprites, area, obstacles: field.obstacles.map((box) => scaled(box, scale)) };
 }

@@ -1,15 +1,24 @@
 import { median } from '../art/statistics.js';
 import { X_AXIS, Y_AXIS } from '../axes.js';
 import { areaOf, heightOf, middleOn, overlapOn, sharedArea } from '../../utils/bounds.js';
-import { closePairs, createGroups, sizeOf, typicalPiece } from './pieces.js';
+import { closePairs, createGroups, sizeOf, SPECK, typicalPiece } from './pieces.js';
 
-// Masses, as shares of a typical piece's.
-const BODY = 0.2;
-const SPARK = 0.02;
+// No one rule tells a spark from a small sprite on every sheet, so there are three manners:
+//   body, spark  the least mass of a body and the most of a spark, as shares of a typical piece's
+//   nearby       the gap within which any two pieces join, as a share of the usual one between bodies
+//   cloud        the same for particles, as a share of a typical piece's size
+export const MANNERS = {
+  usual: { body: 0.2, spark: 0.003, nearby: 0.4, cloud: 0.1 },
+  sparing: { body: 0.02, spark: 0.02, nearby: 0, cloud: 0.2 },
+  eager: { body: 0.45, spark: 0.02, nearby: 0.6, cloud: 0.1 },
+};
+const PARTICLE = 0.01;
 // Distances, as shares of the usual gap between bodies, and of a piece's size.
-const NEARER_THAN_USUAL = 0.4;
+const CLOSER_THAN_USUAL = 0.75;
 const CLOSE = 0.2;
 const FURTHEST = 0.6;
+
+const PAIRS_PER_PACE = 2048;
 
 const nesting = (a, b) => sharedArea(a, b) / Math.min(areaOf(a), areaOf(b));
 
@@ -50,38 +59,37 @@ function standInLine(a, b) {
 }
 
 /** The sprites that pieces make when each spark, shadow or dropped weapon goes with its body. */
-export async function joinToBodies(pieces, pace) {
+export async function joinToBodies(pieces, manner, pace) {
   const typical = typicalPiece(pieces);
-  const bodies = pieces.filter(({ mass }) => mass >= BODY * typical.mass);
+  const bodies = pieces.filter(({ mass }) => mass >= manner.body * typical.mass);
   if (bodies.length === pieces.length) return pieces;
 
   const usual = await usualGap(bodies, pace);
-  const nearby = NEARER_THAN_USUAL * usual;
+  const nearby = manner.nearby * usual;
+  const cloudOf = ({ mass }) =>
+    mass < PARTICLE * typical.mass ? manner.cloud * sizeOf(typical) : 0;
   const scaleOf = (piece) => Math.min(sizeOf(piece), sizeOf(typical));
-  const pairs = await closePairs(
-    pieces,
-    (piece) => Math.max(nearby, FURTHEST * scaleOf(piece)),
-    pace,
-  );
+  const reachOf = (piece) => Math.max(nearby, cloudOf(piece), FURTHEST * scaleOf(piece));
+  const pairs = await closePairs(pieces, reachOf, pace);
   const groups = createGroups(pieces);
   const embodied = new Set(bodies.map(groups.of));
 
   async function joinWhere(belongs) {
-    await pace();
-    for (const [a, b, gap] of pairs) {
-      let [host, guest] = heavierFirst(groups.of(a), groups.of(b));
+    for (let at = 0; at < pairs.length; at++) {
+      if (at % PAIRS_PER_PACE === 0) await pace();
+      let [host, guest] = heavierFirst(groups.of(pairs[at][0]), groups.of(pairs[at][1]));
       if (embodied.has(guest)) [host, guest] = [guest, host];
-      if (host !== guest && !embodied.has(guest) && belongs(gap, host, guest))
+      if (host !== guest && !embodied.has(guest) && belongs(pairs[at], host, guest))
         groups.join(host, guest);
     }
   }
 
   // Particles first gather into clouds, and a cloud may be heavy enough to be a sprite.
-  await joinWhere((gap) => gap < nearby);
-  await joinWhere((gap, host, guest) => {
+  await joinWhere(([a, b, gap]) => gap < Math.max(nearby, Math.min(cloudOf(a), cloudOf(b))));
+  await joinWhere(([, , gap], host, guest) => {
     const share = guest.mass / Math.min(host.mass, typical.mass);
-    const isClose = gap < Math.min(usual, CLOSE * scaleOf(host));
-    return share < SPARK || (share < BODY && isClose && !standInLine(host, guest));
+    const isClose = gap < Math.min(CLOSER_THAN_USUAL * usual, CLOSE * scaleOf(host));
+    return share < manner.spark || (share < manner.body && isClose && !standInLine(host, guest));
   });
-  return joinNested(groups.all(), pace);
+  return (await joinNested(groups.all(), pace)).filter(({ mass }) => mass > SPECK * typical.mass);
 }

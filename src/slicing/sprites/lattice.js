@@ -1,35 +1,23 @@
 import { artBounds, countArt } from '../art/questions.js';
 import { AXES } from '../axes.js';
-import { common, contains, gapBetween, lengthOn, widthOf } from '../../utils/bounds.js';
+import { common, contains, gapBetween, lengthOn } from '../../utils/bounds.js';
 import { heaviestFirst, united } from './pieces.js';
 import { readProfiles } from './profiles.js';
-import { fitRhythm } from './rhythm.js';
+import { cutsOf, easedCutsOf, rhythmsOf } from './rhythm.js';
+import { intoRows } from './rows.js';
 
-// As shares of the pitch.
-const SNAP = 0.08;
+// As a share of the pitch.
 const DEEP = 0.15;
-// As shares of a sprite's thickness and mass.
+// As a share of a sprite's thickness.
 const NECK = 0.3;
-const ALIKE = 0.25;
+// Sprites of one kind differ in mass by at most this factor.
+const ALIKE = 1.6;
+
+const FEWEST_FELLOWS = 3;
+const PIECES_PER_PACE = 256;
 
 const adjoins = (a, b) =>
   Math.abs(a.row - b.row) + Math.abs(a.col - b.col) === 1 && gapBetween(a, b) === 0;
-
-/** Where each part of a rhythm begins, moved a little if that cuts much less art. */
-function cutsOf({ origin, pitch, count }, { crossing }) {
-  const cuts = [0];
-  for (let part = 1; part < count; part++) {
-    const planned = Math.round(origin + part * pitch);
-    let best = planned;
-    for (let away = 1; away <= Math.max(1, SNAP * pitch); away++) {
-      for (const cut of [planned - away, planned + away]) {
-        if (crossing[cut] < crossing[best]) best = cut;
-      }
-    }
-    cuts.push(2 * crossing[best] < crossing[planned] ? best : planned);
-  }
-  return [...cuts, crossing.length];
-}
 
 /** The part that a position lies in. */
 function partAt(cuts, position) {
@@ -62,23 +50,43 @@ function partsOf(map, piece, [columns, rows]) {
   return heaviestFirst(parts);
 }
 
-/**
- * One sprite for each cell of two rhythms that has art, with its `row` and `col`. A piece that
- * reaches into a second cell stays whole, unless it goes deep and is most of what that cell has.
- */
-export async function spritesInCells({ map, area, pieces }, profiles, rhythms, pace) {
+/** The parts of each piece, between the cuts that `cut(rhythm, profile)` gives. */
+async function divide({ map, area, pieces }, profiles, rhythms, cut, pace) {
   const cuts = AXES.map((axis, way) =>
-    cutsOf(rhythms[way], profiles[way]).map((cut) => area[axis.start] + cut),
+    cut(rhythms[way], profiles[way]).map((at) => area[axis.start] + at),
   );
-  const indexOf = ({ row, col }) => row * rhythms[0].count + col;
   const divided = [];
-  const masses = [];
   for (const piece of pieces) {
     const parts = partsOf(map, piece, cuts);
-    for (const part of parts) masses[indexOf(part)] = (masses[indexOf(part)] ?? 0) + part.mass;
-    divided.push(parts);
-    if (parts.length > 1) await pace();
+    if (divided.push(parts) % PIECES_PER_PACE === 0 || parts.length > 1) await pace();
   }
+  return divided;
+}
+
+/** One sprite for each cell that these parts are in, in reading order. */
+function gather(parts, cols) {
+  const cells = [];
+  for (const part of parts) (cells[part.row * cols + part.col] ??= []).push(part);
+  return cells
+    .filter(Boolean)
+    .map((own) => (own.length > 1 ? { ...own[0], ...united(own) } : own[0]));
+}
+
+/** One sprite for each cell of two rhythms that has art, with its `row` and `col`. */
+export async function artInCells(field, profiles, rhythms, pace) {
+  return gather((await divide(field, profiles, rhythms, cutsOf, pace)).flat(), rhythms[0].count);
+}
+
+/**
+ * The same, for sprites that keep only roughly to their cells. A piece that reaches into a second
+ * cell stays whole, unless it goes deep and is most of what that cell has.
+ */
+export async function artNearCells(field, profiles, rhythms, pace) {
+  const divided = await divide(field, profiles, rhythms, easedCutsOf, pace);
+  const indexOf = ({ row, col }) => row * rhythms[0].count + col;
+  const masses = [];
+  for (const part of divided.flat())
+    masses[indexOf(part)] = (masses[indexOf(part)] ?? 0) + part.mass;
 
   function isMoreThanFlank(part, home, way) {
     const [depth, breadth] = [way, 1 - way].map(
@@ -90,39 +98,44 @@ export async function spritesInCells({ map, area, pieces }, profiles, rhythms, p
     2 * part.mass > masses[indexOf(part)] &&
     (part.col === home.col || isMoreThanFlank(part, home, 0)) &&
     (part.row === home.row || isMoreThanFlank(part, home, 1));
-  const cells = [];
-  for (const parts of divided) {
+  const hosted = divided.flatMap((parts) => {
+    if (parts.length === 1) return parts;
     const hosts = new Set(parts.filter((part, at) => at === 0 || standsAlone(part, parts[0])));
     const hostOf = (part) => [...hosts].find((host) => hosts.size === 1 || adjoins(host, part));
-    for (const part of parts) {
-      const { row, col } = hosts.has(part) ? part : (hostOf(part) ?? part);
-      (cells[indexOf({ row, col })] ??= { row, col, parts: [] }).parts.push(part);
-    }
-  }
-  return cells.filter(Boolean).map(({ row, col, parts }) => ({ ...united(parts), row, col }));
+    return parts.map((part) => {
+      const host = !hosts.has(part) && hostOf(part);
+      return host ? { ...part, row: host.row, col: host.col } : part;
+    });
+  });
+  return gather(hosted, rhythms[0].count);
 }
 
-/** Rows in which a sprite with the mass and width of several of its fellows is parted into them. */
-export async function partTouching(field, rows, pace) {
-  async function parted(sprite, usual) {
-    const count = Math.round(sprite.mass / usual.mass);
-    if (count < 2 || widthOf(sprite) < (count - 0.5) * widthOf(usual)) return [sprite];
-    const alone = { ...field, area: sprite, pieces: [sprite] };
-    const profiles = await readProfiles(alone, pace);
-    const rhythms = [fitRhythm(profiles[0], count), fitRhythm(profiles[1], 1)];
-    const parts = await spritesInCells(alone, profiles, rhythms, pace);
-    const [{ crossing, thickness }] = profiles;
-    const meetsNarrowly = ({ left }) => crossing[left - sprite.left] <= NECK * thickness;
-    const isUsual = ({ mass }) => Math.abs(mass / usual.mass - 1) <= ALIKE;
-    return parts.every(meetsNarrowly) && parts.every(isUsual) ? parts : [sprite];
-  }
+/** The sprites that one would be if it were several like `usual`, side by side along an axis. */
+async function partedAlong(field, sprite, usual, way, pace) {
+  const lengths = lengthOn(AXES[way], sprite) / lengthOn(AXES[way], usual);
+  const count = Math.round(Math.min(lengths, sprite.mass / usual.mass));
+  if (count < 2) return null;
+  const alone = { ...field, area: sprite, pieces: [sprite] };
+  const profiles = await readProfiles(alone, pace);
+  const rhythms = profiles.map((profile, at) => rhythmsOf(profile, at === way ? count : 1)[0]);
+  const parts = await artNearCells(alone, profiles, rhythms, pace);
+  const { crossing, thickness } = profiles[way];
+  const { start } = AXES[way];
+  const meetsNarrowly = (part) => crossing[part[start] - sprite[start]] <= NECK * thickness;
+  const isUsual = ({ mass }) => Math.max(mass / usual.mass, usual.mass / mass) <= ALIKE;
+  return parts.every(meetsNarrowly) && parts.every(isUsual) ? parts : null;
+}
 
-  const result = [];
-  for (const row of rows) {
-    const usual = heaviestFirst(row)[row.length >> 1];
-    const sprites = [];
-    for (const sprite of row) sprites.push(...(await parted(sprite, usual)));
-    result.push(sprites);
+/** Parts each sprite that has the mass and length of several of its row's, where they meet narrowly. */
+export async function partTouching(field, sprites, pace) {
+  const parted = [];
+  for (const row of intoRows(sprites)) {
+    const fellows = row.length < FEWEST_FELLOWS ? sprites : row;
+    const usual = heaviestFirst(fellows)[fellows.length >> 1];
+    for (const sprite of row) {
+      const along = (way) => partedAlong(field, sprite, usual, way, pace);
+      parted.push(...((await along(0)) ?? (await along(1)) ?? [sprite]));
+    }
   }
-  return result;
+  return parted;
 }

@@ -2,11 +2,9 @@
 import { sum } from '../art/statistics.js';
 import { areaOf, around, gapBetween } from '../../utils/bounds.js';
 
-// As shares of the usual sprite's mass.
-export const LIGHT = 0.4;
-export const HEAVY = 1.7;
+/** No sprite has so small a share of a typical one's mass. */
+export const SPECK = 0.002;
 
-export const HEAVIEST_PARTICLE = 80;
 const BOXES_PER_PACE = 64;
 
 export const massOf = (pieces) => sum(pieces.map(({ mass }) => mass));
@@ -16,13 +14,6 @@ export const sizeOf = (piece) => Math.sqrt(areaOf(piece));
 export const united = (pieces) => Object.assign(around(pieces), { mass: massOf(pieces) });
 
 export const heaviestFirst = (pieces) => [...pieces].sort((a, b) => b.mass - a.mass);
-
-/** Whether the pieces are all of about one mass, and more than particles. */
-export function areAlike(pieces) {
-  const masses = pieces.map(({ mass }) => mass);
-  const lightest = Math.min(...masses);
-  return lightest > HEAVIEST_PARTICLE && Math.max(...masses) < HEAVY * lightest;
-}
 
 /** The piece that an average pixel belongs to. A giant or two count as the next in size. */
 export function typicalPiece(pieces) {

@@ -2,10 +2,13 @@
 //   ink       the pixels of art at each position
 //   crossing  those of them that run on from the position before
 //   shades    the brightness along a few lines through the art, one line after another
+//   strength  how far the art of those lines is from the background, summed at each position
 //   probes    a sample of the places in `shades` that are art
-//   start, end, total, inkUpTo(position), thickness
-import { readWords, spreadIndexes } from '../art/pixels.js';
+//   gaps      the stretches between `start` and `end` that no art runs across
+//   start, end, total, inkUpTo(position), momentUpTo, thickness
+import { distanceFrom, fromHex, readWords, spreadIndexes } from '../art/pixels.js';
 import { artProfile } from '../art/questions.js';
+import { stretchesWhere } from '../art/statistics.js';
 import { AXES, X_AXIS } from '../axes.js';
 import { lengthOn } from '../../utils/bounds.js';
 
@@ -27,7 +30,7 @@ export async function mapCrossings(map, pace) {
   return [across, down].map((crossing) => ({ ...map, mask: crossing }));
 }
 
-function readShades({ sheet, mask, stride }, area, [axis, across], inkAcross) {
+function readShades({ sheet, mask, stride, background }, area, [axis, across], inkAcross) {
   const inked = [...inkAcross.keys()].filter((at) => inkAcross[at] > 0);
   const places = spreadIndexes(inked.length, SHADED_LINES).map(
     (at) => area[across.start] + inked[at],
@@ -35,6 +38,8 @@ function readShades({ sheet, mask, stride }, area, [axis, across], inkAcross) {
   const length = lengthOn(axis, area);
   const [stepX, stepY] = axis === X_AXIS ? [1, 0] : [0, 1];
   const shades = new Int16Array(places.length * length).fill(NO_SHADE);
+  const strength = new Int32Array(length);
+  const strengthOf = distanceFrom(background.colors.map(fromHex));
   const art = [];
   places.forEach((place, line) => {
     const strip = { ...area, [across.start]: place, [across.end]: place + 1 };
@@ -43,29 +48,36 @@ function readShades({ sheet, mask, stride }, area, [axis, across], inkAcross) {
       if (((mask[y * stride + (x >> 5)] >> x) & 1) === 0) continue;
       const word = words[at];
       shades[line * length + at] = (word & 255) + 2 * ((word >> 8) & 255) + ((word >> 16) & 255);
+      strength[at] += strengthOf(word);
       art.push(line * length + at);
     }
   });
-  return { shades, probes: spreadIndexes(art.length, PROBES).map((at) => art[at]) };
+  return { shades, strength, probes: spreadIndexes(art.length, PROBES).map((at) => art[at]) };
 }
 
 /** A profile with the `start` and `end` of its art, and sums that are asked for often. */
 function withTotals(profile) {
-  const { ink } = profile;
+  const { ink, crossing } = profile;
   const before = new Float64Array(ink.length + 1);
+  const momentUpTo = new Float64Array(ink.length + 1);
   let squares = 0;
   let end = 0;
   for (let at = 0; at < ink.length; at++) {
     before[at + 1] = before[at] + ink[at];
+    momentUpTo[at + 1] = momentUpTo[at] + ink[at] * (at + 0.5);
     squares += ink[at] * ink[at];
     if (ink[at] > 0) end = at + 1;
   }
   const total = before[ink.length];
+  const start = before.lastIndexOf(0);
+  const clear = stretchesWhere(crossing, (count) => count === 0);
   return {
     ...profile,
-    start: before.lastIndexOf(0),
+    gaps: clear.filter((gap) => gap.start > start && gap.end < end),
+    start,
     end,
     total,
+    momentUpTo,
     inkUpTo: (at) => (at <= 0 ? 0 : at >= end ? total : before[(at + 0.5) | 0]),
     // The ink at the position of an average pixel of art.
     thickness: squares / total,

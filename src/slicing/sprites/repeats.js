@@ -4,7 +4,7 @@ const SAME_SHADE = 200;
 const PEAKS = 4;
 
 /** How much of the ink falls on ink when it is moved along by `lag`. */
-function sameInk({ ink, start, end }, lag) {
+export function sameInk({ ink, start, end }, lag) {
   const step = Math.ceil((end - start) / SAMPLES);
   // Art at either end may have moved to where none is.
   const reach = lag >> 2;

@@ -1,25 +1,19 @@
 // A rhythm is how art repeats along one axis: `count` parts of one `pitch`, from `origin`. Unlike
 // a grid's, its pitch may be fractional, and its first and last parts may reach past the sheet.
-// Its `score` is above 0 where it explains a profile better than one unbroken part would.
+import { clamp } from '../../utils/clamp.js';
+import { best, range } from '../suggest/numbers.js';
 import { likelyPitches, sameShade, SMALLEST_PITCH } from './repeats.js';
 
-const WEIGHTS = {
-  cutting: -1.5,
-  echo: 6,
-  crossed: -7.5,
-  near: -5,
-  fitsSheet: 2,
-  chance: 2.5,
-  parted: -5,
-};
 const USUAL_COUNTS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 12];
-const KEPT = 3;
+const USUAL_PITCHES = [8, 16, 24, 32, 48, 64, 96, 128, 192, 256];
+const FEW = [2, 3, 4, 5, 6];
 const PHASES = 20;
 // A whole pitch may be exact, and then its gaps may be a pixel wide.
 const PHASES_OF_WHOLE_PITCH = 128;
 // As shares of a part's length and mass.
 const OVERHANG = 0.35;
 const SLIGHT = 0.15;
+const EASE = 0.08;
 
 function rhythmThrough({ start, end, total, inkUpTo }, cut, pitch) {
   let first = cut - (Math.ceil((cut - start) / pitch) - 1) * pitch;
@@ -45,7 +39,7 @@ function damage({ crossing, inkUpTo, total, thickness }, { origin, pitch, count 
 
 /** Of the rhythms with these pitches and a wanted count, the one that keeps clearest of the art. */
 function leastDamaging(profile, pitches, isWanted) {
-  let best = null;
+  let clearest = null;
   let least = Infinity;
   for (const pitch of pitches) {
     const isWhole = Number.isInteger(pitch);
@@ -55,10 +49,10 @@ function leastDamaging(profile, pitches, isWanted) {
       if (!isWanted(rhythm.count)) continue;
       const { crossed, near } = damage(profile, rhythm);
       const cost = Math.sqrt(crossed) + 0.3 * near + (isWhole ? 0 : 0.04);
-      if (cost < least) [best, least] = [rhythm, cost];
+      if (cost < least) [clearest, least] = [rhythm, cost];
     }
   }
-  return best;
+  return clearest;
 }
 
 /** Pitches at even steps from `least` to `most`, after the whole ones among them. */
@@ -72,86 +66,93 @@ function pitchesBetween(least, most, steps) {
   );
 }
 
-/** How nearly a gap halves the art: 1 where it is plainly two things. */
-function parting({ crossing, inkUpTo, start, end, total, thickness }) {
-  let best = 0;
-  for (let at = start; at < end; at++) {
-    const depth = 1 - (2 * crossing[at]) / thickness;
-    const share = inkUpTo(at) / total;
-    best = Math.max(best, 2 * depth * Math.min(share, 1 - share));
-  }
-  return best;
-}
-
-/** Whether the last part ends with the sheet, or the sheet was trimmed so that it could not. */
-function fitsSheet({ ink: { length }, start, end }, { origin, pitch }) {
-  const parts = (length - origin) / pitch;
-  return Math.abs(parts - Math.round(parts)) * pitch < 0.5 || end - start === length;
-}
-
-function scored(profile, rhythm) {
-  const { pitch, count, chance = 0 } = rhythm;
-  if (count === 1) return { ...rhythm, score: WEIGHTS.parted * parting(profile) };
-  const { crossed, near } = damage(profile, rhythm);
-  const echo = Math.max(
-    sameShade(profile, Math.floor(pitch)),
-    sameShade(profile, Math.ceil(pitch)),
-  );
-  const score =
-    WEIGHTS.cutting +
-    WEIGHTS.echo * echo +
-    WEIGHTS.crossed * Math.sqrt(crossed) +
-    WEIGHTS.near * near +
-    WEIGHTS.fitsSheet * Number(fitsSheet(profile, rhythm)) +
-    WEIGHTS.chance * chance;
-  return { ...rhythm, score };
-}
-
 const overArt = ({ start, end }, count) => ({ origin: start, pitch: (end - start) / count, count });
 
 const overSheet = (profile, count) => rhythmThrough(profile, 0, profile.ink.length / count);
 
-const bestFirst = (profile, rhythms) =>
-  rhythms.map((rhythm) => scored(profile, rhythm)).sort((a, b) => b.score - a.score);
+/** The whole pitch near `lag` at which the art is most like itself. */
+const sharpened = (profile, lag, doubt) =>
+  best(range(Math.ceil(lag - doubt), Math.floor(lag + doubt)), 1, (pitch) =>
+    sameShade(profile, pitch),
+  )[0];
 
-/**
- * The few likeliest rhythms of a profile, and the rhythm of one part, best first. Each hint is a
- * `pitch` and a `cut` that an exact grid has with some `chance`.
- */
-export async function findRhythms(profile, hints, pace) {
-  const { length } = profile.ink;
-  const counts = new Set(USUAL_COUNTS);
-  const rhythms = hints.map(({ cut, pitch, chance }) => ({
-    ...rhythmThrough(profile, cut, pitch),
+/** The rhythms of `count` parts that may suit a profile. */
+export function rhythmsOf(profile, count, steps = PHASES) {
+  const tightest = overArt(profile, count);
+  if (count === 1 || tightest.pitch < SMALLEST_PITCH) return [tightest];
+  const pitches = pitchesBetween(tightest.pitch, overArt(profile, count - 1).pitch, steps);
+  const clearest = leastDamaging(profile, pitches, (parts) => parts === count);
+  return [clearest, overSheet(profile, count), tightest].filter(
+    (rhythm) => rhythm?.count === count,
+  );
+}
+
+/** The rhythm of each exact grid on this axis, with the `chance` of all grids that have it. */
+function hinted(profile, hints) {
+  return hints.map(({ origin, pitch, chance }) => ({
+    ...rhythmThrough(profile, origin, pitch),
     chance,
   }));
+}
+
+/** The rhythms that a profile may have, after the rhythm of one part. `hints` are exact grids'. */
+export async function listRhythms(profile, hints, pace) {
+  const { length } = profile.ink;
+  const span = profile.end - profile.start;
+  const counts = new Set(USUAL_COUNTS);
+  const wholes = new Set(USUAL_PITCHES.filter((pitch) => pitch < span && 64 * pitch > span));
+  const rhythms = hinted(profile, hints);
+  const clearestAt = (pitches) => leastDamaging(profile, pitches, (count) => count > 1);
+
   for (const lag of await likelyPitches(profile, pace)) {
     const doubt = Math.max(0.6, lag / 30);
-    const steps = 2 * Math.min(10, Math.ceil((profile.end - profile.start) / lag));
-    const pitches = pitchesBetween(lag - doubt, lag + doubt, steps);
-    rhythms.push(leastDamaging(profile, pitches, (count) => count > 1));
-    rhythms.push(rhythmThrough(profile, length, lag));
+    const steps = 2 * Math.min(10, Math.ceil(span / lag));
+    rhythms.push(clearestAt(pitchesBetween(lag - doubt, lag + doubt, steps)));
+    wholes.add(sharpened(profile, lag, doubt));
     for (const pitch of [lag - 0.4, lag, lag + 0.4]) counts.add(Math.round(length / pitch));
     await pace();
   }
-  for (const count of counts) rhythms.unshift(overSheet(profile, count));
+  for (const pitch of wholes) {
+    rhythms.push(clearestAt([pitch]), rhythmThrough(profile, length, pitch));
+    await pace();
+  }
+  for (const count of FEW) {
+    rhythms.push(...rhythmsOf(profile, count, 6));
+    await pace();
+  }
+  for (const count of counts) rhythms.push(overSheet(profile, count));
 
-  const possible = rhythms.filter((rhythm) => rhythm?.count > 1 && rhythm.pitch >= SMALLEST_PITCH);
-  const likeliest = bestFirst(profile, possible)
-    .filter(({ count }, at, all) => all.findIndex((other) => other.count === count) === at)
-    .slice(0, KEPT);
-  return bestFirst(profile, [...likeliest, overArt(profile, 1)]);
+  const distinct = new Map();
+  for (const rhythm of rhythms) {
+    if (!(rhythm?.count > 1 && rhythm.pitch >= SMALLEST_PITCH)) continue;
+    const key = `${rhythm.origin.toFixed(2)} ${rhythm.pitch.toFixed(3)}`;
+    distinct.set(key, {
+      ...rhythm,
+      chance: (rhythm.chance ?? 0) + (distinct.get(key)?.chance ?? 0),
+    });
+  }
+  return [overArt(profile, 1), ...distinct.values()];
 }
 
-/** The rhythm of `count` parts that suits a profile best. */
-export function fitRhythm(profile, count) {
-  const tightest = overArt(profile, count);
-  if (count === 1 || tightest.pitch < SMALLEST_PITCH) return tightest;
-  const pitches = pitchesBetween(tightest.pitch, overArt(profile, count - 1).pitch, PHASES);
-  const clearest = leastDamaging(profile, pitches, (parts) => parts === count);
-  const rhythms = [overSheet(profile, count), clearest, tightest];
-  return bestFirst(
-    profile,
-    rhythms.filter((rhythm) => rhythm?.count === count),
-  )[0];
+/** Where each part of a rhythm begins, and where the last one ends. */
+export function cutsOf({ origin, pitch, count }, { ink: { length } }) {
+  const cuts = [0];
+  for (let part = 1; part < count; part++)
+    cuts.push(clamp(Math.round(origin + part * pitch), 0, length));
+  return [...cuts, length];
+}
+
+/** The same, each moved a little if that cuts much less art. */
+export function easedCutsOf(rhythm, profile) {
+  const { crossing } = profile;
+  const reach = Math.max(1, EASE * rhythm.pitch);
+  return cutsOf(rhythm, profile).map((planned) => {
+    if (!crossing[planned]) return planned;
+    let thinnest = planned;
+    for (let away = 1; away <= reach; away++) {
+      if (crossing[planned - away] < crossing[thinnest]) thinnest = planned - away;
+      if (crossing[planned + away] < crossing[thinnest]) thinnest = planned + away;
+    }
+    return 2 * crossing[thinnest] < crossing[planned] ? thinnest : planned;
+  });
 }

@@ -1,3 +1,6 @@
+import { clamp } from '../../utils/clamp.js';
+import { sum } from '../art/statistics.js';
+
 /** A quotient that is 0 where there is nothing to divide by. */
 export const share = (part, whole) => (whole > 0 ? part / whole : 0);
 
@@ -32,4 +35,19 @@ export function remembered(compute) {
     if (result === undefined) known.set(key, (result = compute(key)));
     return result;
   };
+}
+
+/** The logarithm of a quotient, within `limit` of 0. */
+export const logRatio = (a, b, limit = 2) => clamp(Math.log(a / b), -limit, limit);
+
+export const mean = (values) => share(sum(values), values.length);
+
+export const most = (values) => Math.max(0, ...values);
+
+export const spreadOf = (values) => Math.max(...values) - Math.min(...values);
+
+/** From 0, where positive values are all alike, to about 1. */
+export function unevenness(values) {
+  const usual = mean(values);
+  return Math.sqrt(share(mean(values.map((value) => Math.abs(value - usual))), usual));
 }

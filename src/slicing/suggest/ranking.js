@@ -8,7 +8,7 @@ import { habitSignals, pairSignals } from './habitSignals.js';
 import { remembered } from './numbers.js';
 import { profileAxis } from './profile.js';
 import { findRepetition } from './repetition.js';
-import { createWeigher, logChances, score, valuesOf } from './scorer.js';
+import { createWeigher, logChances, rank, score, valuesOf } from './scorer.js';
 
 const SHORTLIST = 9;
 const LEADERS = 3;
@@ -40,17 +40,6 @@ export async function findCandidates(sheet, map, pace) {
   return axes;
 }
 
-async function rankAxis(candidates, weights, pace) {
-  const weigh = createWeigher(weights.own);
-  const scores = [];
-  for (const { values } of candidates) {
-    if (scores.push(score(weights, weigh(values))) % 16 === 0) await pace();
-  }
-  return logChances(scores)
-    .map((odds, index) => ({ odds, ...candidates[index] }))
-    .sort((a, b) => b.odds - a.odds);
-}
-
 const goTogether = (a, b) =>
   a.margin === b.margin &&
   (a.count === 1
@@ -75,8 +64,8 @@ function shortlist(ranked, otherRanked) {
 
 /** The likely grids, as [across, down]. The whole sheet is among them, and stands for no grid. */
 export async function pairAxes(axes, weights, pace) {
-  const xs = await rankAxis(axes[0], weights, pace);
-  const ys = await rankAxis(axes[1], weights, pace);
+  const xs = await rank(axes[0], weights, pace);
+  const ys = await rank(axes[1], weights, pace);
   const downs = shortlist(ys, xs);
   return shortlist(xs, ys)
     .flatMap((across) => downs.map((down) => [across, down]))

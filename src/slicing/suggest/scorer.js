@@ -11,7 +11,7 @@ export function createWeigher(table) {
   const unitCount = rows[0].length;
   return (values) => {
     const units = new Float64Array(unitCount);
-    for (let index = 0; index < rows.length; index++) {
+    for (let index = 0; index < values.length; index++) {
       const value = +values[index];
       if (value === 0) continue;
       const row = rows[index];
@@ -37,4 +37,16 @@ export function logChances(scores) {
   const top = scores.reduce((highest, value) => Math.max(highest, value), -Infinity);
   const total = Math.log(scores.reduce((mass, value) => mass + Math.exp(value - top), 0));
   return scores.map((value) => value - top - total);
+}
+
+/** Rivals with the `odds` that their `values` give them, best first. */
+export async function rank(rivals, weights, pace) {
+  const weigh = createWeigher(weights.own);
+  const scores = [];
+  for (const { values } of rivals) {
+    if (scores.push(score(weights, weigh(values))) % 16 === 0) await pace();
+  }
+  return logChances(scores)
+    .map((odds, index) => ({ ...rivals[index], odds }))
+    .sort((a, b) => b.odds - a.odds);
 }
