@@ -1,28 +1,30 @@
 import { mapArt } from '../slicing/art/index.js';
 import { suggestLayout } from '../slicing/sprites/index.js';
 import { suggestGrids } from '../slicing/suggest/index.js';
+import { throwIfAborted } from '../utils/pacer.js';
 
-/** What an open sheet's pixels show. Each answer is worked out when first asked for, and kept. */
+/** What an open sheet's pixels show. Its questions run under one signal, until `stop`. */
 export function createSheetArt(sheet) {
   const controller = new AbortController();
   const { signal } = controller;
-  const answers = new Map();
+  const latest = new Map();
 
-  const once = (question) => () => {
-    if (!answers.has(question)) answers.set(question, question(sheet, { signal }));
-    return answers.get(question);
+  const untilStopped = (question) => async () => {
+    throwIfAborted(signal);
+    latest.set(question, question(sheet, { signal }));
+    return latest.get(question);
   };
 
   return {
     signal,
-    map: once(mapArt),
-    suggestions: once(suggestGrids),
-    suggestedLayout: once(suggestLayout),
+    map: untilStopped(mapArt),
+    suggestions: untilStopped(suggestGrids),
+    suggestedLayout: untilStopped(suggestLayout),
 
     /** Resolves once no question is reading the sheet. */
     stop() {
       controller.abort();
-      return Promise.allSettled([...answers.values()]);
+      return Promise.allSettled([...latest.values()]);
     },
   };
 }

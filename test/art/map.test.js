@@ -227,6 +227,19 @@ describe('reading a sheet', () => {
     await art.stop();
     await expect(card).rejects.toMatchObject({ name: 'AbortError' });
     expect(sheet.reads.length).toBeLessThan(3);
+    const { length } = sheet.reads;
+    await expect(art.map()).rejects.toMatchObject({ name: 'AbortError' });
+    expect(sheet.reads).toHaveLength(length);
     expect((await mapArt(sheet)).background.kind).toBe('transparent');
+  });
+
+  test('is tried again after a failure', async () => {
+    const sheet = watchedSheet(64, 64, sprites());
+    jest.spyOn(sheet, 'readPixels').mockImplementationOnce(() => {
+      throw new Error('Out of memory');
+    });
+    const art = createSheetArt(sheet);
+    await expect(art.map()).rejects.toThrow('Out of memory');
+    expect((await art.map()).background.kind).toBe('transparent');
   });
 });
