@@ -1,5 +1,4 @@
 import { readRuns } from '../art/islands.js';
-import { BAND } from '../art/questions.js';
 import { X_AXIS } from '../axes.js';
 
 // A line lies at a position on an axis, and so runs along the other. Stretches of it are kept as
@@ -10,20 +9,13 @@ const NONE = [];
 const LINES_KEPT = 1024;
 const keptByMap = new WeakMap();
 
-function artInColumn({ mask, bands, stride, height }, x) {
+function artInColumn({ mask, stride }, x) {
   const stretches = [];
-  const [first, bit] = [x >> 5, 1 << x];
-  let wanted = 0;
-  for (let top = 0, band = first; top < height; top += BAND, band += stride) {
-    if (wanted === 0 && (bands[band] & bit) === 0) continue;
-    const end = (top + BAND < height ? top + BAND : height) * stride;
-    for (let at = top * stride + first; at < end; at += stride) {
-      if ((mask[at] & bit) === wanted) continue;
-      stretches.push((at - first) / stride);
-      wanted ^= bit;
-    }
+  const [first, bit, end] = [x >> 5, 1 << x, mask.length];
+  for (let at = first, wanted = 0; at < end; wanted ^= bit) {
+    while (at < end && (mask[at] & bit) === wanted) at += stride;
+    if (at < end || wanted) stretches.push((at - first) / stride);
   }
-  if (wanted) stretches.push(height);
   return stretches;
 }
 
