@@ -17,7 +17,7 @@ const PLACES = ['col', 'row'];
 const spread = (values) => Math.max(...values) - Math.min(...values);
 
 /** How far the sprites wander in frames `pitch` apart, in the row where they wander most. */
-export const slideAt = (sprites, pitch) =>
+const slideAt = (sprites, pitch) =>
   Math.max(
     ...byRow(sprites).map((row) => spread(row.map(({ centre, col }) => centre[0] - col * pitch))),
   );

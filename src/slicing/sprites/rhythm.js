@@ -25,16 +25,24 @@ function rhythmThrough({ start, end, total, inkUpTo }, cut, pitch) {
   return { origin: first - pitch, pitch, count: Math.round((last - first) / pitch) + 2 };
 }
 
-/** How much art the cuts cross, and how much lies near them, each as a share of the usual. */
-function damage({ crossing, inkUpTo, total, thickness }, { origin, pitch, count }) {
+/** How much art the cuts cross, as a share of the usual. */
+function artCrossed({ crossing, thickness }, { origin, pitch, count }) {
   let crossed = 0;
-  let near = 0;
   for (let part = 0; part <= count; part++) {
     const cut = origin + part * pitch;
     if (cut > 0) crossed += crossing[(cut + 0.5) | 0] ?? 0;
+  }
+  return crossed / (count - 1) / thickness;
+}
+
+/** Likewise, how much lies near them. */
+function artNear({ inkUpTo, total }, { origin, pitch, count }) {
+  let near = 0;
+  for (let part = 0; part <= count; part++) {
+    const cut = origin + part * pitch;
     near += inkUpTo(cut + pitch / 4) - inkUpTo(cut - pitch / 4);
   }
-  return { crossed: crossed / (count - 1) / thickness, near: (2 * near) / total };
+  return (2 * near) / total;
 }
 
 /** Of the rhythms with these pitches and a wanted count, the one that keeps clearest of the art. */
@@ -47,8 +55,9 @@ function leastDamaging(profile, pitches, isWanted) {
     for (let phase = 0; phase < pitch; phase += step) {
       const rhythm = rhythmThrough(profile, profile.start + phase, pitch);
       if (!isWanted(rhythm.count)) continue;
-      const { crossed, near } = damage(profile, rhythm);
-      const cost = Math.sqrt(crossed) + 0.3 * near + (isWhole ? 0 : 0.04);
+      const crossed = Math.sqrt(artCrossed(profile, rhythm));
+      if (crossed >= least) continue;
+      const cost = crossed + 0.3 * artNear(profile, rhythm) + (isWhole ? 0 : 0.04);
       if (cost < least) [clearest, least] = [rhythm, cost];
     }
   }
