@@ -4,6 +4,7 @@ import { AXES } from '../axes.js';
 import { cellBounds, cellCount, measureGrid, resolveGrid } from '../grid.js';
 import { sameBounds } from '../layout.js';
 import { runsOf } from '../runs.js';
+import { spreadOf } from '../suggest/numbers.js';
 import { around, sharedArea } from '../../utils/bounds.js';
 import { frameEach, paddingFor, roomFor } from './frames.js';
 import { byRow } from './rows.js';
@@ -14,12 +15,10 @@ export const STEADY = 0.03;
 const ROOMY = 5;
 const PLACES = ['col', 'row'];
 
-const spread = (values) => Math.max(...values) - Math.min(...values);
-
 /** How far the sprites wander in frames `pitch` apart, in the row where they wander most. */
 const slideAt = (sprites, pitch) =>
   Math.max(
-    ...byRow(sprites).map((row) => spread(row.map(({ centre, col }) => centre[0] - col * pitch))),
+    ...byRow(sprites).map((row) => spreadOf(row.map(({ centre, col }) => centre[0] - col * pitch))),
   );
 
 /** The whole pitches that the sprites' centres suggest, likeliest first. */
